@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { Text, type TextProps } from 'react-native';
+import { useThemedStyles } from '../hooks/useThemedStyles';
+import type { AppTheme, Tone } from '../theme';
+import { createStyles } from './styles/AppText.styles';
+
+export type TextColor =
+  | Tone
+  | 'primary'
+  | 'secondary'
+  | 'disabled'
+  | 'onPrimary';
+
+interface AppTextProps extends TextProps {
+  size?: keyof AppTheme['textSizes'];
+  weight?: keyof AppTheme['fonts'];
+  color?: TextColor;
+  /** Gives all digits one width, so that numbers align in a column. */
+  isTabular?: boolean;
+}
+
+export function AppText({
+  size = 'body',
+  weight = 'regular',
+  color = 'primary',
+  isTabular = false,
+  style,
+  ...textProps
+}: AppTextProps): ReactElement {
+  const styles = useThemedStyles(createStyles);
+  return (
+    <Text
+      style={[
+        styles[size],
+        styles[weight],
+        styles[color],
+        isTabular && styles.tabular,
+        style,
+      ]}
+      {...textProps}
+    />
+  );
+}

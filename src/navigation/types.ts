@@ -1,0 +1,37 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { DimensionFilter } from '../types';
+
+/** Every tab has a stack of these routes, so a detail opens inside any tab. */
+export type TabStackParamList = {
+  Dashboard: undefined;
+  Queries: undefined;
+  Index: undefined;
+  Tools: { url?: string } | undefined;
+  Settings: undefined;
+  Breakdown: {
+    dimension: DimensionFilter['dimension'];
+    filters: DimensionFilter[];
+  };
+  /** The last filter is the detail's subject; the others narrow it. */
+  DimensionDetail: { filters: DimensionFilter[] };
+  Inspection: { url: string };
+};
+
+export type MainTabParamList = Record<
+  'DashboardTab' | 'QueriesTab' | 'IndexTab' | 'ToolsTab' | 'SettingsTab',
+  NavigatorScreenParams<TabStackParamList> | undefined
+>;
+
+export type RootStackParamList = {
+  Welcome: undefined;
+  Main: NavigatorScreenParams<MainTabParamList> | undefined;
+  PropertyPicker: undefined;
+  VerificationGuide: undefined;
+  Account: { accountId: string };
+  Paywall: undefined;
+  Privacy: undefined;
+};
+
+export type AppParamList = RootStackParamList &
+  MainTabParamList &
+  TabStackParamList;

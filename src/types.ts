@@ -1,0 +1,45 @@
+import type { ErrorCode, PermissionLevel } from './api/generated/types.gen';
+
+export type * from './api/generated/types.gen';
+
+/** Identifies a property. Two accounts may list the same siteUrl. */
+export interface PropertyRef {
+  accountId: string;
+  siteUrl: string;
+}
+
+export interface Property extends PropertyRef {
+  permissionLevel: PermissionLevel;
+}
+
+/** The server's error codes, and those of failures that occur on the phone. */
+export type FailureCode =
+  | ErrorCode
+  | 'offline'
+  | 'unreachable'
+  | 'timeout'
+  | 'invalid_response'
+  | 'consent_declined'
+  | 'account_removed'
+  | 'device_failure';
+
+export interface Failure {
+  code: FailureCode;
+  /** Technical English. `describeFailure` gives the text that users see. */
+  message: string;
+}
+
+/** Server data as a screen sees it: the newest copy, fetched or stored. */
+export interface Resource<Data> {
+  data: Data | undefined;
+  /** When `data` was fetched, in epoch milliseconds. */
+  fetchedAt: number | undefined;
+  /** Why `data` is missing or may be stale. */
+  failure: Failure | undefined;
+  /** True while there is neither `data` nor a `failure` to show. */
+  isLoading: boolean;
+  /** Fetches again. Never rejects; a failure appears in `failure`. */
+  refresh: () => Promise<void>;
+}
+
+export type Unsubscribe = () => void;
