@@ -19,6 +19,10 @@ const lightColors = {
   primary: '#4f46e5',
   onPrimary: '#ffffff',
   onPrimaryTint: 'rgba(255, 255, 255, 0.16)',
+  destructive: '#dc2626',
+  segmentTrack: '#eef0f3',
+  switchTrack: '#d1d5db',
+  toast: '#1f2937',
   backdrop: 'rgba(17, 24, 39, 0.5)',
 };
 
@@ -35,6 +39,10 @@ const darkColors: typeof lightColors = {
   primary: '#4f46e5',
   onPrimary: '#ffffff',
   onPrimaryTint: 'rgba(255, 255, 255, 0.16)',
+  destructive: '#dc2626',
+  segmentTrack: '#1e2638',
+  switchTrack: '#3a445e',
+  toast: '#2d3650',
   backdrop: 'rgba(0, 0, 0, 0.6)',
 };
 
@@ -86,6 +94,7 @@ const sharedTokens = {
   textSizes: {
     caption: { fontSize: 12, lineHeight: 16 },
     label: { fontSize: 14, lineHeight: 20 },
+    item: { fontSize: 15, lineHeight: 20 },
     body: { fontSize: 16, lineHeight: 22 },
     title: { fontSize: 18, lineHeight: 24, letterSpacing: -0.2 },
     heading: { fontSize: 22, lineHeight: 28, letterSpacing: -0.4 },
@@ -93,6 +102,13 @@ const sharedTokens = {
   },
   spacing: { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 },
   radii: { badge: 6, chip: 10, card: 12, sheet: 20 },
+  shadows: {
+    card: '0 1px 2px rgba(17, 24, 39, 0.05)',
+    control: '0 1px 3px rgba(17, 24, 39, 0.16)',
+  },
+  /** The horizontal padding of a card and of its rows. */
+  cardPadding: 14,
+  tabBarHeight: 56,
   touchTargetSize: 44,
 };
 

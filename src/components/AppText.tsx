@@ -4,6 +4,9 @@ import { useThemedStyles } from '../hooks/useThemedStyles';
 import type { AppTheme, Tone } from '../theme';
 import { createStyles } from './styles/AppText.styles';
 
+/** The `maxFontSizeMultiplier` of text in headers, tabs and segments. */
+export const COMPACT_FONT_SCALE_LIMIT = 1.3;
+
 export type TextColor =
   | Tone
   | 'primary'

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  withTiming,
+} from 'react-native-reanimated';
+import { useThemedStyles } from '../hooks/useThemedStyles';
+import { AppPressable } from './AppPressable';
+import { createStyles } from './styles/ToggleSwitch.styles';
+
+const THUMB_OFFSET = 18;
+const DURATION_MS = 150;
+
+interface ToggleSwitchProps {
+  /** The accessible name. */
+  label: string;
+  value: boolean;
+  onChange: (value: boolean) => void;
+  isDisabled?: boolean;
+}
+
+export function ToggleSwitch({
+  label,
+  value,
+  onChange,
+  isDisabled = false,
+}: ToggleSwitchProps): ReactElement {
+  const styles = useThemedStyles(createStyles);
+  const offset = value ? THUMB_OFFSET : 0;
+  const thumbStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: withTiming(offset, { duration: DURATION_MS }) }],
+  }));
+  return (
+    <AppPressable
+      role="switch"
+      aria-label={label}
+      aria-checked={value}
+      disabled={isDisabled}
+      onPress={() => onChange(!value)}
+      style={[styles.touchTarget, isDisabled && styles.disabled]}
+    >
+      <View style={[styles.track, value && styles.checkedTrack]}>
+        <Animated.View style={[styles.thumb, thumbStyle]} />
+      </View>
+    </AppPressable>
+  );
+}

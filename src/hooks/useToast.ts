@@ -1,0 +1,19 @@
+import { createContext, useContext } from 'react';
+
+export interface ToastAction {
+  label: string;
+  onPress: () => void;
+}
+
+type ShowToast = (message: string, action?: ToastAction) => void;
+
+export const ToastContext = createContext<ShowToast | null>(null);
+
+/** Returns a stable function that shows a toast in place of the current one. */
+export function useToast(): ShowToast {
+  const showToast = useContext(ToastContext);
+  if (showToast === null) {
+    throw new Error('useToast requires a ToastHost ancestor');
+  }
+  return showToast;
+}
