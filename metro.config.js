@@ -1,3 +1,10 @@
-const { getDefaultConfig } = require('@react-native/metro-config');
+const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
-module.exports = getDefaultConfig(__dirname);
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  // Playwright deletes directories here, which crashes Metro's file watcher.
+  resolver: { blockList: [/\/test-results(\/|$)/] },
+  // The default is an absolute path, which gives each clone its own cache keys.
+  transformer: {
+    asyncRequireModulePath: 'metro-runtime/src/modules/asyncRequire',
+  },
+});
