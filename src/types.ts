@@ -9,6 +9,8 @@ export interface PropertyRef {
 }
 
 export interface Property extends PropertyRef {
+  /** The name that users see, such as `example.com/blog`. */
+  name: string;
   permissionLevel: PermissionLevel;
 }
 
