@@ -1,0 +1,26 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { TabStack } from './TabStack';
+import type { MainTabParamList } from './types';
+
+const Tabs = createBottomTabNavigator<MainTabParamList>();
+
+const TAB_NAMES = [
+  'Dashboard',
+  'Queries',
+  'Index',
+  'Tools',
+  'Settings',
+] as const;
+
+export function MainTabs(): ReactElement {
+  return (
+    <Tabs.Navigator screenOptions={{ headerShown: false }}>
+      {TAB_NAMES.map(name => (
+        <Tabs.Screen key={name} name={`${name}Tab`} options={{ title: name }}>
+          {() => <TabStack rootRouteName={name} />}
+        </Tabs.Screen>
+      ))}
+    </Tabs.Navigator>
+  );
+}

@@ -1,0 +1,29 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import type { TabStackParamList } from './types';
+import { useStackOptions } from './useStackOptions';
+
+const Stack = createNativeStackNavigator<TabStackParamList>();
+
+interface TabStackProps {
+  rootRouteName: keyof TabStackParamList;
+}
+
+function BlankScreen(): null {
+  return null;
+}
+
+export function TabStack({ rootRouteName }: TabStackProps): ReactElement {
+  return (
+    <Stack.Navigator
+      initialRouteName={rootRouteName}
+      screenOptions={useStackOptions()}
+    >
+      <Stack.Screen name="Dashboard" component={BlankScreen} />
+      <Stack.Screen name="Queries" component={BlankScreen} />
+      <Stack.Screen name="Index" component={BlankScreen} />
+      <Stack.Screen name="Tools" component={BlankScreen} />
+      <Stack.Screen name="Settings" component={BlankScreen} />
+    </Stack.Navigator>
+  );
+}

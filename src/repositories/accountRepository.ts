@@ -1,0 +1,89 @@
+import { isAnyOf } from '@reduxjs/toolkit';
+import { z } from 'zod';
+import { RENEW_LINK_REQUEST } from '../api/apiClient';
+import { baseApi } from '../api/baseApi';
+import { isKeyOfAccount } from '../services/account';
+import { accountRemoved, selectAccounts } from '../store/accountsSlice';
+import type { AppThunk, StartListening, ThunkContext } from '../store/appStore';
+import { appOpened, connectionRestored } from '../store/deviceSlice';
+import { removalCompleted } from '../store/pendingRemovalsSlice';
+import { isRecordOfAccount } from '../store/recordKeys';
+
+async function deleteLocalData(
+  { credentials, responseCache, userRecords }: ThunkContext,
+  accountId: string,
+): Promise<void> {
+  const recordKeys = await userRecords.listKeys();
+  await Promise.all([
+    credentials.removeTokens(accountId),
+    responseCache.removeEntries(key => isKeyOfAccount(key, accountId)),
+    // These include unreadable records, which the store does not hold.
+    ...recordKeys
+      .filter(key => isRecordOfAccount(key, accountId))
+      .map(userRecords.removeRecord),
+  ]);
+}
+
+async function deleteDeviceLink(
+  { apiClient, credentials }: ThunkContext,
+  accountId: string,
+): Promise<void> {
+  // A phone restored from a backup has no secret, and therefore no link.
+  if ((await credentials.readDeviceSecret()) !== null) {
+    await apiClient.send(
+      {
+        method: 'DELETE',
+        path: `/device/links/${encodeURIComponent(accountId)}`,
+      },
+      z.null(),
+    );
+  }
+}
+
+/**
+ * Disconnects the account at once, then deletes its data here and on the
+ * server. Never rejects: a failed deletion stays pending and is retried.
+ */
+export function removeAccount(accountId: string): AppThunk {
+  return async (dispatch, _getState, context) => {
+    dispatch(accountRemoved(accountId));
+    const results = await Promise.allSettled([
+      deleteLocalData(context, accountId),
+      deleteDeviceLink(context, accountId),
+    ]);
+    if (results.every(result => result.status === 'fulfilled')) {
+      dispatch(removalCompleted(accountId));
+    }
+  };
+}
+
+export function registerAccountEffects(startListening: StartListening): void {
+  startListening({
+    actionCreator: accountRemoved,
+    effect({ payload: accountId }, { dispatch, getOriginalState }) {
+      if (accountId in getOriginalState().accounts) {
+        dispatch(baseApi.util.resetApiState());
+      }
+    },
+  });
+
+  startListening({
+    matcher: isAnyOf(appOpened, connectionRestored),
+    effect(_action, { dispatch, getState }) {
+      getState().pendingRemovals.forEach(accountId =>
+        dispatch(removeAccount(accountId)),
+      );
+    },
+  });
+
+  startListening({
+    actionCreator: appOpened,
+    async effect(_action, { getState, extra: { apiClient } }) {
+      await Promise.allSettled(
+        selectAccounts(getState()).map(({ id }) =>
+          apiClient.send({ ...RENEW_LINK_REQUEST, accountId: id }, z.null()),
+        ),
+      );
+    },
+  });
+}

@@ -1,0 +1,23 @@
+import { isAnyOf } from '@reduxjs/toolkit';
+import { baseApi } from '../api/baseApi';
+import { accountConnected } from '../store/accountsSlice';
+import type { StartListening } from '../store/appStore';
+import { appOpened, connectionRestored } from '../store/deviceSlice';
+import { registerAccountEffects } from './accountRepository';
+import { registerCacheEffects } from './cacheRepository';
+
+/** Fetches the queries of mounted screens again when new data may be available. */
+function registerRefetchEffects(startListening: StartListening): void {
+  startListening({
+    matcher: isAnyOf(appOpened, connectionRestored, accountConnected),
+    effect(_action, { dispatch }) {
+      dispatch(baseApi.internalActions.onFocus());
+    },
+  });
+}
+
+export function registerEffects(startListening: StartListening): void {
+  registerAccountEffects(startListening);
+  registerCacheEffects(startListening);
+  registerRefetchEffects(startListening);
+}

@@ -1,0 +1,35 @@
+import { baseApi } from '../api/baseApi';
+import { zPropertyList } from '../api/generated/zod.gen';
+import type { AppThunk } from '../store/appStore';
+import { propertiesFetched } from '../store/propertiesSlice';
+import type { AccountArgs } from './cacheRepository';
+import { runQueryThunk } from './queryThunk';
+
+function fetchProperties(accountId: string): AppThunk<Promise<null>> {
+  return async (dispatch, _getState, { apiClient, dependencies }) => {
+    const list = await apiClient.send(
+      { accountId, path: '/properties' },
+      zPropertyList,
+    );
+    dispatch(
+      propertiesFetched({
+        ...list,
+        accountId,
+        fetchedAt: dependencies.clock.getTime(),
+      }),
+    );
+    return null;
+  };
+}
+
+export const propertyRepository = baseApi.injectEndpoints({
+  endpoints: build => ({
+    /** Updates the properties slice. */
+    refreshProperties: build.query<null, AccountArgs>({
+      queryFn: ({ accountId }, { dispatch }) =>
+        runQueryThunk(dispatch, fetchProperties(accountId)),
+    }),
+  }),
+});
+
+export const { useRefreshPropertiesQuery } = propertyRepository;

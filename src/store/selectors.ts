@@ -1,0 +1,13 @@
+import { isProActive } from '../services/entitlement';
+import type { Property } from '../types';
+import { selectProperty } from './propertiesSlice';
+import type { RootState } from './slices';
+
+/** Undefined when none was chosen, or Google no longer lists the chosen one. */
+export function selectActiveProperty(state: RootState): Property | undefined {
+  return selectProperty(state, state.settings.activeProperty);
+}
+
+export function selectIsPro(state: RootState): boolean {
+  return isProActive(state.billing.entitlement, state.device.currentTime);
+}

@@ -1,0 +1,41 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { z } from 'zod';
+import type { PropertyRef } from '../types';
+import { accountRemoved } from './accountsSlice';
+
+const zPropertyRef = z.object({ accountId: z.string(), siteUrl: z.string() });
+
+export const zSettings = z.object({
+  activeProperty: zPropertyRef.nullable(),
+  appearance: z.enum(['system', 'light', 'dark']),
+});
+
+type Settings = z.infer<typeof zSettings>;
+export type Appearance = Settings['appearance'];
+
+const initialState: Settings = { activeProperty: null, appearance: 'system' };
+
+export const settingsSlice = createSlice({
+  name: 'settings',
+  initialState,
+  reducers: {
+    propertyActivated(
+      settings,
+      { payload: { accountId, siteUrl } }: PayloadAction<PropertyRef>,
+    ) {
+      settings.activeProperty = { accountId, siteUrl };
+    },
+    appearanceChosen(settings, { payload }: PayloadAction<Appearance>) {
+      settings.appearance = payload;
+    },
+  },
+  extraReducers: builder => {
+    builder.addCase(accountRemoved, (settings, { payload: accountId }) => {
+      if (settings.activeProperty?.accountId === accountId) {
+        settings.activeProperty = null;
+      }
+    });
+  },
+});
+
+export const { propertyActivated, appearanceChosen } = settingsSlice.actions;

@@ -1,0 +1,45 @@
+import { combineSlices } from '@reduxjs/toolkit';
+import { z } from 'zod';
+import { baseApi } from '../api/baseApi';
+import { zGoogleAccount } from '../services/account';
+import { accountsSlice } from './accountsSlice';
+import { billingSlice, zBillingState } from './billingSlice';
+import { deviceSlice } from './deviceSlice';
+import { navigationSlice } from './navigationSlice';
+import { pendingRemovalsSlice } from './pendingRemovalsSlice';
+import { propertiesSlice, zStoredPropertyList } from './propertiesSlice';
+import { settingsSlice, zSettings } from './settingsSlice';
+import { storageSlice } from './storageSlice';
+
+export const reduceSlices = combineSlices(
+  baseApi,
+  accountsSlice,
+  billingSlice,
+  deviceSlice,
+  navigationSlice,
+  pendingRemovalsSlice,
+  propertiesSlice,
+  settingsSlice,
+  storageSlice,
+);
+
+export type RootState = ReturnType<typeof reduceSlices>;
+
+/** Slices that are stored whole, one record each. */
+export const zDeviceSlices = z.object({
+  billing: zBillingState,
+  pendingRemovals: z.array(z.string()),
+  settings: zSettings,
+});
+
+/**
+ * Slices that are stored as one record per entry. Each key is an account id or
+ * comes from `createAccountKey`, so removing the account deletes the entry.
+ */
+export const zAccountSlices = z.object({
+  accounts: z.record(z.string(), zGoogleAccount),
+  properties: z.record(z.string(), zStoredPropertyList),
+});
+
+export const deviceSliceNames = zDeviceSlices.keyof().options;
+export const accountSliceNames = zAccountSlices.keyof().options;

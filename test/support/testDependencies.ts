@@ -1,0 +1,41 @@
+import type { AppDependencies } from '../../src/platform/AppDependencies';
+import type { SystemBrowser } from '../../src/platform/SystemBrowser';
+import { createFakeBilling } from '../fakes/fakeBilling';
+import { createFakeClock, createFakeNetwork } from '../fakes/fakeDevice';
+import { createFakeServer } from '../fakes/fakeServer';
+import {
+  createFakeKeyValueStorage,
+  createFakeSecureStorage,
+} from '../fakes/fakeStorage';
+
+/** A phone and its server. A second runtime on the same object is a restart. */
+export function createTestDependencies() {
+  const clock = createFakeClock();
+  const network = createFakeNetwork();
+  const server = createFakeServer(network);
+  const browser: jest.Mocked<SystemBrowser> = {
+    authorize: jest
+      .fn()
+      .mockResolvedValue({ code: 'code-1', codeVerifier: 'verifier-1' }),
+    openUrl: jest.fn().mockResolvedValue(undefined),
+  };
+  const dependencies = {
+    apiBaseUrl: 'https://api.rankline.test',
+    fetch: server.fetch,
+    clock,
+    locale: 'en-US',
+    secureStorage: createFakeSecureStorage(),
+    userStorage: createFakeKeyValueStorage(),
+    cacheStorage: createFakeKeyValueStorage(),
+    browser,
+    network,
+    billing: createFakeBilling(clock),
+    haptics: { playSelectionTick: jest.fn() },
+    splashScreen: { hide: jest.fn() },
+    views: { GradientFill: () => null, StaticPage: jest.fn(() => null) },
+    screenPresentation: 'card',
+  } satisfies AppDependencies;
+  return { ...dependencies, server };
+}
+
+export type TestDependencies = ReturnType<typeof createTestDependencies>;
