@@ -1,0 +1,153 @@
+import { createRandom } from '../random';
+
+/**
+ * The traffic of one combination of dimension values. Each metric is a
+ * closed-form, integer running total, so any range costs two evaluations and
+ * adjacent ranges add up exactly. Impressions are a function of the day; clicks
+ * and the position sum are functions of the impression count.
+ */
+export interface Series {
+  /** Null for anonymized queries. */
+  query: string | null;
+  page: string;
+  country: string;
+  device: string;
+  searchAppearance: string | null;
+  /** False for a page that ranks below another of the site's pages. */
+  isTopResult: boolean;
+  /** Impressions per unit of the site's search volume. */
+  rate: number;
+  /** In [0, 1); staggers the rounding of small series. */
+  phase: number;
+  noiseOffset: number;
+  /** The series has impressions on day indexes in [startIndex, endIndex). */
+  startIndex: number;
+  endIndex: number;
+  /** Position and CTR change linearly between these impression counts. */
+  transitionStart: number;
+  transitionEnd: number;
+  positionBefore: number;
+  positionAfter: number;
+  ctrBefore: number;
+  ctrAfter: number;
+  /** Impressions beyond this count have position 1. */
+  firstPositionStart: number;
+  /** Replaces the clicks between two impression counts. */
+  clickOverride: { start: number; end: number; clicks: number } | null;
+}
+
+export const MAX_NOISE_OFFSET = 4096;
+
+const NOISE_LENGTH = 4 * MAX_NOISE_OFFSET;
+const NOISE_AMPLITUDE = 0.25;
+const MAX_DAY_JITTER = 0.25;
+
+const random = createRandom('noise');
+
+const DAY_JITTER = Float64Array.from({ length: NOISE_LENGTH }, () =>
+  random(0, MAX_DAY_JITTER),
+);
+
+/** Returns the running total of an autoregressive signal within [-1, 1]. */
+function createNoiseIntegral(): Float64Array {
+  let level = 0;
+  let total = 0;
+  return Float64Array.from({ length: NOISE_LENGTH }, () => {
+    level = 0.6 * level + random(-0.4, 0.4);
+    total += level;
+    return total;
+  });
+}
+
+const NOISE_INTEGRAL = createNoiseIntegral();
+
+function interpolate(values: Float64Array, index: number): number {
+  const lowerIndex = Math.floor(index);
+  const lower = values[lowerIndex] ?? 0;
+  return (
+    lower + ((values[lowerIndex + 1] ?? lower) - lower) * (index - lowerIndex)
+  );
+}
+
+function integrateNoise(
+  { rate, noiseOffset }: Series,
+  impressions: number,
+): number {
+  return (
+    NOISE_AMPLITUDE *
+    rate *
+    interpolate(NOISE_INTEGRAL, noiseOffset + impressions / rate)
+  );
+}
+
+/** Integrates a ramp that is 0 before the transition and 1 after it. */
+function integrateTransition(
+  { transitionStart, transitionEnd }: Series,
+  impressions: number,
+): number {
+  if (impressions <= transitionStart) {
+    return 0;
+  }
+  if (impressions >= transitionEnd) {
+    return impressions - (transitionStart + transitionEnd) / 2;
+  }
+  const elapsed = impressions - transitionStart;
+  return (elapsed * elapsed) / (2 * (transitionEnd - transitionStart));
+}
+
+/** Returns the impressions on all days before `dayIndex`. */
+export function countImpressions(
+  series: Series,
+  cumulativeVolume: Float64Array,
+  dayIndex: number,
+): number {
+  const { startIndex, endIndex, noiseOffset, rate, phase } = series;
+  const index = Math.min(Math.max(dayIndex, startIndex), endIndex);
+  const jitter = DAY_JITTER[noiseOffset + index] ?? 0;
+  return Math.floor(
+    rate * interpolate(cumulativeVolume, index + jitter) + phase,
+  );
+}
+
+function countModelClicks(series: Series, impressions: number): number {
+  const { ctrBefore, ctrAfter, phase } = series;
+  return Math.floor(
+    ctrBefore * impressions +
+      (ctrAfter - ctrBefore) * integrateTransition(series, impressions) -
+      Math.min(ctrBefore, ctrAfter) * integrateNoise(series, impressions) +
+      phase,
+  );
+}
+
+/** Returns the running total of clicks at a count of `impressions`. */
+export function countClicks(series: Series, impressions: number): number {
+  const total = countModelClicks(series, impressions);
+  if (
+    series.clickOverride === null ||
+    impressions <= series.clickOverride.start
+  ) {
+    return total;
+  }
+  const { start, end, clicks } = series.clickOverride;
+  const overlapEnd = Math.min(impressions, end);
+  const replacedClicks =
+    countModelClicks(series, overlapEnd) - countModelClicks(series, start);
+  return (
+    total -
+    replacedClicks +
+    Math.floor((clicks * (overlapEnd - start)) / (end - start))
+  );
+}
+
+/** Returns the running total of positions at a count of `impressions`. */
+export function sumPositions(series: Series, impressions: number): number {
+  const { positionBefore, positionAfter, firstPositionStart } = series;
+  const count = Math.min(impressions, firstPositionStart);
+  const modelSum = Math.floor(
+    positionBefore * count +
+      (positionAfter - positionBefore) * integrateTransition(series, count) +
+      (Math.min(positionBefore, positionAfter) - 1) *
+        integrateNoise(series, count),
+  );
+  return modelSum + (impressions - count);
+}
