@@ -1,6 +1,7 @@
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import type { Billing } from './Billing';
 import type { Clock, Haptics, NetworkStatus, SplashScreen } from './device';
+import type { HomeWidget } from './HomeWidget';
 import type { KeyValueStorage, SecureStorage } from './storage';
 import type { SystemBrowser } from './SystemBrowser';
 import type { PlatformViews } from './views';
@@ -23,6 +24,7 @@ export interface AppDependencies {
   billing: Billing;
   haptics: Haptics;
   splashScreen: SplashScreen;
+  homeWidget: HomeWidget;
   views: PlatformViews;
   /** How a stack navigator presents a pushed screen. */
   screenPresentation: NativeStackNavigationOptions['presentation'];

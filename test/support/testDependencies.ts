@@ -2,6 +2,7 @@ import type { AppDependencies } from '../../src/platform/AppDependencies';
 import type { SystemBrowser } from '../../src/platform/SystemBrowser';
 import { createFakeBilling } from '../fakes/fakeBilling';
 import { createFakeClock, createFakeNetwork } from '../fakes/fakeDevice';
+import { createFakeHomeWidget } from '../fakes/fakeHomeWidget';
 import { createFakeServer } from '../fakes/fakeServer';
 import {
   createFakeKeyValueStorage,
@@ -32,6 +33,7 @@ export function createTestDependencies() {
     billing: createFakeBilling(clock),
     haptics: { playSelectionTick: jest.fn() },
     splashScreen: { hide: jest.fn() },
+    homeWidget: createFakeHomeWidget(),
     views: { GradientFill: () => null, StaticPage: jest.fn(() => null) },
     screenPresentation: 'card',
   } satisfies AppDependencies;

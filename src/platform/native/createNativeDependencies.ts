@@ -1,0 +1,34 @@
+import type { AppDependencies } from '../AppDependencies';
+import { openDatabases } from './databases';
+import { haptics } from './haptics';
+import { createHomeWidget } from './homeWidget';
+import { createKeychainStorage } from './keychainStorage';
+import { NativeGradientFill } from './NativeGradientFill';
+import { NativeStaticPage } from './NativeStaticPage';
+import { createNetworkStatus } from './networkStatus';
+import { splashScreen } from './splashScreen';
+import { createSystemBrowser, type ServerAddresses } from './systemBrowser';
+import { unavailableBilling } from './unavailableBilling';
+
+export function createNativeDependencies(
+  addresses: ServerAddresses,
+): AppDependencies {
+  const { userStorage, cacheStorage, installStorage } = openDatabases();
+  return {
+    apiBaseUrl: addresses.apiBaseUrl,
+    fetch: (url, options) => fetch(url, options),
+    clock: { getTime: () => Date.now() },
+    locale: new Intl.DateTimeFormat().resolvedOptions().locale,
+    secureStorage: createKeychainStorage(installStorage),
+    userStorage,
+    cacheStorage,
+    browser: createSystemBrowser(addresses),
+    network: createNetworkStatus(),
+    billing: unavailableBilling,
+    haptics,
+    splashScreen,
+    homeWidget: createHomeWidget(installStorage),
+    views: { GradientFill: NativeGradientFill, StaticPage: NativeStaticPage },
+    screenPresentation: 'card',
+  };
+}
