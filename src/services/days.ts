@@ -14,6 +14,7 @@ import { parseISO } from 'date-fns/parseISO';
 export type Day = string;
 
 export const DAYS_PER_WEEK = 7;
+export const MONTHS_PER_YEAR = 12;
 
 const reportingDayFormat = new Intl.DateTimeFormat('en-US', {
   timeZone: 'America/Los_Angeles',
@@ -68,6 +69,13 @@ export function getMonthStart(day: Day): Day {
 
 export function getMonthEnd(day: Day): Day {
   return toDay(endOfMonth(parseISO(day)));
+}
+
+/** Returns the first day of each month. */
+export function listMonthsOfYear(year: number): Day[] {
+  return Array.from({ length: MONTHS_PER_YEAR }, (_, index) =>
+    shiftByMonths(`${year}-01-01`, index),
+  );
 }
 
 export function getEarlierDay(first: Day, second: Day): Day {

@@ -31,6 +31,8 @@ export const zPeriodChoice = z.object({
 /** What the user chose. It yields dates only together with a history. */
 export type PeriodChoice = z.infer<typeof zPeriodChoice>;
 
+export type RangeChoice = Pick<PeriodChoice, 'base' | 'stepCount'>;
+
 export const DEFAULT_PERIOD_CHOICE: PeriodChoice = {
   base: 'last28Days',
   stepCount: 0,
@@ -55,7 +57,7 @@ export interface ResolvedPeriods {
 }
 
 function getSteppedPeriod(
-  { base, stepCount }: PeriodChoice,
+  { base, stepCount }: RangeChoice,
   history: DailyHistory,
 ): ReportPeriod {
   const isPreset = typeof base === 'string';
@@ -72,7 +74,7 @@ function getSteppedPeriod(
  * A period that has no known day is returned unchanged.
  */
 export function resolvePeriod(
-  choice: PeriodChoice,
+  choice: RangeChoice,
   history: DailyHistory,
 ): ReportPeriod {
   const period = getSteppedPeriod(choice, history);

@@ -10,10 +10,13 @@ import {
 } from './days';
 import { getMonthPeriod, getTrailingPeriod } from './periods';
 
-export const zPeriodPreset = z.enum([
+export const TRAILING_PRESETS = [
   'last7Days',
   'last28Days',
   'last90Days',
+] as const;
+
+export const CALENDAR_PRESETS = [
   'latestDay',
   'lastWeek',
   'thisMonth',
@@ -21,7 +24,11 @@ export const zPeriodPreset = z.enum([
   'yearToDate',
   'last12Months',
   'allTime',
-]);
+] as const;
+
+export const ALL_PRESETS = [...TRAILING_PRESETS, ...CALENDAR_PRESETS];
+
+export const zPeriodPreset = z.enum(ALL_PRESETS);
 
 export type PeriodPreset = z.infer<typeof zPeriodPreset>;
 

@@ -2,16 +2,18 @@ import type { ReportPeriod } from '../types';
 import {
   type Day,
   getDayOffset,
+  getEarlierDay,
+  getLaterDay,
   getMonthEnd,
   getMonthOffset,
   getMonthStart,
+  MONTHS_PER_YEAR,
   shiftByDays,
   shiftByMonths,
 } from './days';
 
 /** 52 weeks, so that weekdays align. */
 const LAST_YEAR_OFFSET_DAYS = 364;
-const MONTHS_PER_YEAR = 12;
 
 export function countDays({ startDate, endDate }: ReportPeriod): number {
   return getDayOffset(startDate, endDate) + 1;
@@ -24,6 +26,11 @@ export function countMonths({ startDate, endDate }: ReportPeriod): number {
 
 export function containsDay(period: ReportPeriod, day: Day): boolean {
   return period.startDate <= day && day <= period.endDate;
+}
+
+/** Returns the day of `period` that is nearest to `day`. */
+export function clampDay(day: Day, period: ReportPeriod): Day {
+  return getLaterDay(period.startDate, getEarlierDay(day, period.endDate));
 }
 
 export function hasOverlap(first: ReportPeriod, second: ReportPeriod): boolean {

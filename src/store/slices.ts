@@ -5,9 +5,11 @@ import { zGoogleAccount } from '../services/account';
 import { accountsSlice } from './accountsSlice';
 import { billingSlice, zBillingState } from './billingSlice';
 import { deviceSlice } from './deviceSlice';
+import { historySlice, zStoredHistory } from './historySlice';
 import { navigationSlice } from './navigationSlice';
 import { pendingRemovalsSlice } from './pendingRemovalsSlice';
 import { propertiesSlice, zStoredPropertyList } from './propertiesSlice';
+import { reportOptionsSlice, zReportOptions } from './reportOptionsSlice';
 import { settingsSlice, zSettings } from './settingsSlice';
 import { storageSlice } from './storageSlice';
 
@@ -16,9 +18,11 @@ export const reduceSlices = combineSlices(
   accountsSlice,
   billingSlice,
   deviceSlice,
+  historySlice,
   navigationSlice,
   pendingRemovalsSlice,
   propertiesSlice,
+  reportOptionsSlice,
   settingsSlice,
   storageSlice,
 );
@@ -29,6 +33,7 @@ export type RootState = ReturnType<typeof reduceSlices>;
 export const zDeviceSlices = z.object({
   billing: zBillingState,
   pendingRemovals: z.array(z.string()),
+  reportOptions: zReportOptions,
   settings: zSettings,
 });
 
@@ -38,6 +43,7 @@ export const zDeviceSlices = z.object({
  */
 export const zAccountSlices = z.object({
   accounts: z.record(z.string(), zGoogleAccount),
+  history: z.record(z.string(), zStoredHistory),
   properties: z.record(z.string(), zStoredPropertyList),
 });
 

@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useDependencies } from '../hooks/useDependencies';
+import { useThemedStyles } from '../hooks/useThemedStyles';
+import { useToday } from '../hooks/useToday';
+import type { ChartSeries } from '../services/chartSeries';
+import { describePoint } from '../services/chartText';
+import { AppText } from './AppText';
+import { MetricLabel } from './MetricLabel';
+import { createStyles } from './styles/ChartReadout.styles';
+
+interface ChartReadoutProps {
+  series: ChartSeries;
+  index: number;
+}
+
+export function ChartReadout({
+  series,
+  index,
+}: ChartReadoutProps): ReactElement | null {
+  const styles = useThemedStyles(createStyles);
+  const { locale } = useDependencies();
+  const point = describePoint(series, index, locale, useToday());
+  if (point === undefined) {
+    return null;
+  }
+  const { dateText, valueText, note, comparisonText } = point;
+  return (
+    <View style={styles.readout}>
+      <View style={styles.row}>
+        <AppText
+          size="label"
+          weight="semibold"
+          numberOfLines={1}
+          style={styles.shrinking}
+        >
+          {dateText}
+        </AppText>
+        <MetricLabel metric={series.metric}>
+          <AppText size="item" weight="bold" isTabular>
+            {valueText}
+          </AppText>
+        </MetricLabel>
+      </View>
+      {(note || comparisonText) && (
+        <View style={styles.row}>
+          <AppText size="caption" color="warning">
+            {note}
+          </AppText>
+          <AppText
+            size="caption"
+            color="secondary"
+            numberOfLines={1}
+            style={styles.shrinking}
+          >
+            {comparisonText}
+          </AppText>
+        </View>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,90 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useDependencies } from '../hooks/useDependencies';
+import { useThemedStyles } from '../hooks/useThemedStyles';
+import { listCalendarWeeks } from '../services/calendarGrid';
+import { formatDay } from '../services/dayFormat';
+import type { Day } from '../services/days';
+import { clampDay, containsDay, getMonthPeriod } from '../services/periods';
+import type { ReportPeriod } from '../types';
+import { AppText } from './AppText';
+import { DayButton } from './DayButton';
+import { createStyles } from './styles/DayGrid.styles';
+
+export interface DayGridProps {
+  /** Any day of the month to show. */
+  visibleDay: Day;
+  /** Days outside it are disabled. */
+  available: ReportPeriod;
+  latestFinalDate: Day;
+  range: ReportPeriod | undefined;
+  compareRange: ReportPeriod | undefined;
+  onDayPress: (day: Day) => void;
+}
+
+export function DayGrid({
+  visibleDay,
+  available,
+  latestFinalDate,
+  range,
+  compareRange,
+  onDayPress,
+}: DayGridProps): ReactElement {
+  const styles = useThemedStyles(createStyles);
+  const { locale } = useDependencies();
+  const month = getMonthPeriod(visibleDay);
+  const weeks = listCalendarWeeks(visibleDay, locale);
+  const hasUnfinishedDays =
+    clampDay(month.endDate, available) > latestFinalDate;
+
+  function renderDay(day: Day): ReactElement {
+    if (!containsDay(month, day)) {
+      return <View key={day} style={styles.blank} />;
+    }
+    const isAvailable = containsDay(available, day);
+    const selection = [range, compareRange].find(
+      period => period && containsDay(period, day),
+    );
+    return (
+      <DayButton
+        key={day}
+        day={day}
+        selection={selection}
+        isComparison={selection !== range}
+        isDisabled={!isAvailable}
+        isUnfinished={isAvailable && day > latestFinalDate}
+        onPress={() => onDayPress(day)}
+      />
+    );
+  }
+
+  return (
+    <View>
+      <View aria-hidden style={styles.row}>
+        {weeks[0]?.map(day => (
+          <AppText
+            key={day}
+            size="caption"
+            color="secondary"
+            style={styles.weekday}
+          >
+            {formatDay(day, locale, 'weekdayInitial')}
+          </AppText>
+        ))}
+      </View>
+      {weeks.map(week => (
+        <View key={week[0]} style={styles.row}>
+          {week.map(renderDay)}
+        </View>
+      ))}
+      {hasUnfinishedDays && (
+        <View style={styles.legend}>
+          <View style={styles.legendDot} />
+          <AppText size="caption" color="secondary">
+            Still counting
+          </AppText>
+        </View>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,10 @@
+import { formatPeriod } from '../services/dayFormat';
+import type { ReportPeriod } from '../types';
+import { useDependencies } from './useDependencies';
+import { useToday } from './useToday';
+
+export function usePeriodFormatter(): (period: ReportPeriod) => string {
+  const { locale } = useDependencies();
+  const today = useToday();
+  return period => formatPeriod(period, locale, today);
+}

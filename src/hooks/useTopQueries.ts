@@ -1,0 +1,30 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import {
+  useGetTopQueriesQuery,
+  zPerformanceReport,
+} from '../repositories/performanceRepository';
+import type { ReportScope } from '../services/reportScope';
+import { getSupportedDimensions } from '../services/searchTypes';
+import type { PerformanceReport, Resource } from '../types';
+import { useCachedResult } from './useCachedResult';
+
+/** Undefined without a `scope`, and for a search type that has no queries. */
+export function useTopQueries(
+  scope: ReportScope | undefined,
+): Resource<PerformanceReport> | undefined {
+  const hasQueries =
+    scope !== undefined &&
+    getSupportedDimensions(scope.searchType).includes('query');
+  const query = useGetTopQueriesQuery(
+    hasQueries
+      ? {
+          accountId: scope.accountId,
+          siteUrl: scope.siteUrl,
+          searchType: scope.searchType,
+          range: scope.range,
+        }
+      : skipToken,
+  );
+  const resource = useCachedResult(query, zPerformanceReport);
+  return hasQueries ? resource : undefined;
+}
