@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import type { AppRuntime } from './src/appRuntime';
 import { AppProviders } from './src/components/AppProviders';
+import { RecoveryView } from './src/components/RecoveryView';
 import { RootNavigator } from './src/navigation/RootNavigator';
 
 interface AppProps {
@@ -10,7 +12,9 @@ interface AppProps {
 export function App({ runtime }: AppProps): ReactElement {
   return (
     <AppProviders runtime={runtime}>
-      <RootNavigator />
+      <ErrorBoundary FallbackComponent={RecoveryView}>
+        <RootNavigator />
+      </ErrorBoundary>
     </AppProviders>
   );
 }

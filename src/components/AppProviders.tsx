@@ -1,10 +1,9 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { PaperProvider } from 'react-native-paper';
 import { Provider as StoreProvider } from 'react-redux';
 import type { AppRuntime } from '../appRuntime';
-import { ThemeContext } from '../hooks/useAppTheme';
 import { DependenciesContext } from '../hooks/useDependencies';
+import { ThemeProvider } from './ThemeProvider';
 import { useAppProvidersViewModel } from './viewmodel/useAppProvidersViewModel';
 
 interface AppProvidersProps extends PropsWithChildren {
@@ -17,12 +16,9 @@ function ViewProviders({ children }: PropsWithChildren): ReactElement | null {
     return null;
   }
   return (
-    <ThemeContext value={theme}>
-      <GestureHandlerRootView>
-        {/* PaperProvider adds a SafeAreaProvider unless one is above it. */}
-        <PaperProvider>{children}</PaperProvider>
-      </GestureHandlerRootView>
-    </ThemeContext>
+    <GestureHandlerRootView>
+      <ThemeProvider theme={theme}>{children}</ThemeProvider>
+    </GestureHandlerRootView>
   );
 }
 

@@ -3,7 +3,7 @@ import { useContext } from 'react';
 import { RefreshControl, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppTheme } from './useAppTheme';
-import { usePendingAction } from './usePendingAction';
+import { useAsyncAction } from './useAsyncAction';
 
 type ScrollProps = Pick<
   ScrollViewProps,
@@ -25,7 +25,7 @@ export function useScrollProps(
 ): ScrollProps {
   const { colors, spacing, tones } = useAppTheme();
   const bottomInset = useBottomInset();
-  const { isPending, runAction } = usePendingAction(onRefresh);
+  const refresh = useAsyncAction(async () => onRefresh?.());
   return {
     contentContainerStyle: {
       paddingHorizontal: spacing.lg,
@@ -36,8 +36,8 @@ export function useScrollProps(
     keyboardShouldPersistTaps: 'handled',
     refreshControl: onRefresh && (
       <RefreshControl
-        refreshing={isPending}
-        onRefresh={runAction}
+        refreshing={refresh.isPending}
+        onRefresh={refresh.run}
         colors={[tones.accent.text]}
         tintColor={colors.textSecondary}
         progressBackgroundColor={colors.surface}

@@ -1,4 +1,6 @@
-import { createContext, useContext } from 'react';
+import { createContext, useContext, useEffect } from 'react';
+import { describeFailure } from '../services/failure';
+import type { Failure } from '../types';
 
 export interface ToastAction {
   label: string;
@@ -16,4 +18,14 @@ export function useToast(): ShowToast {
     throw new Error('useToast requires a ToastHost ancestor');
   }
   return showToast;
+}
+
+/** Shows each new `failure` of an AsyncAction as a toast. */
+export function useFailureToast(failure: Failure | undefined): void {
+  const showToast = useToast();
+  useEffect(() => {
+    if (failure !== undefined) {
+      showToast(describeFailure(failure));
+    }
+  }, [failure, showToast]);
 }

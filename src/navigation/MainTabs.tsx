@@ -1,5 +1,9 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import {
+  type BottomTabBarProps,
+  createBottomTabNavigator,
+} from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { TabBar } from './TabBar';
 import { TabStack } from './TabStack';
 import type { MainTabParamList } from './types';
 
@@ -13,9 +17,16 @@ const TAB_NAMES = [
   'Settings',
 ] as const;
 
+function renderTabBar(props: BottomTabBarProps): ReactElement {
+  return <TabBar {...props} />;
+}
+
 export function MainTabs(): ReactElement {
   return (
-    <Tabs.Navigator screenOptions={{ headerShown: false }}>
+    <Tabs.Navigator
+      tabBar={renderTabBar}
+      screenOptions={{ headerShown: false }}
+    >
       {TAB_NAMES.map(name => (
         <Tabs.Screen key={name} name={`${name}Tab`} options={{ title: name }}>
           {() => <TabStack rootRouteName={name} />}

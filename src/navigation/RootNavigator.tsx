@@ -1,12 +1,15 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { OverlayHost } from '../components/OverlayHost';
+import { StorageNotice } from '../components/StorageNotice';
 import { ActivePropertyContext } from '../hooks/useActiveProperty';
 import { useAppLifecycle } from '../hooks/useAppLifecycle';
 import { useDependencies } from '../hooks/useDependencies';
 import { WelcomeScreen } from '../screens/Welcome/WelcomeScreen';
 import { MainTabs } from './MainTabs';
 import type { RootStackParamList } from './types';
+import { useNavigationTheme } from './useNavigationTheme';
 import { useStackOptions } from './useStackOptions';
 import { useRootViewModel } from './viewmodel/useRootViewModel';
 
@@ -16,21 +19,25 @@ export function RootNavigator(): ReactElement {
   const { hasAccount, activeProperty, navigationKey } = useRootViewModel();
   const { splashScreen } = useDependencies();
   const screenOptions = useStackOptions();
+  const theme = useNavigationTheme();
   useAppLifecycle();
 
   return (
     <ActivePropertyContext value={activeProperty}>
-      <NavigationContainer onReady={() => splashScreen.hide()}>
-        <Stack.Navigator screenOptions={screenOptions}>
-          <Stack.Group navigationKey={navigationKey}>
-            {!hasAccount && (
-              <Stack.Screen name="Welcome" component={WelcomeScreen} />
-            )}
-            {hasAccount && activeProperty && (
-              <Stack.Screen name="Main" component={MainTabs} />
-            )}
-          </Stack.Group>
-        </Stack.Navigator>
+      <NavigationContainer theme={theme} onReady={() => splashScreen.hide()}>
+        <OverlayHost>
+          <Stack.Navigator screenOptions={screenOptions}>
+            <Stack.Group navigationKey={navigationKey}>
+              {!hasAccount && (
+                <Stack.Screen name="Welcome" component={WelcomeScreen} />
+              )}
+              {hasAccount && activeProperty && (
+                <Stack.Screen name="Main" component={MainTabs} />
+              )}
+            </Stack.Group>
+          </Stack.Navigator>
+          <StorageNotice />
+        </OverlayHost>
       </NavigationContainer>
     </ActivePropertyContext>
   );

@@ -5,6 +5,7 @@ import type { ComponentType, PropsWithChildren } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import type { AppRuntime } from '../../src/appRuntime';
 import { AppProviders } from '../../src/components/AppProviders';
+import { OverlayHost } from '../../src/components/OverlayHost';
 import { ActivePropertyContext } from '../../src/hooks/useActiveProperty';
 import { selectActiveProperty } from '../../src/store/selectors';
 
@@ -46,13 +47,15 @@ export async function renderScreen(
             })
           }
         >
-          <Stack.Navigator screenOptions={{ headerShown: false }}>
-            <Stack.Screen
-              name="ScreenUnderTest"
-              component={Screen}
-              initialParams={params}
-            />
-          </Stack.Navigator>
+          <OverlayHost>
+            <Stack.Navigator screenOptions={{ headerShown: false }}>
+              <Stack.Screen
+                name="ScreenUnderTest"
+                component={Screen}
+                initialParams={params}
+              />
+            </Stack.Navigator>
+          </OverlayHost>
         </NavigationContainer>
       </ActivePropertyContext>
     </AppProviders>,

@@ -1,0 +1,99 @@
+import { fireEventAsync, screen } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
+import { AppButton } from '../../src/components/AppButton';
+import { AppText } from '../../src/components/AppText';
+import { ConfirmDialog } from '../../src/components/ConfirmDialog';
+import { OptionSheet } from '../../src/components/OptionSheet';
+import { useToast } from '../../src/hooks/useToast';
+import { renderScreen } from '../support/render';
+import { startRuntime } from '../support/testRuntime';
+
+const SORT_OPTIONS = [
+  { value: 'name', label: 'Name' },
+  { value: 'clicks', label: 'Clicks' },
+];
+
+afterEach(() => jest.restoreAllMocks());
+
+async function renderSheet() {
+  const handlers = { onSelect: jest.fn(), onClose: jest.fn() };
+  await renderScreen(await startRuntime(), () => (
+    <>
+      <AppText>Screen content</AppText>
+      <OptionSheet
+        isVisible
+        title="Sort by"
+        options={SORT_OPTIONS}
+        value="name"
+        {...handlers}
+      />
+    </>
+  ));
+  return handlers;
+}
+
+test('choosing an option reports its value and closes the sheet', async () => {
+  const { onSelect, onClose } = await renderSheet();
+
+  await fireEventAsync.press(
+    screen.getByRole('radio', { name: 'Clicks', checked: false }),
+  );
+
+  expect(onSelect).toHaveBeenCalledWith('clicks');
+  expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+test('an open sheet hides the screen from screen readers', async () => {
+  await renderSheet();
+
+  expect(screen.queryByText('Screen content')).toBeNull();
+});
+
+test('a press on the backdrop cancels a dialog', async () => {
+  const handlers = { onConfirm: jest.fn(), onCancel: jest.fn() };
+  await renderScreen(await startRuntime(), () => (
+    <ConfirmDialog
+      isVisible
+      title="Delete?"
+      message="This is permanent."
+      confirmLabel="Delete"
+      {...handlers}
+    />
+  ));
+
+  await fireEventAsync.press(screen.getByRole('button', { name: 'Dismiss' }));
+
+  expect(handlers.onCancel).toHaveBeenCalledTimes(1);
+  expect(handlers.onConfirm).not.toHaveBeenCalled();
+});
+
+test('the action of a toast runs and dismisses the toast', async () => {
+  const onPress = jest.fn();
+  function ToastButton() {
+    const showToast = useToast();
+    return (
+      <AppButton
+        label="Remove"
+        onPress={() => showToast('Removed', { label: 'Undo', onPress })}
+      />
+    );
+  }
+  await renderScreen(await startRuntime(), ToastButton);
+  await fireEventAsync.press(screen.getByRole('button', { name: 'Remove' }));
+
+  await fireEventAsync.press(screen.getByRole('button', { name: 'Undo' }));
+
+  expect(onPress).toHaveBeenCalledTimes(1);
+  expect(screen.queryByText('Removed')).toBeNull();
+});
+
+test('the Android back button closes the sheet instead of the screen', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  const { onClose } = await renderSheet();
+
+  const isHandled = addListener.mock.calls.some(([, listener]) => listener());
+
+  expect(isHandled).toBe(true);
+  expect(onClose).toHaveBeenCalledTimes(1);
+});
