@@ -55,6 +55,8 @@ require (
 	github.com/riverqueue/river/riverdriver v0.53.0 // indirect
 	github.com/riverqueue/river/rivershared v0.53.0 // indirect
 	github.com/riverqueue/river/rivertype v0.53.0 // indirect
+	github.com/segmentio/asm v1.2.1 // indirect
+	github.com/segmentio/encoding v0.5.4 // indirect
 	github.com/tidwall/gjson v1.20.0 // indirect
 	github.com/tidwall/match v1.2.0 // indirect
 	github.com/tidwall/pretty v1.2.1 // indirect

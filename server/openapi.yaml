@@ -5,6 +5,9 @@ info:
   description: |
     The contract between the Rankline app and its server. A day is a
     `YYYY-MM-DD` string in Google's reporting time zone, America/Los_Angeles.
+
+    An operation times out after 15 seconds and accepts a body of 1 MiB, unless
+    it sets `x-timeout-seconds` (0 for no timeout) or `x-max-body-bytes`.
 security:
   - accessToken: []
     accountId: []
@@ -25,12 +28,17 @@ paths:
       summary: Redirects the system browser to Google's consent page.
       security: []
       parameters:
-        - { name: state, in: query, required: true, schema: { type: string } }
+        - name: state
+          in: query
+          required: true
+          schema: { type: string }
+          x-oapi-codegen-extra-tags: { validate: 'required,max=512' }
         - name: code_challenge
           in: query
           required: true
           description: The S256 PKCE challenge.
           schema: { type: string }
+          x-oapi-codegen-extra-tags: { validate: len=43 }
         - name: scope
           in: query
           description: Space-separated scopes. The default is read-only access.
@@ -251,11 +259,16 @@ components:
       type: object
       required: [code, codeVerifier]
       properties:
-        code: { type: string }
-        codeVerifier: { type: string }
+        code:
+          type: string
+          x-oapi-codegen-extra-tags: { validate: 'required,max=2048' }
+        codeVerifier:
+          type: string
+          x-oapi-codegen-extra-tags: { validate: 'min=43,max=128' }
         deviceSecret:
           type: string
           description: The install's secret. Without one, the server issues it.
+          x-oapi-codegen-extra-tags: { validate: 'omitempty,min=26,max=128' }
         expectedAccountId:
           type: string
           description: Consent by any other account gives `account_mismatch`.
@@ -276,7 +289,9 @@ components:
       type: object
       required: [refreshToken]
       properties:
-        refreshToken: { type: string }
+        refreshToken:
+          type: string
+          x-oapi-codegen-extra-tags: { validate: 'required,max=2048' }
 
     TokenGrant:
       type: object
@@ -313,8 +328,14 @@ components:
       description: Both days are included.
       required: [startDate, endDate]
       properties:
-        startDate: { type: string, format: date }
-        endDate: { type: string, format: date }
+        startDate:
+          type: string
+          format: date
+          x-oapi-codegen-extra-tags: { validate: required }
+        endDate:
+          type: string
+          format: date
+          x-oapi-codegen-extra-tags: { validate: required }
 
     SearchType:
       type: string
@@ -393,17 +414,20 @@ components:
           description: Null when impressions is 0, and for Discover.
 
     PerformanceRow:
-      allOf:
-        - $ref: '#/components/schemas/Metrics'
-        - type: object
-          description: Has one key field for each requested dimension.
-          properties:
-            date: { type: string, format: date }
-            query: { type: string }
-            page: { type: string }
-            country: { type: string, description: Lower-case ISO alpha-3. }
-            device: { type: string, description: 'DESKTOP, MOBILE or TABLET.' }
-            comparison: { $ref: '#/components/schemas/Metrics' }
+      type: object
+      description: The fields of `Metrics`, and a key for each requested dimension.
+      required: [clicks, impressions, ctr, position]
+      properties:
+        date: { type: string, format: date }
+        query: { type: string }
+        page: { type: string }
+        country: { type: string, description: Lower-case ISO alpha-3. }
+        device: { type: string, description: 'DESKTOP, MOBILE or TABLET.' }
+        clicks: { type: integer }
+        impressions: { type: integer }
+        ctr: { type: number, format: double, nullable: true }
+        position: { type: number, format: double, nullable: true }
+        comparison: { $ref: '#/components/schemas/Metrics' }
 
     PerformanceReport:
       type: object

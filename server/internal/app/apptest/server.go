@@ -1,0 +1,127 @@
+// Package apptest runs the whole server in one test, on its own database and
+// with its own Google.
+package apptest
+
+import (
+	"context"
+	"fmt"
+	"log/slog"
+	"net"
+	"net/http"
+	"os"
+	"path/filepath"
+	"sync"
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"rankline/server/internal/app"
+	"rankline/server/internal/config"
+	"rankline/server/internal/google/googletest"
+	"rankline/server/internal/logging"
+	"rankline/server/internal/postgres"
+	"rankline/server/internal/postgres/postgrestest"
+)
+
+// Server is a running server.
+type Server struct {
+	URL      string
+	Google   *googletest.Server
+	Database *postgres.Database
+	// Stop shuts the server down before the test ends.
+	Stop func()
+
+	t           testing.TB
+	databaseURL string
+	logPath     string
+	transport   *http.Transport
+}
+
+// Option changes the settings or dependencies before the server starts.
+type Option func(settings *config.Config, dependencies *app.Dependencies)
+
+// StartServer starts a server that ends with the test. The test then fails if
+// a table holds a credential, or the log holds a credential, email or site address.
+func StartServer(t testing.TB, options ...Option) *Server {
+	t.Helper()
+	return startServer(t, postgrestest.CreateDatabase(t), googletest.StartServer(t), options)
+}
+
+// StartReplica starts another server on the database and Google of s.
+func (s *Server) StartReplica(options ...Option) *Server {
+	s.t.Helper()
+	return startServer(s.t, s.databaseURL, s.Google, options)
+}
+
+// ReadLog returns everything that the server has logged.
+func (s *Server) ReadLog() string {
+	s.t.Helper()
+	content, err := os.ReadFile(s.logPath)
+	require.NoError(s.t, err)
+	return string(content)
+}
+
+func startServer(t testing.TB, databaseURL string, google *googletest.Server, options []Option) *Server {
+	t.Helper()
+	listener, err := net.Listen("tcp", "127.0.0.1:0")
+	require.NoError(t, err)
+	server := &Server{
+		URL:         "http://" + listener.Addr().String(),
+		Google:      google,
+		Database:    postgrestest.OpenDatabase(t, databaseURL),
+		t:           t,
+		databaseURL: databaseURL,
+		logPath:     filepath.Join(t.TempDir(), "server.log"),
+		transport:   &http.Transport{DisableKeepAlives: true},
+	}
+	settings, dependencies := server.buildDefaults()
+	for _, applyOption := range options {
+		applyOption(&settings, &dependencies)
+	}
+	appServer, err := app.NewServer(t.Context(), settings, dependencies)
+	require.NoError(t, err)
+
+	ctx, cancel := context.WithCancel(context.Background())
+	result := make(chan error, 1)
+	go func() { result <- appServer.Serve(ctx, listener) }()
+	server.Stop = sync.OnceFunc(func() {
+		cancel()
+		assert.NoError(t, <-result)
+	})
+	t.Cleanup(func() {
+		server.Stop()
+		server.assertNoLeaks()
+		if t.Failed() {
+			t.Log(server.ReadLog())
+		}
+	})
+	return server
+}
+
+func (s *Server) buildDefaults() (config.Config, app.Dependencies) {
+	logFile, err := os.Create(s.logPath)
+	require.NoError(s.t, err)
+	s.t.Cleanup(func() { assert.NoError(s.t, logFile.Close()) })
+
+	settings := config.Config{
+		DatabaseURL:        s.databaseURL,
+		PublicURL:          s.URL,
+		GoogleClientID:     googletest.ClientID,
+		GoogleClientSecret: googletest.ClientSecret,
+	}
+	dependencies := app.NewDependencies(settings)
+	dependencies.Logger = logging.NewLogger(logFile, slog.LevelInfo)
+	dependencies.GoogleTransport = s.Google
+	return settings, dependencies
+}
+
+// assertNoLeaks relies on tests naming their sites and mailboxes with "example".
+func (s *Server) assertNoLeaks() {
+	log := s.ReadLog()
+	assert.NotContains(s.t, log, googletest.SecretMarker, "the log holds a credential")
+	assert.NotContains(s.t, log, "example", "the log holds an email or site address")
+	for table, rows := range postgrestest.DumpTables(s.t, s.Database) {
+		assert.NotContains(s.t, fmt.Sprint(rows), googletest.SecretMarker, "table %s holds a credential", table)
+	}
+}

@@ -1,0 +1,53 @@
+package app
+
+import (
+	"context"
+
+	"rankline/server/internal/account"
+	"rankline/server/internal/config"
+	"rankline/server/internal/google"
+	"rankline/server/internal/httpapi"
+	"rankline/server/internal/jobs"
+	"rankline/server/internal/postgres"
+)
+
+// wireFeatures builds each feature's service, registers its jobs and sets
+// s.Handler and s.backgroundTasks.
+func (s *Server) wireFeatures(ctx context.Context, settings config.Config, dependencies Dependencies) error {
+	googleClient, err := google.NewClient(ctx, google.Options{
+		Transport:    dependencies.GoogleTransport,
+		ClientID:     settings.GoogleClientID,
+		ClientSecret: settings.GoogleClientSecret,
+		CallbackURL:  settings.PublicURL + "/auth/callback",
+		ConsentURL:   dependencies.ConsentURL,
+	})
+	if err != nil {
+		return err
+	}
+	jobRunner, err := jobs.NewRunner(s.database.Pool, s.logger)
+	if err != nil {
+		return err
+	}
+	s.backgroundTasks = append(s.backgroundTasks, jobRunner.Run)
+
+	verifier := account.NewTokenVerifier(googleClient)
+	links := account.NewLinkService(postgres.NewLinkStore(s.database))
+	jobRunner.RegisterLinkExpiry(links)
+
+	handlers := &httpapi.Handlers{
+		GetAppRedirectURL: dependencies.GetAppRedirectURL,
+		Verifier:          verifier,
+		SignIn:            &account.SignInService{Authorizer: googleClient, Verifier: verifier, Links: links},
+		Links:             links,
+		Grants:            googleClient,
+		Properties:        googleClient,
+	}
+
+	s.Handler, err = httpapi.NewRouter(handlers, httpapi.Options{
+		Logger:         s.logger,
+		RateLimits:     dependencies.RateLimits,
+		TrustedProxies: settings.TrustedProxies,
+		AppLinks:       httpapi.AppLinks{AppleTeamID: settings.AppleTeamID, AndroidCertFingerprints: settings.AndroidCertFingerprints},
+	})
+	return err
+}

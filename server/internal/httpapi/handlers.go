@@ -1,0 +1,17 @@
+package httpapi
+
+import (
+	"rankline/server/internal/account"
+)
+
+// Handlers implements api.StrictServerInterface on the features' services.
+type Handlers struct {
+	// GetAppRedirectURL returns the app address that receives the consent with state.
+	GetAppRedirectURL func(state string) string
+
+	Verifier   *account.TokenVerifier
+	SignIn     *account.SignInService
+	Links      *account.LinkService
+	Grants     GrantRevoker
+	Properties PropertyLister
+}

@@ -1,0 +1,13 @@
+package httpapi
+
+import (
+	"context"
+
+	"rankline/server/internal/httpapi/api"
+)
+
+// GetHealth does not test PostgreSQL, because reports work without it. The
+// server accepts no request before its migrations have run.
+func (h *Handlers) GetHealth(context.Context, api.GetHealthRequestObject) (api.GetHealthResponseObject, error) {
+	return api.GetHealth200Response{}, nil
+}

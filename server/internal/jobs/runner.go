@@ -1,0 +1,90 @@
+// Package jobs runs queued and periodic work on River. Each feature has a file
+// with its arguments, its workers and a Register method.
+package jobs
+
+import (
+	"context"
+	"fmt"
+	"log/slog"
+	"time"
+
+	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgxpool"
+	"github.com/riverqueue/river"
+	"github.com/riverqueue/river/riverdriver/riverpgxv5"
+	"github.com/riverqueue/river/rivertype"
+	"github.com/robfig/cron/v3"
+
+	"rankline/server/internal/logging"
+)
+
+const (
+	defaultWorkerCount = 10
+	// softStopTimeout is how long a shutdown waits before it cancels running
+	// jobs, which then run again.
+	softStopTimeout = 5 * time.Second
+	// rescueDelay is when the job of a crashed replica runs again, unless its
+	// worker has a longer timeout.
+	rescueDelay       = 2 * time.Minute
+	finishedRetention = 24 * time.Hour
+)
+
+// Runner inserts and works jobs. Register every worker before calling Run.
+type Runner struct {
+	client  *river.Client[pgx.Tx]
+	workers *river.Workers
+}
+
+// NewRunner returns a runner that has River's default queue and no workers.
+func NewRunner(pool *pgxpool.Pool, logger *slog.Logger) (*Runner, error) {
+	workers := river.NewWorkers()
+	client, err := river.NewClient(riverpgxv5.New(pool), &river.Config{
+		Logger:                      logger,
+		Workers:                     workers,
+		Queues:                      map[string]river.QueueConfig{river.QueueDefault: {MaxWorkers: defaultWorkerCount}},
+		Middleware:                  []rivertype.Middleware{river.WorkerMiddlewareFunc(redactJobError)},
+		SoftStopTimeout:             softStopTimeout,
+		RescueStuckJobsAfter:        rescueDelay,
+		CancelledJobRetentionPeriod: finishedRetention,
+		CompletedJobRetentionPeriod: finishedRetention,
+		DiscardedJobRetentionPeriod: finishedRetention,
+	})
+	if err != nil {
+		return nil, fmt.Errorf("create River client: %w", err)
+	}
+	return &Runner{client: client, workers: workers}, nil
+}
+
+// Run works jobs until ctx ends and the running jobs have stopped.
+func (r *Runner) Run(ctx context.Context) error {
+	uncancelled := context.WithoutCancel(ctx)
+	if err := r.client.Start(uncancelled); err != nil {
+		return fmt.Errorf("start River client: %w", err)
+	}
+	<-ctx.Done()
+	return r.client.Stop(uncancelled)
+}
+
+// schedulePeriodicJob makes the leading replica insert args at each time that
+// cronExpression names. It panics if cronExpression is invalid.
+func (r *Runner) schedulePeriodicJob(cronExpression string, args river.JobArgs) {
+	schedule, err := cron.ParseStandard(cronExpression)
+	if err != nil {
+		panic(err)
+	}
+	buildJob := func() (river.JobArgs, *river.InsertOpts) { return args, nil }
+	r.client.PeriodicJobs().Add(river.NewPeriodicJob(schedule, buildJob, nil))
+}
+
+// redactJobError keeps users' data out of the errors that River stores.
+func redactJobError(ctx context.Context, _ *rivertype.JobRow, work func(context.Context) error) error {
+	if err := work(ctx); err != nil {
+		return redactedError{cause: err}
+	}
+	return nil
+}
+
+type redactedError struct{ cause error }
+
+func (e redactedError) Error() string { return logging.Redact(e.cause.Error()) }
+func (e redactedError) Unwrap() error { return e.cause }

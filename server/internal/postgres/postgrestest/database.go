@@ -1,0 +1,84 @@
+// Package postgrestest gives each test its own PostgreSQL database, on the
+// server that DATABASE_URL names.
+package postgrestest
+
+import (
+	"cmp"
+	"context"
+	"crypto/rand"
+	"net/url"
+	"os"
+	"strings"
+	"testing"
+
+	"github.com/jackc/pgx/v5"
+	"github.com/stretchr/testify/require"
+
+	"rankline/server/internal/postgres"
+)
+
+// CreateDatabase returns the URL of an empty database that ends with the test.
+func CreateDatabase(t testing.TB) string {
+	t.Helper()
+	name := "rankline_test_" + strings.ToLower(rand.Text())
+	executeOnServer(t, "CREATE DATABASE "+name)
+	t.Cleanup(func() { executeOnServer(t, "DROP DATABASE "+name+" WITH (FORCE)") })
+	return buildDatabaseURL(t, name)
+}
+
+// OpenDatabase migrates and opens databaseURL until the test ends.
+func OpenDatabase(t testing.TB, databaseURL string) *postgres.Database {
+	t.Helper()
+	database, err := postgres.Open(t.Context(), databaseURL)
+	require.NoError(t, err)
+	t.Cleanup(database.Close)
+	return database
+}
+
+// StartOutage closes database's connections and refuses new ones until
+// endOutage is called.
+func StartOutage(t testing.TB, database *postgres.Database) (endOutage func()) {
+	t.Helper()
+	name := database.Pool.Config().ConnConfig.Database
+	executeOnServer(t, "ALTER DATABASE "+name+" ALLOW_CONNECTIONS false")
+	executeOnServer(t, "SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity WHERE datname = $1", name)
+	database.Pool.Reset()
+	endOutage = func() { executeOnServer(t, "ALTER DATABASE "+name+" ALLOW_CONNECTIONS true") }
+	t.Cleanup(endOutage)
+	return endOutage
+}
+
+// DumpTables returns the rows of every table as text, keyed by table name.
+func DumpTables(t testing.TB, database *postgres.Database) map[string][]string {
+	t.Helper()
+	queryStrings := func(query string) []string {
+		rows, _ := database.Pool.Query(context.Background(), query)
+		values, err := pgx.CollectRows(rows, pgx.RowTo[string])
+		require.NoError(t, err)
+		return values
+	}
+	tables := map[string][]string{}
+	for _, name := range queryStrings("SELECT tablename FROM pg_tables WHERE schemaname = 'public'") {
+		tables[name] = queryStrings("SELECT to_jsonb(entire_row)::text FROM " + name + " AS entire_row")
+	}
+	return tables
+}
+
+func executeOnServer(t testing.TB, statement string, arguments ...any) {
+	t.Helper()
+	// t.Context is already cancelled when cleanup functions run.
+	ctx := context.Background()
+	connection, err := pgx.Connect(ctx, buildDatabaseURL(t, "postgres"))
+	require.NoError(t, err, "start PostgreSQL, or set DATABASE_URL to a server where the role may create databases")
+	defer connection.Close(ctx)
+	_, err = connection.Exec(ctx, statement, arguments...)
+	require.NoError(t, err)
+}
+
+func buildDatabaseURL(t testing.TB, name string) string {
+	t.Helper()
+	databaseURL, err := url.Parse(cmp.Or(os.Getenv("DATABASE_URL"), "postgres:///postgres"))
+	require.NoError(t, err)
+	databaseURL.Path = "/" + name
+	return databaseURL.String()
+}
