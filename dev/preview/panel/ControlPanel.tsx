@@ -1,0 +1,15 @@
+import type { ReactElement } from 'react';
+import { GoogleSection } from './GoogleSection';
+import { NetworkSection } from './NetworkSection';
+import { PlanSection } from './PlanSection';
+import type { SectionProps } from './SectionProps';
+
+export function ControlPanel({ preview }: SectionProps): ReactElement {
+  return (
+    <>
+      <PlanSection preview={preview} />
+      <NetworkSection preview={preview} />
+      <GoogleSection preview={preview} />
+    </>
+  );
+}

@@ -1,0 +1,5 @@
+import type { PreviewHandle } from '../previewHandle';
+
+export interface SectionProps {
+  preview: PreviewHandle;
+}

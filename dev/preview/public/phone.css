@@ -1,0 +1,138 @@
+@font-face {
+  font-family: Inter-Regular;
+  src: url(/fonts/Inter-Regular.ttf);
+}
+@font-face {
+  font-family: Inter-Medium;
+  src: url(/fonts/Inter-Medium.ttf);
+}
+@font-face {
+  font-family: Inter-SemiBold;
+  src: url(/fonts/Inter-SemiBold.ttf);
+}
+@font-face {
+  font-family: Inter-Bold;
+  src: url(/fonts/Inter-Bold.ttf);
+}
+@font-face {
+  font-family: MaterialDesignIcons;
+  src: url(/fonts/MaterialDesignIcons.ttf);
+}
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+}
+body {
+  overflow: hidden;
+  font-family: Inter-Regular, sans-serif;
+  -webkit-font-smoothing: antialiased;
+  text-rendering: geometricPrecision;
+}
+#root {
+  display: flex;
+  flex-direction: column;
+}
+
+/* A phone draws neither permanent scroll bars nor a ring around a text field. */
+* {
+  scrollbar-width: none;
+}
+input,
+textarea {
+  outline: none;
+}
+
+/* The filter yields black over a light background and white over a dark one. */
+.system-bar {
+  position: fixed;
+  z-index: 100000;
+  pointer-events: none;
+  backdrop-filter: grayscale(1) invert(1) contrast(100);
+}
+.system-bar.time {
+  top: 16px;
+  left: 32px;
+  mask: url(#status-time);
+}
+.system-bar.indicators {
+  top: 16px;
+  right: 26px;
+  mask: url(#status-indicators);
+}
+.system-bar.home {
+  bottom: 8px;
+  left: 33%;
+  width: 34%;
+  height: 5px;
+  border-radius: 3px;
+}
+
+.sheet {
+  width: 100%;
+  max-width: none;
+  height: calc(100% - 56px);
+  max-height: none;
+  margin: auto 0 0;
+  padding: 0;
+  border: 0;
+  border-radius: 20px 20px 0 0;
+  background: #fff;
+  color: #111827;
+  color-scheme: light;
+}
+.sheet[open] {
+  display: flex;
+  flex-direction: column;
+}
+.sheet::backdrop {
+  background: rgb(17 24 39 / 50%);
+}
+.sheet header {
+  display: grid;
+  grid-template-columns: 84px 1fr 84px;
+  align-items: center;
+  border-bottom: 1px solid #e5e7eb;
+  font: 15px Inter-SemiBold;
+  text-align: center;
+}
+.sheet header button {
+  height: 52px;
+  border: 0;
+  outline: none;
+  background: none;
+  color: #4f46e5;
+  font: 16px Inter-Medium;
+  cursor: pointer;
+}
+.embedded-page {
+  flex: 1;
+  width: 100%;
+  border: 0;
+}
+@media (prefers-reduced-motion: no-preference) {
+  .sheet[open] {
+    animation: slide-up 0.25s ease-out;
+  }
+}
+@keyframes slide-up {
+  from {
+    transform: translateY(100%);
+  }
+}
+
+.link-toast {
+  position: fixed;
+  z-index: 100001;
+  inset: 8px 24px auto;
+  overflow: hidden;
+  padding: 10px 16px;
+  border-radius: 20px;
+  background: #111827;
+  color: #fff;
+  font: 13px Inter-Medium;
+  text-overflow: ellipsis;
+  white-space: nowrap;
+}

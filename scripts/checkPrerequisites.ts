@@ -1,0 +1,11 @@
+import {
+  requireChromium,
+  requireGo,
+  requirePostgres,
+} from '../dev/launch/prerequisites';
+
+requireGo();
+if (process.argv.includes('--chromium')) {
+  requireChromium();
+}
+requirePostgres();
