@@ -1,84 +1,26 @@
 import { getOrCreate } from '../getOrCreate';
 import { API_ERRORS } from '../http/apiErrors';
 import { ReplyError } from '../http/reply';
+import { compareText } from './compareText';
 import { applyFilter } from './filters';
-import { getIntervals, type Intervals } from './intervals';
+import { getIntervals } from './intervals';
 import type { Model } from './model';
 import {
   isAggregatedByPage,
   type ReportRequest,
   type SeriesDimension,
 } from './request';
-import {
-  countClicks,
-  countImpressions,
-  sumPositions,
-  type Series,
-} from './series';
+import { addSeries, type Metrics, type Series } from './series';
 
 const MAX_ROWS_PER_DAY = 50_000;
 /** A report with more rows than this exceeds the load quota. */
 const MAX_ROW_COUNT = 2_000_000;
 
-export interface Totals {
+export interface Totals extends Metrics {
   /** A series of the group, which supplies its dimension values. */
   series: Series;
   groupKey: string;
   intervalKey: string;
-  clicks: number;
-  impressions: number;
-  positionSum: number;
-}
-
-/** Spreads a day's impressions evenly when `dayIndex` is fractional. */
-function countImpressionsAt(
-  series: Series,
-  { cumulativeVolume }: Model,
-  dayIndex: number,
-): number {
-  const wholeIndex = Math.floor(dayIndex);
-  const count = countImpressions(series, cumulativeVolume, wholeIndex);
-  if (wholeIndex === dayIndex) {
-    return count;
-  }
-  const dayCount =
-    countImpressions(series, cumulativeVolume, wholeIndex + 1) - count;
-  return count + Math.floor(dayCount * (dayIndex - wholeIndex) + series.phase);
-}
-
-/** Adds `series` to `group`, which has one element per interval. */
-function addSeries(
-  group: Totals[],
-  series: Series,
-  model: Model,
-  intervals: Intervals,
-  isByPage: boolean,
-): void {
-  let impressions = countImpressionsAt(series, model, intervals.startIndex);
-  let clicks = countClicks(series, impressions);
-  let positionSum = sumPositions(series, impressions);
-  for (let index = 0; index < group.length; index += 1) {
-    const totals = group[index];
-    const nextImpressions = countImpressionsAt(
-      series,
-      model,
-      intervals.endIndexes[index] ?? 0,
-    );
-    if (!totals || nextImpressions === impressions) {
-      continue;
-    }
-    const nextClicks = countClicks(series, nextImpressions);
-    const nextPositionSum = sumPositions(series, nextImpressions);
-    totals.clicks += nextClicks - clicks;
-    // By property, a results page counts once, at the site's best position.
-    if (isByPage || series.isTopResult) {
-      totals.impressions += nextImpressions - impressions;
-      totals.positionSum += nextPositionSum - positionSum;
-    }
-    impressions = nextImpressions;
-    clicks = nextClicks;
-    positionSum = nextPositionSum;
-  }
 }
 
 /** Returns null if `series` has no value for one of `dimensions`. */
@@ -95,15 +37,6 @@ function getGroupKey(
     key = key === '' ? value : `${key}\n${value}`;
   }
   return key;
-}
-
-function compareByClicks(first: Totals, second: Totals): number {
-  return (
-    second.clicks - first.clicks ||
-    (first.groupKey < second.groupKey
-      ? -1
-      : Number(first.groupKey !== second.groupKey))
-  );
 }
 
 /**
@@ -142,17 +75,24 @@ export function aggregateSeries(
     if (rows.length > MAX_ROW_COUNT) {
       throw new ReplyError(API_ERRORS.loadQuota);
     }
-    addSeries(group, series, model, intervals, isByPage);
+    addSeries(
+      group,
+      series,
+      model.cumulativeVolume,
+      intervals.boundaries,
+      isByPage,
+    );
   }
 
   if (dimensions.length === 0) {
     return rows;
   }
-  const dayCount =
-    (intervals.endIndexes.at(-1) ?? intervals.startIndex) -
-    intervals.startIndex;
+  const { boundaries } = intervals;
+  const dayCount = Math.max(...boundaries) - Math.min(...boundaries);
+  // Two stable sorts are faster than one: queries arrive in alphabetical order.
   return rows
     .filter(row => row.impressions > 0)
-    .sort(compareByClicks)
+    .sort((first, second) => compareText(first.groupKey, second.groupKey))
+    .sort((first, second) => second.clicks - first.clicks)
     .slice(0, dayCount * MAX_ROWS_PER_DAY);
 }

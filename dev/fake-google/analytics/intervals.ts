@@ -7,10 +7,8 @@ const HOURS = Array.from({ length: 24 }, (_, hour) => hour);
 
 /** The consecutive time intervals into which a report divides its range. */
 export interface Intervals {
-  /** The day index at which the first interval starts. */
-  startIndex: number;
-  /** The day index at which each interval ends; fractional for hours. */
-  endIndexes: number[];
+  /** Day indexes, one more than `keys`; fractional for hours. */
+  boundaries: Float64Array;
   keys: string[];
 }
 
@@ -41,18 +39,18 @@ export function getIntervals(
   const startIndex = firstDay - oldestDay;
 
   if (isHourly) {
+    const hourEnds = days.flatMap(day =>
+      HOURS.map(hour => day - oldestDay + (hour + 1) / HOURS.length),
+    );
     return {
-      startIndex,
-      endIndexes: days.flatMap(day =>
-        HOURS.map(hour => day - oldestDay + (hour + 1) / HOURS.length),
-      ),
+      boundaries: Float64Array.of(startIndex, ...hourEnds),
       keys: days.flatMap(day => HOURS.map(hour => formatHour(day, hour))),
     };
   }
   const endDays = request.dimensions.includes('date') ? days : days.slice(-1);
+  const dayEnds = endDays.map(day => day - oldestDay + 1);
   return {
-    startIndex,
-    endIndexes: endDays.map(day => day - oldestDay + 1),
+    boundaries: Float64Array.of(startIndex, ...dayEnds),
     keys: endDays.map(formatDay),
   };
 }

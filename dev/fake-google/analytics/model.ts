@@ -2,6 +2,7 @@ import type { Calendar } from '../calendar';
 import { createRandom, pickItem, type Random } from '../random';
 import type { Site } from '../sites/Site';
 import { sampleAudiences } from './audience';
+import { compareText } from './compareText';
 import {
   estimateDailyClicks,
   getCtr,
@@ -19,6 +20,7 @@ interface Timeline {
   firstDataDay: number;
   lastDataDay: number;
   cumulativeVolume: Float64Array;
+  sharedNoiseOffset: number;
 }
 
 /** All traffic of one site and search type. Every report is a sum over it. */
@@ -43,7 +45,10 @@ const ANONYMIZED_CLICK_SHARE = 0.2;
 /** Gives every active series an impression in any seven recent days. */
 const MIN_RATE = 0.4;
 const IMPRESSIONS_PER_AUDIENCE = 4;
-const MAX_AUDIENCE_SAMPLES = 200;
+/** Keeps the series count of a busy site close to that of a small one. */
+const MAX_AUDIENCES_PER_DEMAND = 250;
+/** These rankings fluctuate together, which shows in the site's totals. */
+const CORRELATED_SHARE = 0.45;
 const TRANSITION_RADIUS_DAYS = 7;
 const APPEARANCES = [
   null,
@@ -65,10 +70,15 @@ function createSeries(
   const { calendar, firstDataDay, lastDataDay, cumulativeVolume } = timeline;
   const { oldestDay, latestFinalDay } = calendar;
   const transitionIndex = latestFinalDay - ranking.transitionAge - oldestDay;
-  const noiseOffset = Math.floor(random(0, MAX_NOISE_OFFSET));
-  const sampleCount = Math.min(
-    MAX_AUDIENCE_SAMPLES,
-    Math.ceil(rate / IMPRESSIONS_PER_AUDIENCE),
+  const noiseOffset =
+    random() < CORRELATED_SHARE
+      ? timeline.sharedNoiseOffset
+      : Math.floor(random(0, MAX_NOISE_OFFSET));
+  const sampleCount = Math.ceil(
+    Math.min(
+      rate / IMPRESSIONS_PER_AUDIENCE,
+      ranking.demand * MAX_AUDIENCES_PER_DEMAND,
+    ),
   );
 
   return sampleAudiences(random, sampleCount).flatMap(
@@ -140,6 +150,7 @@ export function createModel(
     firstDataDay: getFirstDataDay(spec, calendar),
     lastDataDay: calendar.today - (spec.silentDays ?? 0),
     cumulativeVolume: createCumulativeVolume(spec, seed, calendar),
+    sharedNoiseOffset: Math.floor(random(0, MAX_NOISE_OFFSET)),
   };
 
   /** Scales demand so that `active` earns `clickShare` of the site's clicks. */
@@ -151,15 +162,19 @@ export function createModel(
     const scale =
       (spec.dailyClicks * shares.clicks * clickShare) /
       estimateDailyClicks(active);
-    return [...active, ...inactive].flatMap(ranking =>
-      createSeries(
-        random,
-        timeline,
-        baseUrl,
-        ranking,
-        Math.max(MIN_RATE, ranking.demand * scale),
-      ),
-    );
+    return [...active, ...inactive]
+      .sort((first, second) =>
+        compareText(first.query ?? '', second.query ?? ''),
+      )
+      .flatMap(ranking =>
+        createSeries(
+          random,
+          timeline,
+          baseUrl,
+          ranking,
+          Math.max(MIN_RATE, ranking.demand * scale),
+        ),
+      );
   }
 
   const visiblePaths = [...pages]

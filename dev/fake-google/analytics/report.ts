@@ -1,11 +1,11 @@
 import { formatDay, parseDay } from '../calendar';
 import { getOrCreate } from '../getOrCreate';
 import { aggregateSeries, type Totals } from './aggregate';
-import { formatHour } from './intervals';
+import { formatHour, getIntervals } from './intervals';
 import type { Model } from './model';
 import { isAggregatedByPage, isFeedType, type ReportRequest } from './request';
 
-const MAX_CACHED_ROWS_PER_MODEL = 500_000;
+const MAX_CACHED_ROWS_PER_MODEL = 300_000;
 
 interface ReportRow {
   keys?: (string | null)[];
@@ -23,6 +23,35 @@ export interface Report {
 }
 
 const caches = new WeakMap<Model, Map<string, Totals[]>>();
+const dailyHistories = new WeakMap<Model, Totals[]>();
+
+function isDailyHistoryRequest({
+  dimensions,
+  filters,
+  aggregationType,
+}: ReportRequest): boolean {
+  return (
+    dimensions.join() === 'date' &&
+    filters.length === 0 &&
+    aggregationType !== 'byPage'
+  );
+}
+
+/** Aggregates the whole history once, since it is the costliest common report. */
+function getDailyTotals(model: Model, request: ReportRequest): Totals[] {
+  const { oldestDay, today } = model.calendar;
+  const history =
+    dailyHistories.get(model) ??
+    aggregateSeries(model, {
+      ...request,
+      startDate: formatDay(oldestDay),
+      endDate: formatDay(today),
+      dataState: 'all',
+    });
+  dailyHistories.set(model, history);
+  const dates = new Set(getIntervals(model, request).keys);
+  return history.filter(totals => dates.has(totals.intervalKey));
+}
 
 /** Aggregates once for all pages of a report. */
 function getTotals(model: Model, request: ReportRequest): Totals[] {
@@ -86,7 +115,10 @@ export function createReport(
   request: ReportRequest,
   hasZeroRows = false,
 ): Report {
-  const rows = getTotals(model, request)
+  const allTotals = isDailyHistoryRequest(request)
+    ? getDailyTotals(model, request)
+    : getTotals(model, request);
+  const rows = allTotals
     .filter(totals => hasZeroRows || totals.impressions > 0)
     .slice(request.startRow, request.startRow + request.rowLimit)
     .map(totals => formatRow(totals, request));

@@ -36,6 +36,12 @@ export interface Series {
   clickOverride: { start: number; end: number; clicks: number } | null;
 }
 
+export interface Metrics {
+  clicks: number;
+  impressions: number;
+  positionSum: number;
+}
+
 export const MAX_NOISE_OFFSET = 4096;
 
 const NOISE_LENGTH = 4 * MAX_NOISE_OFFSET;
@@ -140,7 +146,7 @@ export function countClicks(series: Series, impressions: number): number {
 }
 
 /** Returns the running total of positions at a count of `impressions`. */
-export function sumPositions(series: Series, impressions: number): number {
+function sumPositions(series: Series, impressions: number): number {
   const { positionBefore, positionAfter, firstPositionStart } = series;
   const count = Math.min(impressions, firstPositionStart);
   const modelSum = Math.floor(
@@ -150,4 +156,58 @@ export function sumPositions(series: Series, impressions: number): number {
         integrateNoise(series, count),
   );
   return modelSum + (impressions - count);
+}
+
+/** Spreads a day's impressions evenly when `dayIndex` is fractional. */
+function countImpressionsAt(
+  series: Series,
+  cumulativeVolume: Float64Array,
+  dayIndex: number,
+): number {
+  const wholeIndex = Math.floor(dayIndex);
+  const count = countImpressions(series, cumulativeVolume, wholeIndex);
+  if (wholeIndex === dayIndex) {
+    return count;
+  }
+  const dayCount =
+    countImpressions(series, cumulativeVolume, wholeIndex + 1) - count;
+  return count + Math.floor(dayCount * (dayIndex - wholeIndex) + series.phase);
+}
+
+/** Adds `series` to `intervals`, which lie between the day indexes `boundaries`. */
+export function addSeries(
+  intervals: Metrics[],
+  series: Series,
+  cumulativeVolume: Float64Array,
+  boundaries: Float64Array,
+  isByPage: boolean,
+): void {
+  // The first boundary only initializes the running totals.
+  let impressions = -1;
+  let clicks = 0;
+  let positionSum = 0;
+  for (let index = 0; index < boundaries.length; index += 1) {
+    const nextImpressions = countImpressionsAt(
+      series,
+      cumulativeVolume,
+      boundaries[index] ?? 0,
+    );
+    if (nextImpressions === impressions) {
+      continue;
+    }
+    const nextClicks = countClicks(series, nextImpressions);
+    const nextPositionSum = sumPositions(series, nextImpressions);
+    const metrics = index > 0 && intervals[index - 1];
+    if (metrics) {
+      metrics.clicks += nextClicks - clicks;
+      // By property, a results page counts once, at the site's best position.
+      if (isByPage || series.isTopResult) {
+        metrics.impressions += nextImpressions - impressions;
+        metrics.positionSum += nextPositionSum - positionSum;
+      }
+    }
+    impressions = nextImpressions;
+    clicks = nextClicks;
+    positionSum = nextPositionSum;
+  }
 }

@@ -8,6 +8,8 @@ const YEAR_DAYS = 365.25;
 const SEASON_AMPLITUDE = 0.12;
 const YEARLY_GROWTH = 0.25;
 const DAILY_NOISE = 0.04;
+const DRIFT_AMPLITUDE = 0.06;
+const DRIFT_STEP_DAYS = 9;
 /** The share that Google has counted of each day after the latest final one. */
 const UNFINISHED_DAY_SHARES = [0.92, 0.7, 0.2];
 
@@ -18,6 +20,15 @@ export function getFirstDataDay(
   return ageDays === undefined
     ? calendar.oldestDay
     : calendar.latestFinalDay - ageDays + 1;
+}
+
+/** Returns a factor near 1 that moves linearly between random values. */
+function getDrift(seed: number, siteUrl: string, day: number): number {
+  const step = Math.floor(day / DRIFT_STEP_DAYS);
+  const start = createRandom(seed, siteUrl, 'drift', step)(-1, 1);
+  const end = createRandom(seed, siteUrl, 'drift', step + 1)(-1, 1);
+  const progress = day / DRIFT_STEP_DAYS - step;
+  return 1 + DRIFT_AMPLITUDE * (start + (end - start) * progress);
 }
 
 function getDailyVolume(
@@ -39,7 +50,9 @@ function getDailyVolume(
     ageDays === undefined ? 1 : Math.max(0.1, 1 - daysAgo / ageDays);
   const countedShare = UNFINISHED_DAY_SHARES[-daysAgo - 1] ?? 1;
   const noise = 1 + createRandom(seed, siteUrl, day)(-DAILY_NOISE, DAILY_NOISE);
-  return weekday * season * growth * change * launch * countedShare * noise;
+  const trend =
+    season * growth * change * launch * getDrift(seed, siteUrl, day);
+  return weekday * trend * countedShare * noise;
 }
 
 /**

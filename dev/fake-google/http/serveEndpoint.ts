@@ -11,6 +11,8 @@ import { getFaultReply } from './faultReplies';
 import { ReplyError, type Reply } from './reply';
 
 const gzipAsync = promisify(gzip);
+/** Takes about half the time of the default level for a tenth more bytes. */
+const GZIP_OPTIONS = { level: 4 };
 
 /** What a request concerns; selects its latency, faults and log. */
 export interface RequestSubject {
@@ -117,7 +119,7 @@ export function serveEndpoint(
         : await runHandler(state, handler, request);
     entry.isGzipped = reply.body.length > 0 && acceptsGzip(request);
     const body = entry.isGzipped
-      ? await gzipAsync(reply.body)
+      ? await gzipAsync(reply.body, GZIP_OPTIONS)
       : Buffer.from(reply.body);
     await latencyTimer;
 

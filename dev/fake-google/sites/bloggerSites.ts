@@ -60,7 +60,7 @@ export const BLOG_SITE: SiteSpec = {
   niche: HIKING,
   queryCount: 300,
   dailyClicks: 435,
-  recentChange: 0.08,
+  recentChange: 0.2,
   featuredQueries,
   sitemaps: [
     {
