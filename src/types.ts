@@ -14,6 +14,8 @@ export interface Property extends PropertyRef {
   permissionLevel: PermissionLevel;
 }
 
+export type PropertySort = 'name' | 'clicks' | 'fall';
+
 /** The server's error codes, and those of failures that occur on the phone. */
 export type FailureCode =
   | ErrorCode

@@ -11,16 +11,16 @@ export function AppLogo({ size = 36 }: AppLogoProps): ReactElement {
   const { colors } = useAppTheme();
   return (
     <Tile size={size} backgroundColor={colors.primary}>
-      <Svg width={size} height={size} viewBox="0 0 36 36">
+      <Svg width={size} height={size} viewBox="0 0 100 100">
         <Path
-          d="M8 24.5l6.5-7 4.5 4 8.5-9.5"
+          d="M20 70L38 52L52 63L76 34"
           fill="none"
           stroke={colors.onPrimary}
-          strokeWidth={3}
+          strokeWidth={9}
           strokeLinecap="round"
           strokeLinejoin="round"
         />
-        <Circle cx={27.5} cy={12} r={2.8} fill={colors.onPrimary} />
+        <Circle cx={76} cy={34} r={9} fill={colors.onPrimary} />
       </Svg>
     </Tile>
   );

@@ -23,6 +23,7 @@ interface ListRowProps {
   /** A switch or a button, rendered outside the row's own touch target. */
   action?: ReactNode;
   onPress?: () => void;
+  onLongPress?: () => void;
   hasChevron?: boolean;
   /** When defined, a pressable row has the role `radio`; otherwise `button`. */
   isSelected?: boolean;
@@ -43,6 +44,7 @@ export function ListRow({
   trailing,
   action,
   onPress,
+  onLongPress,
   hasChevron = onPress !== undefined && !action,
   isSelected,
   isDisabled = false,
@@ -97,6 +99,7 @@ export function ListRow({
           aria-label={accessibilityLabel}
           disabled={isDisabled}
           onPress={() => onPress()}
+          onLongPress={onLongPress}
           style={contentStyle}
         >
           {content}

@@ -6,6 +6,8 @@ import { StorageNotice } from '../components/StorageNotice';
 import { ActivePropertyContext } from '../hooks/useActiveProperty';
 import { useAppLifecycle } from '../hooks/useAppLifecycle';
 import { useDependencies } from '../hooks/useDependencies';
+import { PropertyPickerScreen } from '../screens/PropertyPicker/PropertyPickerScreen';
+import { VerificationGuideScreen } from '../screens/VerificationGuide/VerificationGuideScreen';
 import { WelcomeScreen } from '../screens/Welcome/WelcomeScreen';
 import { MainTabs } from './MainTabs';
 import type { RootStackParamList } from './types';
@@ -34,6 +36,16 @@ export function RootNavigator(): ReactElement {
               {hasAccount && activeProperty && (
                 <Stack.Screen name="Main" component={MainTabs} />
               )}
+              {hasAccount && (
+                <Stack.Screen
+                  name="PropertyPicker"
+                  component={PropertyPickerScreen}
+                />
+              )}
+              <Stack.Screen
+                name="VerificationGuide"
+                component={VerificationGuideScreen}
+              />
             </Stack.Group>
           </Stack.Navigator>
           <StorageNotice />

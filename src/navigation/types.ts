@@ -26,7 +26,7 @@ export type RootStackParamList = {
   Welcome: undefined;
   Main: NavigatorScreenParams<MainTabParamList> | undefined;
   PropertyPicker: undefined;
-  VerificationGuide: undefined;
+  VerificationGuide: { propertyName: string } | undefined;
   Account: { accountId: string };
   Paywall: undefined;
   Privacy: undefined;

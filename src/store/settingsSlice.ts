@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
-import type { PropertyRef } from '../types';
+import type { PropertyRef, PropertySort } from '../types';
 import { accountRemoved } from './accountsSlice';
 
 const zPropertyRef = z.object({ accountId: z.string(), siteUrl: z.string() });
@@ -8,12 +8,17 @@ const zPropertyRef = z.object({ accountId: z.string(), siteUrl: z.string() });
 export const zSettings = z.object({
   activeProperty: zPropertyRef.nullable(),
   appearance: z.enum(['system', 'light', 'dark']),
+  propertySort: z.enum(['name', 'clicks', 'fall']).default('name'),
 });
 
 type Settings = z.infer<typeof zSettings>;
 export type Appearance = Settings['appearance'];
 
-const initialState: Settings = { activeProperty: null, appearance: 'system' };
+const initialState: Settings = {
+  activeProperty: null,
+  appearance: 'system',
+  propertySort: 'name',
+};
 
 export const settingsSlice = createSlice({
   name: 'settings',
@@ -24,6 +29,9 @@ export const settingsSlice = createSlice({
       { payload: { accountId, siteUrl } }: PayloadAction<PropertyRef>,
     ) {
       settings.activeProperty = { accountId, siteUrl };
+    },
+    propertySortChosen(settings, { payload }: PayloadAction<PropertySort>) {
+      settings.propertySort = payload;
     },
     appearanceChosen(settings, { payload }: PayloadAction<Appearance>) {
       settings.appearance = payload;
@@ -38,4 +46,5 @@ export const settingsSlice = createSlice({
   },
 });
 
-export const { propertyActivated, appearanceChosen } = settingsSlice.actions;
+export const { propertyActivated, propertySortChosen, appearanceChosen } =
+  settingsSlice.actions;

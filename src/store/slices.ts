@@ -8,6 +8,7 @@ import { deviceSlice } from './deviceSlice';
 import { historySlice, zStoredHistory } from './historySlice';
 import { navigationSlice } from './navigationSlice';
 import { pendingRemovalsSlice } from './pendingRemovalsSlice';
+import { pinnedPropertiesSlice } from './pinnedPropertiesSlice';
 import { propertiesSlice, zStoredPropertyList } from './propertiesSlice';
 import { reportOptionsSlice, zReportOptions } from './reportOptionsSlice';
 import { settingsSlice, zSettings } from './settingsSlice';
@@ -21,6 +22,7 @@ export const reduceSlices = combineSlices(
   historySlice,
   navigationSlice,
   pendingRemovalsSlice,
+  pinnedPropertiesSlice,
   propertiesSlice,
   reportOptionsSlice,
   settingsSlice,
@@ -44,6 +46,7 @@ export const zDeviceSlices = z.object({
 export const zAccountSlices = z.object({
   accounts: z.record(z.string(), zGoogleAccount),
   history: z.record(z.string(), zStoredHistory),
+  pinnedProperties: z.record(z.string(), z.literal(true)),
   properties: z.record(z.string(), zStoredPropertyList),
 });
 

@@ -1,0 +1,73 @@
+import { useMemo, useState } from 'react';
+import { usePeriodChoice } from '../../../hooks/useReportOptions';
+import type { DailyHistory } from '../../../services/dailyHistory';
+import type { Day } from '../../../services/days';
+import { resolvePeriod } from '../../../services/periodChoice';
+import { selectAccounts } from '../../../store/accountsSlice';
+import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+import { propertySortChosen } from '../../../store/settingsSlice';
+import type { PropertySort } from '../../../types';
+import {
+  createPickerItems,
+  type PickerItem,
+  sortOverviews,
+} from '../services/pickerItems';
+import { type PropertyActions, usePropertyActions } from './usePropertyActions';
+import { usePropertyListRefresh } from './usePropertyListRefresh';
+import { usePropertyOverviews } from './usePropertyOverviews';
+
+export interface PropertyPickerViewModel {
+  items: PickerItem[];
+  propertyCount: number;
+  hasActiveProperty: boolean;
+  /** The history that turns the chosen period into the dates on the screen. */
+  referenceHistory: DailyHistory | undefined;
+  periodEndDate: Day | undefined;
+  searchText: string;
+  setSearchText: (text: string) => void;
+  sort: PropertySort;
+  setSort: (sort: PropertySort) => void;
+  isEditingPins: boolean;
+  setIsEditingPins: (isEditingPins: boolean) => void;
+  propertyActions: PropertyActions;
+  setVisibleKeys: (keys: string[]) => void;
+  refresh: () => Promise<void>;
+}
+
+export function usePropertyPickerViewModel(): PropertyPickerViewModel {
+  const dispatch = useAppDispatch();
+  const accounts = useAppSelector(selectAccounts);
+  const sort = useAppSelector(state => state.settings.propertySort);
+  const [choice] = usePeriodChoice();
+  const [searchText, setSearchText] = useState('');
+  const [isEditingPins, setIsEditingPins] = useState(false);
+  const { overviews, referenceHistory, queue } = usePropertyOverviews();
+  const refreshPropertyLists = usePropertyListRefresh(accounts);
+  const propertyActions = usePropertyActions(queue.updateHistory);
+  const items = useMemo(
+    () =>
+      createPickerItems(accounts, sortOverviews(overviews, sort), searchText),
+    [accounts, overviews, searchText, sort],
+  );
+
+  return {
+    items,
+    propertyCount: overviews.length,
+    hasActiveProperty: overviews.some(overview => overview.isActive),
+    referenceHistory,
+    periodEndDate:
+      referenceHistory && resolvePeriod(choice, referenceHistory).endDate,
+    searchText,
+    setSearchText,
+    sort,
+    setSort: newSort => dispatch(propertySortChosen(newSort)),
+    isEditingPins,
+    setIsEditingPins,
+    propertyActions,
+    setVisibleKeys: queue.setVisibleKeys,
+    async refresh() {
+      await refreshPropertyLists();
+      queue.invalidateHistories();
+    },
+  };
+}

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { AppButton } from '../../components/AppButton';
+import { DetailHeader } from '../../components/DetailHeader';
+import { NoticeBanner } from '../../components/NoticeBanner';
+import { ScreenLayout } from '../../components/ScreenLayout';
+import { useRouteParams } from '../../hooks/useAppNavigation';
+import { useAppTheme } from '../../hooks/useAppTheme';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useDependencies } from '../../hooks/useDependencies';
+import { useFailureToast } from '../../hooks/useToast';
+import { createGuidePage } from './services/guidePage';
+
+const SEARCH_CONSOLE_URL = 'https://search.google.com/search-console/welcome';
+
+export function VerificationGuideScreen(): ReactElement {
+  const { browser, views } = useDependencies();
+  const theme = useAppTheme();
+  const params = useRouteParams<'VerificationGuide'>();
+  const openUrl = useAsyncAction((url: string) => browser.openUrl(url));
+  useFailureToast(openUrl.failure);
+  return (
+    <ScreenLayout
+      isScrollable={false}
+      header={<DetailHeader title="Verify a property" />}
+      toolbar={
+        params && (
+          <NoticeBanner
+            message={`${params.propertyName} isn’t verified yet`}
+            detail="Google shares its data once you’ve verified it, or an owner has added you."
+          />
+        )
+      }
+      footer={
+        <AppButton
+          icon="open-in-new"
+          label="Open Search Console"
+          onPress={() => openUrl.run(SEARCH_CONSOLE_URL)}
+        />
+      }
+    >
+      <views.StaticPage
+        html={createGuidePage(theme)}
+        onLinkPress={openUrl.run}
+      />
+    </ScreenLayout>
+  );
+}
