@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { DashboardScreen } from '../screens/Dashboard/DashboardScreen';
 import type { TabStackParamList } from './types';
 import { useStackOptions } from './useStackOptions';
 
@@ -19,7 +20,7 @@ export function TabStack({ rootRouteName }: TabStackProps): ReactElement {
       initialRouteName={rootRouteName}
       screenOptions={useStackOptions()}
     >
-      <Stack.Screen name="Dashboard" component={BlankScreen} />
+      <Stack.Screen name="Dashboard" component={DashboardScreen} />
       <Stack.Screen name="Queries" component={BlankScreen} />
       <Stack.Screen name="Index" component={BlankScreen} />
       <Stack.Screen name="Tools" component={BlankScreen} />

@@ -1,5 +1,5 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
-import type { MetricName } from '../types';
+import type { MetricName, Metrics } from '../types';
 
 type NumberFormatter = (value: number, locale: string) => string;
 
@@ -93,4 +93,19 @@ export function formatMetric(
   return value === null
     ? MISSING_VALUE
     : METRIC_FORMATTERS[metric][style](value, locale);
+}
+
+/** "6,120 impressions · 2.3% CTR · Pos. 8.4", without a metric that has no value. */
+export function formatRowDetails(
+  { impressions, ctr, position }: Metrics,
+  locale: string,
+): string {
+  const unit = impressions === 1 ? 'impression' : 'impressions';
+  return [
+    `${formatMetric('impressions', impressions, locale)} ${unit}`,
+    ctr !== null && `${formatMetric('ctr', ctr, locale)} CTR`,
+    position !== null && `Pos. ${formatMetric('position', position, locale)}`,
+  ]
+    .filter(Boolean)
+    .join(' · ');
 }

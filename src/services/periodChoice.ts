@@ -40,6 +40,7 @@ export const DEFAULT_PERIOD_CHOICE: PeriodChoice = {
   isComparing: false,
 };
 
+export type ComparisonKind = 'previous' | 'lastYear' | 'custom';
 export type StepDirection = -1 | 1;
 
 export interface Comparison {
@@ -84,6 +85,12 @@ export function resolvePeriod(
       ? history.latestFinalDate
       : period.endDate;
   return startDate <= endDate ? { startDate, endDate } : period;
+}
+
+export function getComparisonKind({
+  comparison,
+}: PeriodChoice): ComparisonKind {
+  return typeof comparison === 'string' ? comparison : 'custom';
 }
 
 function getComparisonPeriod(

@@ -2,6 +2,8 @@ import type { ReportPeriod } from '../types';
 import type { DailyHistory } from './dailyHistory';
 import type { Day } from './days';
 import {
+  type ComparisonKind,
+  getComparisonKind,
   type PeriodChoice,
   type RangeChoice,
   resolvePeriod,
@@ -16,7 +18,7 @@ import {
   toPeriodInput,
 } from './periodInput';
 
-export type ComparisonMode = 'none' | 'previous' | 'lastYear' | 'custom';
+export type ComparisonMode = 'none' | ComparisonKind;
 export type DraftPeriodName = 'range' | 'compareRange';
 
 export interface DraftField {
@@ -39,14 +41,13 @@ export function createDraft(
   choice: PeriodChoice,
   history: DailyHistory,
 ): PeriodDraft {
-  const { base, stepCount, comparison, isComparing } = choice;
+  const { base, stepCount, isComparing } = choice;
   const periods = resolvePeriods(choice, history);
-  const mode = typeof comparison === 'string' ? comparison : 'custom';
   return {
     range: toPeriodInput(periods.range),
     compareRange: toPeriodInput(periods.comparison.period),
     rangeChoice: { base, stepCount },
-    comparisonMode: isComparing ? mode : 'none',
+    comparisonMode: isComparing ? getComparisonKind(choice) : 'none',
     activeField: FIRST_FIELD,
   };
 }

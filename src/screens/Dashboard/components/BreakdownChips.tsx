@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import type { IconName } from '../../../components/AppIcon';
+import { Chip } from '../../../components/Chip';
+import { ChipRow } from '../../../components/ChipRow';
+import { useThemedStyles } from '../../../hooks/useThemedStyles';
+import type { DimensionFilter } from '../../../types';
+import { createStyles } from '../styles/BreakdownChips.styles';
+import { useDrillDownViewModel } from '../viewmodel/useDrillDownViewModel';
+
+const CHIPS: Record<
+  DimensionFilter['dimension'],
+  { label: string; icon: IconName }
+> = {
+  query: { label: 'Query', icon: 'magnify' },
+  page: { label: 'Page', icon: 'file-document-outline' },
+  country: { label: 'Country', icon: 'earth' },
+  device: { label: 'Device', icon: 'cellphone' },
+};
+
+export function BreakdownChips(): ReactElement {
+  const styles = useThemedStyles(createStyles);
+  const { dimensions, isPro, openBreakdown } = useDrillDownViewModel();
+  return (
+    <ChipRow>
+      {dimensions.map(dimension => {
+        const { label, icon } = CHIPS[dimension];
+        return (
+          <Chip
+            key={dimension}
+            label={label}
+            icon={isPro ? icon : 'lock-outline'}
+            accessibilityLabel={`${label} breakdown${
+              isPro ? '' : ', needs Pro'
+            }`}
+            onPress={() => openBreakdown(dimension)}
+            style={styles.chip}
+          />
+        );
+      })}
+    </ChipRow>
+  );
+}

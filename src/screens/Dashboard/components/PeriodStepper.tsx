@@ -1,0 +1,90 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { AppPressable } from '../../../components/AppPressable';
+import { AppText, COMPACT_FONT_SCALE_LIMIT } from '../../../components/AppText';
+import { IconButton } from '../../../components/IconButton';
+import { ToggleSwitch } from '../../../components/ToggleSwitch';
+import { usePeriodFormatter } from '../../../hooks/usePeriodFormatter';
+import { usePeriodChoice } from '../../../hooks/useReportOptions';
+import { useThemedStyles } from '../../../hooks/useThemedStyles';
+import type { DailyHistory } from '../../../services/dailyHistory';
+import {
+  canStepChoice,
+  getComparisonKind,
+  type StepDirection,
+  stepChoice,
+} from '../../../services/periodChoice';
+import type { ReportPeriod } from '../../../types';
+import { createStyles } from '../styles/PeriodStepper.styles';
+
+const COMPARISON_NAMES = {
+  previous: 'previous period',
+  lastYear: 'last year',
+  custom: 'custom period',
+};
+
+interface PeriodStepperProps {
+  history: DailyHistory;
+  range: ReportPeriod;
+  onDatesPress: () => void;
+}
+
+/** The real dates between two arrows, and the comparison's switch. */
+export function PeriodStepper({
+  history,
+  range,
+  onDatesPress,
+}: PeriodStepperProps): ReactElement {
+  const styles = useThemedStyles(createStyles);
+  const [choice, choosePeriod] = usePeriodChoice();
+  const formatPeriod = usePeriodFormatter();
+  const comparisonName = COMPARISON_NAMES[getComparisonKind(choice)];
+
+  function renderArrow(direction: StepDirection): ReactElement {
+    return (
+      <IconButton
+        icon={direction < 0 ? 'chevron-left' : 'chevron-right'}
+        label={direction < 0 ? 'Earlier dates' : 'Later dates'}
+        size={22}
+        color="neutral"
+        isDisabled={!canStepChoice(choice, direction, history)}
+        onPress={() => choosePeriod(stepChoice(choice, direction))}
+      />
+    );
+  }
+
+  return (
+    <View style={styles.row}>
+      {renderArrow(-1)}
+      <AppPressable
+        aria-label={`Date range: ${formatPeriod(range)}`}
+        onPress={() => onDatesPress()}
+        style={styles.dates}
+      >
+        <AppText
+          size="label"
+          weight="medium"
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+          style={styles.datesText}
+        >
+          {formatPeriod(range)}
+        </AppText>
+      </AppPressable>
+      {renderArrow(1)}
+      <AppText
+        aria-hidden
+        size="caption"
+        color="secondary"
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+        style={styles.comparisonLabel}
+      >
+        {`Compare to\n${comparisonName}`}
+      </AppText>
+      <ToggleSwitch
+        label={`Compare to ${comparisonName}`}
+        value={choice.isComparing}
+        onChange={isComparing => choosePeriod({ ...choice, isComparing })}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,23 @@
+import { StyleSheet } from 'react-native';
+import type { AppTheme } from '../../../theme';
+
+export const createStyles = ({ spacing, touchTargetSize }: AppTheme) =>
+  StyleSheet.create({
+    card: { paddingTop: 6, paddingBottom: spacing.md },
+    header: { flexDirection: 'row', alignItems: 'center' },
+    titles: {
+      flex: 1,
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'baseline',
+      columnGap: spacing.sm,
+    },
+    groupingButton: {
+      minHeight: touchTargetSize,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: 2,
+      marginVertical: -spacing.xs,
+      paddingStart: spacing.sm,
+    },
+  });

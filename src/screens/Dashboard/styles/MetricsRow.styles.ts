@@ -1,0 +1,4 @@
+import { StyleSheet } from 'react-native';
+
+export const createStyles = () =>
+  StyleSheet.create({ clicks: { alignItems: 'flex-end' } });

@@ -1,0 +1,91 @@
+import { useMemo, useState } from 'react';
+import { useDependencies } from '../../../hooks/useDependencies';
+import {
+  usePeriodChoice,
+  useSearchType,
+} from '../../../hooks/useReportOptions';
+import { useToday } from '../../../hooks/useToday';
+import { getGroupings, type Grouping } from '../../../services/buckets';
+import {
+  buildChartSeries,
+  type ChartSeries,
+} from '../../../services/chartSeries';
+import {
+  type DailyHistory,
+  getAvailablePeriod,
+} from '../../../services/dailyHistory';
+import { formatPeriod } from '../../../services/dayFormat';
+import {
+  getTrendPeriod,
+  type MetricSummary,
+  summarizeMetric,
+} from '../../../services/metricSummary';
+import type { ResolvedPeriods } from '../../../services/periodChoice';
+import { countDays, hasOverlap } from '../../../services/periods';
+import { getSupportedMetrics } from '../../../services/searchTypes';
+import type { MetricName } from '../../../types';
+import { getPeriodNote } from '../services/dashboardSummary';
+
+interface PerformanceViewModel {
+  /** False when the chosen dates lie wholly outside the property's data. */
+  hasData: boolean;
+  availableDates: string;
+  showLatestDays: () => void;
+  summaries: MetricSummary[];
+  isUnfinished: boolean;
+  note: string | undefined;
+  series: ChartSeries;
+  chooseMetric: (metric: MetricName) => void;
+  chooseGrouping: (grouping: Grouping) => void;
+}
+
+export function usePerformanceViewModel(
+  history: DailyHistory,
+  periods: ResolvedPeriods,
+): PerformanceViewModel {
+  const { locale } = useDependencies();
+  const today = useToday();
+  const [searchType] = useSearchType();
+  const [choice, choosePeriod] = usePeriodChoice();
+  const [chosenMetric, chooseMetric] = useState<MetricName>('clicks');
+  const [chosenGrouping, chooseGrouping] = useState<Grouping>();
+  const { range, compareRange } = periods;
+  const metric = getSupportedMetrics(searchType).includes(chosenMetric)
+    ? chosenMetric
+    : 'clicks';
+
+  const summaries = useMemo(
+    () =>
+      getSupportedMetrics(searchType).map(name =>
+        summarizeMetric(history, name, periods, locale),
+      ),
+    [history, locale, periods, searchType],
+  );
+
+  const series = useMemo(() => {
+    const trendPeriod = getTrendPeriod(history, range);
+    return buildChartSeries(history, {
+      metric,
+      range: trendPeriod,
+      compareRange: countDays(range) > 1 ? compareRange : undefined,
+      grouping: getGroupings(trendPeriod).find(
+        grouping => grouping === chosenGrouping,
+      ),
+    });
+  }, [chosenGrouping, compareRange, history, metric, range]);
+
+  const available = getAvailablePeriod(history);
+  const { isComparing } = choice;
+  return {
+    hasData: hasOverlap(range, available),
+    availableDates: formatPeriod(available, locale, today),
+    showLatestDays: () =>
+      choosePeriod({ ...choice, base: 'last28Days', stepCount: 0 }),
+    summaries,
+    isUnfinished: range.endDate > history.latestFinalDate,
+    note: getPeriodNote(history, periods, { isComparing, locale, today }),
+    series,
+    chooseMetric,
+    chooseGrouping,
+  };
+}
