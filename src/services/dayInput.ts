@@ -18,9 +18,13 @@ const ISO_ORDER: PartName[] = ['year', 'month', 'day'];
 /** Its three parts differ, so its formatted text shows a locale's order. */
 const SAMPLE_DAY = '2033-11-22';
 const SAMPLE_PARTS = { year: '33', month: '11', day: '22' };
+const LEADING_YEAR = /^\d{4}/;
 const MIN_MONTH_PREFIX_LENGTH = 3;
 
-function getLocaleOrder(locale: string): PartName[] {
+function getNumberOrder(text: string, locale: string): PartName[] {
+  if (LEADING_YEAR.test(text)) {
+    return ISO_ORDER;
+  }
   const sample = formatDay(SAMPLE_DAY, locale, 'numeric');
   const findPart = (name: PartName): number =>
     sample.indexOf(SAMPLE_PARTS[name]);
@@ -29,8 +33,10 @@ function getLocaleOrder(locale: string): PartName[] {
   );
 }
 
+/** A full stop does not split a word, since some abbreviations contain one. */
 function splitWords(text: string): string[] {
-  return text.toLowerCase().match(/[^\d\s.,/-]+/g) ?? [];
+  const plainText = text.toLowerCase().replace(/\./g, '');
+  return plainText.match(/[^\d\s,/-]+/g) ?? [];
 }
 
 /** Returns 1 to 12 if a word of `text` names exactly one month in `locale`. */
@@ -70,19 +76,18 @@ function assignParts(numbers: string[], order: PartName[]): DateParts {
 function readParts(text: string, locale: string): DateParts {
   const numbers =
     /^(\d{4})(\d\d)(\d\d)$/.exec(text)?.slice(1) ?? text.match(/\d+/g) ?? [];
-  const isYearFirst = numbers[0]?.length === 4;
   const month =
     numbers.length < ISO_ORDER.length
       ? findNamedMonth(text, locale) ?? findNamedMonth(text, 'en')
       : undefined;
   if (month === undefined) {
-    return assignParts(
-      numbers,
-      isYearFirst ? ISO_ORDER : getLocaleOrder(locale),
-    );
+    return assignParts(numbers, getNumberOrder(text, locale));
   }
   return {
-    ...assignParts(numbers, isYearFirst ? ['year', 'day'] : ['day', 'year']),
+    ...assignParts(
+      numbers,
+      LEADING_YEAR.test(text) ? ['year', 'day'] : ['day', 'year'],
+    ),
     month,
   };
 }
@@ -105,7 +110,8 @@ export function parseTypedDay(
   locale: string,
   today: Day,
 ): DayResult {
-  const parts = readParts(typedText.normalize('NFKC').trim(), locale);
+  const text = typedText.normalize('NFKC').trim();
+  const parts = readParts(text, locale);
   const { month, day } = parts;
   if (month === undefined || day === undefined) {
     const example = formatDay(today, locale, 'numeric');
@@ -118,7 +124,7 @@ export function parseTypedDay(
   }
   const monthStart = listMonthsOfYear(year)[month - 1];
   if (monthStart === undefined) {
-    const order = getLocaleOrder(locale).join(', ');
+    const order = getNumberOrder(text, locale).join(', ');
     return { error: `There is no month ${month}. The order is ${order}.` };
   }
   const dayCount = getDayOfMonth(getMonthEnd(monthStart));
