@@ -7,7 +7,6 @@ generate:
 compatibility:
   always-prefix-enum-values: true
 output-options:
-  exclude-operation-ids: [getPerformance]
   name-normalizer: ToCamelCaseWithInitialisms
   type-mapping:
     string:

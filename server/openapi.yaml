@@ -161,6 +161,11 @@ paths:
     post:
       operationId: getPerformance
       summary: Returns one page of a search performance report.
+      description: |
+        Days that Google is still counting are included. A report by date is
+        never cached, and ignores `topRowCount`, `search` and `sort`. The rows
+        of any other report are cached for 15 minutes, up to 100,000 a period.
+      x-timeout-seconds: 60
       requestBody:
         required: true
         content:
@@ -172,6 +177,70 @@ paths:
           content:
             application/json:
               schema: { $ref: '#/components/schemas/PerformanceReport' }
+        default: { $ref: '#/components/responses/Failure' }
+
+  /performance/movers:
+    post:
+      operationId: findMovers
+      summary: Lists the queries or pages that rose and fell between two periods.
+      description: |
+        By position, a mover changed by at least 3 and has at least 10
+        impressions in each period. By clicks, every change counts, including
+        new and lost rows. `rowLimit` and `offset` apply to each of the lists.
+      x-timeout-seconds: 60
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/MoversRequest' }
+      responses:
+        '200':
+          description: Both lists, by default with the largest change first.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/MoversReport' }
+        default: { $ref: '#/components/responses/Failure' }
+
+  /performance/quick-wins:
+    post:
+      operationId: findQuickWins
+      summary: Lists the pages that rank just off the first page of results.
+      description: |
+        A quick win has an average position from 11 to 20 and at least 100
+        impressions.
+      x-timeout-seconds: 60
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/QuickWinsRequest' }
+      responses:
+        '200':
+          description: The pages, by default with the most impressions first.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/PerformanceReport' }
+        default: { $ref: '#/components/responses/Failure' }
+
+  /performance/query-histories:
+    post:
+      operationId: getQueryHistories
+      summary: Returns the daily metrics of several queries.
+      description: |
+        Reads the queries in batches, without the cache. Days that Google is
+        still counting are included.
+      x-timeout-seconds: 60
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/QueryHistoriesRequest' }
+      responses:
+        '200':
+          description: A history for each requested query, in order.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/QueryHistoryList' }
         default: { $ref: '#/components/responses/Failure' }
 
 components:
@@ -340,6 +409,7 @@ components:
     SearchType:
       type: string
       enum: [web, image, video, news, discover]
+      x-oapi-codegen-extra-tags: { validate: 'omitnil,enum' }
 
     Dimension:
       type: string
@@ -348,6 +418,7 @@ components:
     MetricName:
       type: string
       enum: [clicks, impressions, ctr, position]
+      x-oapi-codegen-extra-tags: { validate: enum }
 
     DimensionFilter:
       type: object
@@ -356,6 +427,7 @@ components:
         dimension:
           type: string
           enum: [query, page, country, device]
+          x-oapi-codegen-extra-tags: { validate: enum }
         operator:
           type: string
           enum:
@@ -365,36 +437,199 @@ components:
             - notContains
             - includingRegex
             - excludingRegex
-        expression: { type: string }
+          x-oapi-codegen-extra-tags: { validate: enum }
+        expression:
+          type: string
+          x-oapi-codegen-extra-tags: { validate: 'required,max=4096' }
+
+    DimensionFilters:
+      type: array
+      description: Google applies all of them, so each set is a separate read.
+      maxItems: 10
+      items: { $ref: '#/components/schemas/DimensionFilter' }
+      x-oapi-codegen-extra-tags: { validate: 'omitnil,max=10,dive' }
+
+    RowSearch:
+      type: object
+      description: |
+        Matches the keys of cached rows in any letter case, and pages with or
+        without percent-encoding. A blank expression keeps every row.
+      required: [operator, expression]
+      properties:
+        operator:
+          type: string
+          enum: [contains, notContains, includingRegex]
+          x-oapi-codegen-extra-tags: { validate: enum }
+        expression:
+          type: string
+          maxLength: 4096
+          x-oapi-codegen-extra-tags: { validate: max=4096 }
 
     RowSort:
       type: object
+      description: Ties keep the default order. Null values come last.
       required: [metric, direction]
       properties:
         metric: { $ref: '#/components/schemas/MetricName' }
-        direction: { type: string, enum: [ascending, descending] }
+        direction:
+          type: string
+          enum: [ascending, descending]
+          x-oapi-codegen-extra-tags: { validate: enum }
+
+    RowLimit:
+      type: integer
+      minimum: 1
+      maximum: 25000
+      description: The default is 1000.
+      x-oapi-codegen-extra-tags: { validate: 'omitnil,min=1,max=25000' }
+
+    RowOffset:
+      type: integer
+      minimum: 0
+      maximum: 200000
+      x-oapi-codegen-extra-tags: { validate: 'omitnil,min=0,max=200000' }
+
+    RowRefresh:
+      type: boolean
+      description: Reads from Google again. Send it only with a list's first page.
+
+    SiteUrl:
+      type: string
+      description: A property, exactly as Google lists it.
+      x-oapi-codegen-extra-tags: { validate: 'required,max=2048' }
 
     PerformanceRequest:
       type: object
       required: [siteUrl, range, dimensions]
       properties:
-        siteUrl: { type: string }
+        siteUrl: { $ref: '#/components/schemas/SiteUrl' }
         range: { $ref: '#/components/schemas/ReportPeriod' }
         compareRange: { $ref: '#/components/schemas/ReportPeriod' }
         dimensions:
           type: array
+          description: With none, the report is one row of totals.
+          maxItems: 2
           items: { $ref: '#/components/schemas/Dimension' }
-        filters:
-          type: array
-          items: { $ref: '#/components/schemas/DimensionFilter' }
-        searchType: { $ref: '#/components/schemas/SearchType' }
-        sort: { $ref: '#/components/schemas/RowSort' }
-        rowLimit:
+          x-oapi-codegen-extra-tags: { validate: 'max=2,unique,dive,enum' }
+        topRowCount:
           type: integer
           minimum: 1
-          maximum: 25000
-          description: The default is 1000.
-        offset: { type: integer, minimum: 0 }
+          description: Keeps only the top rows by clicks, before `search` and `sort`.
+          x-oapi-codegen-extra-tags: { validate: 'omitnil,min=1' }
+        filters: { $ref: '#/components/schemas/DimensionFilters' }
+        searchType: { $ref: '#/components/schemas/SearchType' }
+        search: { $ref: '#/components/schemas/RowSearch' }
+        sort: { $ref: '#/components/schemas/RowSort' }
+        rowLimit: { $ref: '#/components/schemas/RowLimit' }
+        offset: { $ref: '#/components/schemas/RowOffset' }
+        refresh: { $ref: '#/components/schemas/RowRefresh' }
+
+    MoversRequest:
+      type: object
+      required: [siteUrl, range, compareRange]
+      properties:
+        siteUrl: { $ref: '#/components/schemas/SiteUrl' }
+        range: { $ref: '#/components/schemas/ReportPeriod' }
+        compareRange: { $ref: '#/components/schemas/ReportPeriod' }
+        dimension:
+          type: string
+          description: The default is `query`.
+          enum: [query, page]
+          x-oapi-codegen-extra-tags: { validate: 'omitnil,enum' }
+        metric:
+          type: string
+          description: The default is `position`.
+          enum: [position, clicks]
+          x-oapi-codegen-extra-tags: { validate: 'omitnil,enum' }
+        filters: { $ref: '#/components/schemas/DimensionFilters' }
+        searchType: { $ref: '#/components/schemas/SearchType' }
+        search: { $ref: '#/components/schemas/RowSearch' }
+        sort: { $ref: '#/components/schemas/RowSort' }
+        rowLimit: { $ref: '#/components/schemas/RowLimit' }
+        offset: { $ref: '#/components/schemas/RowOffset' }
+        refresh: { $ref: '#/components/schemas/RowRefresh' }
+
+    QuickWinsRequest:
+      type: object
+      required: [siteUrl, range]
+      properties:
+        siteUrl: { $ref: '#/components/schemas/SiteUrl' }
+        range: { $ref: '#/components/schemas/ReportPeriod' }
+        compareRange: { $ref: '#/components/schemas/ReportPeriod' }
+        filters: { $ref: '#/components/schemas/DimensionFilters' }
+        searchType: { $ref: '#/components/schemas/SearchType' }
+        search: { $ref: '#/components/schemas/RowSearch' }
+        sort: { $ref: '#/components/schemas/RowSort' }
+        rowLimit: { $ref: '#/components/schemas/RowLimit' }
+        offset: { $ref: '#/components/schemas/RowOffset' }
+        refresh: { $ref: '#/components/schemas/RowRefresh' }
+
+    QueryHistoriesRequest:
+      type: object
+      required: [siteUrl, range, queries]
+      properties:
+        siteUrl: { $ref: '#/components/schemas/SiteUrl' }
+        range: { $ref: '#/components/schemas/ReportPeriod' }
+        searchType: { $ref: '#/components/schemas/SearchType' }
+        queries:
+          type: array
+          description: In any letter case.
+          maxItems: 500
+          items: { type: string, maxLength: 1000 }
+          x-oapi-codegen-extra-tags: { validate: 'max=500,dive,max=1000' }
+
+    QueryHistoryList:
+      type: object
+      required: [histories]
+      properties:
+        histories:
+          type: array
+          items: { $ref: '#/components/schemas/QueryHistory' }
+
+    QueryHistory:
+      type: object
+      required: [query, rows]
+      properties:
+        query: { type: string, description: Spelled as in the request. }
+        rows:
+          type: array
+          description: The days that had impressions, oldest first.
+          items: { $ref: '#/components/schemas/PerformanceRow' }
+
+    MoversReport:
+      type: object
+      required: [risers, fallers, riserCount, fallerCount, hasMore, isTruncated]
+      properties:
+        risers:
+          type: array
+          items: { $ref: '#/components/schemas/PerformanceRow' }
+        fallers:
+          type: array
+          items: { $ref: '#/components/schemas/PerformanceRow' }
+        riserCount: { type: integer, description: All that match `search`. }
+        fallerCount: { type: integer, description: All that match `search`. }
+        hasMore: { type: boolean, description: Either list has another page. }
+        isTruncated:
+          type: boolean
+          description: Either period has more rows than the server reads.
+
+    RowPresence:
+      type: string
+      description: |
+        Marks a mover by clicks that is absent from one period. A row that is
+        absent from a truncated period is not a mover.
+      enum: [new, lost]
+
+    ListTotals:
+      type: object
+      description: |
+        Sums all rows of the report, before `topRowCount` and `search`. The
+        property's clicks minus these belong to queries that Google hides.
+      required: [rowCount, clicks, impressions]
+      properties:
+        rowCount: { type: integer }
+        clicks: { type: integer }
+        impressions: { type: integer }
 
     Metrics:
       type: object
@@ -428,6 +663,13 @@ components:
         ctr: { type: number, format: double, nullable: true }
         position: { type: number, format: double, nullable: true }
         comparison: { $ref: '#/components/schemas/Metrics' }
+        change:
+          type: number
+          format: double
+          description: |
+            The positions or clicks that a mover gained; negative for a loss.
+            The comparison's clicks are first scaled to the length of `range`.
+        presence: { $ref: '#/components/schemas/RowPresence' }
 
     PerformanceReport:
       type: object
@@ -445,6 +687,16 @@ components:
         isTruncated:
           type: boolean
           description: Google has more rows than the server reads.
+        matchCount:
+          type: integer
+          description: |
+            The rows on all pages. Like `totals`, it is absent by date, and from
+            an early page of a report that has more than 25,000 rows.
+        totals: { $ref: '#/components/schemas/ListTotals' }
+        comparisonRows:
+          type: array
+          description: By date, the days of `compareRange`, in place of `comparison`.
+          items: { $ref: '#/components/schemas/PerformanceRow' }
         latestFinalDate:
           type: string
           format: date

@@ -8,6 +8,7 @@ import (
 	"rankline/server/internal/google"
 	"rankline/server/internal/httpapi"
 	"rankline/server/internal/jobs"
+	"rankline/server/internal/performance"
 	"rankline/server/internal/postgres"
 )
 
@@ -33,12 +34,15 @@ func (s *Server) wireFeatures(ctx context.Context, settings config.Config, depen
 	verifier := account.NewTokenVerifier(googleClient)
 	links := account.NewLinkService(postgres.NewLinkStore(s.database))
 	jobRunner.RegisterLinkExpiry(links)
+	reportReader := performance.NewReader(googleClient)
 
 	handlers := &httpapi.Handlers{
 		GetAppRedirectURL: dependencies.GetAppRedirectURL,
 		Verifier:          verifier,
 		SignIn:            &account.SignInService{Authorizer: googleClient, Verifier: verifier, Links: links},
 		Links:             links,
+		Performance:       performance.NewService(reportReader),
+		ReportReader:      reportReader,
 		Grants:            googleClient,
 		Properties:        googleClient,
 	}

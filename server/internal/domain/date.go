@@ -20,6 +20,11 @@ type Period struct {
 	End   Date
 }
 
+// CountDays returns the length of the period.
+func (p Period) CountDays() int {
+	return int(p.End.Time().Sub(p.Start.Time())/(24*time.Hour)) + 1
+}
+
 // DateOf returns the reporting day that contains instant.
 func DateOf(instant time.Time) Date {
 	return formatDate(instant.In(reportingZone))

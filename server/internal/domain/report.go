@@ -17,10 +17,8 @@ const (
 // SearchType is a Google surface, in Google's spelling.
 type SearchType string
 
-const (
-	SearchTypeWeb      SearchType = "web"
-	SearchTypeDiscover SearchType = "discover"
-)
+// SearchTypeWeb is the default surface.
+const SearchTypeWeb SearchType = "web"
 
 // Operator compares a dimension's value with an expression.
 type Operator string
@@ -57,6 +55,19 @@ type Metrics struct {
 	Clicks      int
 	Impressions int
 	Position    float64
+}
+
+// GetCTR returns clicks per impression, which is undefined without impressions.
+func (m Metrics) GetCTR() (ctr float64, isDefined bool) {
+	if m.Impressions == 0 {
+		return 0, false
+	}
+	return float64(m.Clicks) / float64(m.Impressions), true
+}
+
+// HasPosition is false without impressions, and for Discover.
+func (m Metrics) HasPosition() bool {
+	return m.Impressions > 0 && m.Position > 0
 }
 
 // RowKey holds a row's values in the order of ReportQuery.Dimensions.

@@ -11,6 +11,8 @@ import (
 	"github.com/cenkalti/backoff/v5"
 	"github.com/segmentio/encoding/json"
 	"google.golang.org/api/googleapi"
+
+	"rankline/server/internal/admission"
 )
 
 const (
@@ -20,6 +22,8 @@ const (
 	maxAttemptCount   = 3
 	initialRetryDelay = 100 * time.Millisecond
 	retryDelayFactor  = 4
+
+	largeBodyBytes = 512 << 10
 )
 
 // NewTransport returns a transport that keeps connections open for many
@@ -94,10 +98,22 @@ func fetchJSON[T any](ctx context.Context, client *http.Client, method, url stri
 	if err := googleapi.CheckResponse(response); err != nil {
 		return reply, err
 	}
-	content, err := io.ReadAll(response.Body)
+	content, err := readBody(ctx, response.Body)
 	if err != nil {
 		return reply, err
 	}
 	err = json.Unmarshal(content, &reply)
 	return reply, err
+}
+
+// readBody waits for an admission slot before it reads past largeBodyBytes.
+func readBody(ctx context.Context, body io.Reader) ([]byte, error) {
+	prefix, err := io.ReadAll(io.LimitReader(body, largeBodyBytes))
+	if err != nil || len(prefix) < largeBodyBytes {
+		return prefix, err
+	}
+	if err := admission.AcquireSlot(ctx); err != nil {
+		return nil, err
+	}
+	return io.ReadAll(io.MultiReader(bytes.NewReader(prefix), body))
 }

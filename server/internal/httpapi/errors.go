@@ -1,6 +1,7 @@
 package httpapi
 
 import (
+	"context"
 	"encoding/json"
 	"errors"
 	"net/http"
@@ -35,6 +36,10 @@ var statusByCode = map[domain.Code]int{
 func writeError(w http.ResponseWriter, r *http.Request, err error) {
 	if sizeError, ok := errors.AsType[*http.MaxBytesError](err); ok {
 		err = domain.Errorf(domain.CodePayloadTooLarge, "the body must be at most %d bytes", sizeError.Limit)
+	}
+	// A request that waits for another's call to Google ends with a bare timeout.
+	if domain.CodeOf(err) == domain.CodeInternal && errors.Is(err, context.DeadlineExceeded) {
+		err = domain.Errorf(domain.CodeGoogleUnavailable, "the request timed out: %w", err)
 	}
 	recordFailure(r.Context(), err)
 	code := domain.CodeOf(err)

@@ -2,6 +2,7 @@ package httpapi
 
 import (
 	"rankline/server/internal/account"
+	"rankline/server/internal/performance"
 )
 
 // Handlers implements api.StrictServerInterface on the features' services.
@@ -14,4 +15,7 @@ type Handlers struct {
 	Links      *account.LinkService
 	Grants     GrantRevoker
 	Properties PropertyLister
+
+	Performance  *performance.Service
+	ReportReader *performance.Reader
 }

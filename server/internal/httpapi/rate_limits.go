@@ -7,10 +7,15 @@ import (
 	"github.com/go-chi/chi/v5/middleware"
 	"github.com/go-chi/httprate"
 
+	"rankline/server/internal/admission"
 	"rankline/server/internal/domain"
 )
 
-const rateLimitWindow = time.Minute
+const (
+	rateLimitWindow = time.Minute
+	// maxLargeRequestCount bounds memory: each can hold two reports of 100,000 rows.
+	maxLargeRequestCount = 4
+)
 
 // RateLimits are the requests that one replica accepts in a minute.
 type RateLimits struct {
@@ -34,6 +39,15 @@ func limitByAddress(requestLimit int) func(http.Handler) http.Handler {
 		return httprate.CanonicalizeIP(middleware.GetClientIP(r.Context())), nil
 	}
 	return httprate.LimitBy(requestLimit, rateLimitWindow, getAddress, httprate.WithLimitHandler(writeRateLimited))
+}
+
+func limitLargeRequests(next http.Handler) http.Handler {
+	limiter := admission.NewLimiter(maxLargeRequestCount)
+	return http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {
+		ctx, release := limiter.TrackRequest(r.Context())
+		defer release()
+		next.ServeHTTP(w, r.WithContext(ctx))
+	})
 }
 
 func writeRateLimited(w http.ResponseWriter, r *http.Request) {

@@ -38,6 +38,7 @@ func NewRouter(handlers *Handlers, options Options) (http.Handler, error) {
 		middleware.SetHeader("X-Content-Type-Options", "nosniff"),
 		resolveClientAddress(options.TrustedProxies),
 		limitByAddress(options.RateLimits.PerAddress),
+		limitLargeRequests,
 	)
 	router.NotFound(writeUnknownRoute)
 	router.MethodNotAllowed(writeUnknownRoute)

@@ -25,6 +25,7 @@ func validateRequests() api.StrictMiddlewareFunc {
 	if err := validate.RegisterValidation("enum", isEnumMember); err != nil {
 		panic(err)
 	}
+	validate.RegisterStructValidation(validatePeriodOrder, api.ReportPeriod{})
 	return func(next api.StrictHandlerFunc, _ string) api.StrictHandlerFunc {
 		return func(ctx context.Context, w http.ResponseWriter, r *http.Request, request any) (any, error) {
 			err := validate.Struct(request)
@@ -44,12 +45,20 @@ func isEnumMember(field validator.FieldLevel) bool {
 	return ok && value.Valid()
 }
 
+func validatePeriodOrder(level validator.StructLevel) {
+	if period, ok := reflect.TypeAssert[api.ReportPeriod](level.Current()); ok && period.EndDate.Before(period.StartDate) {
+		level.ReportError(period.EndDate, "endDate", "EndDate", "period_order", period.StartDate.String())
+	}
+}
+
 func describeViolation(violation validator.FieldError) string {
 	switch violation.Tag() {
 	case "required":
 		return "is required"
 	case "enum":
 		return fmt.Sprintf("must be a value of its enum, got %q", violation.Value())
+	case "period_order":
+		return fmt.Sprintf("must not be before startDate %s, got %s", violation.Param(), violation.Value())
 	case "min":
 		return describeBound("at least", violation)
 	case "max":

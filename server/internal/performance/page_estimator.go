@@ -1,0 +1,72 @@
+package performance
+
+import (
+	"fmt"
+	"slices"
+	"time"
+
+	"github.com/maypok86/otter/v2"
+
+	"rankline/server/internal/domain"
+)
+
+const (
+	maxRecordedSizeCount = 50_000
+	recordedSizeLifetime = 48 * time.Hour
+	// growthAllowance covers the usual difference between two periods.
+	growthAllowance = 1.15
+)
+
+type reportSize struct {
+	rowCount int
+	dayCount int
+}
+
+// pageEstimator predicts a report's page count from the last report of the same
+// property and dimensions, so that all pages are requested in one round trip.
+type pageEstimator struct {
+	sizes *otter.Cache[string, reportSize]
+}
+
+func newPageEstimator() *pageEstimator {
+	return &pageEstimator{sizes: otter.Must(&otter.Options[string, reportSize]{
+		MaximumSize:      maxRecordedSizeCount,
+		ExpiryCalculator: otter.ExpiryWriting[string, reportSize](recordedSizeLifetime),
+	})}
+}
+
+// estimatePageCount returns maxPageCount for a list of unknown size. A large
+// property needs those pages, and a small one pays for empty replies only once.
+func (e *pageEstimator) estimatePageCount(query domain.ReportQuery) int {
+	if !isUnboundedList(query) {
+		return 1
+	}
+	size, isKnown := e.sizes.GetIfPresent(buildSizeKey(query))
+	if !isKnown {
+		return maxPageCount
+	}
+	lengthRatio := max(1, float64(query.Period.CountDays())/float64(size.dayCount))
+	expectedRowCount := int(float64(size.rowCount) * lengthRatio * growthAllowance)
+	return min(maxPageCount, expectedRowCount/domain.MaxPageSize+1)
+}
+
+func (e *pageEstimator) recordReport(query domain.ReportQuery, report Report) {
+	if !isUnboundedList(query) {
+		return
+	}
+	if report.IsTruncated {
+		e.sizes.Invalidate(buildSizeKey(query))
+		return
+	}
+	e.sizes.Set(buildSizeKey(query), reportSize{rowCount: len(report.Rows), dayCount: query.Period.CountDays()})
+}
+
+// isUnboundedList reports whether query lists all of a property's queries or pages.
+func isUnboundedList(query domain.ReportQuery) bool {
+	return len(query.Filters) == 0 &&
+		(slices.Contains(query.Dimensions, domain.DimensionQuery) || slices.Contains(query.Dimensions, domain.DimensionPage))
+}
+
+func buildSizeKey(query domain.ReportQuery) string {
+	return fmt.Sprintf("%q %q %q", query.SiteURL, query.SearchType, query.Dimensions)
+}
