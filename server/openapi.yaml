@@ -243,6 +243,142 @@ paths:
               schema: { $ref: '#/components/schemas/QueryHistoryList' }
         default: { $ref: '#/components/responses/Failure' }
 
+  /sitemaps:
+    get:
+      operationId: listSitemaps
+      summary: Lists the sitemaps that were submitted to Google.
+      parameters:
+        - name: siteUrl
+          in: query
+          required: true
+          schema: { type: string }
+          x-oapi-codegen-extra-tags: { validate: 'required,max=2048' }
+      responses:
+        '200':
+          description: The sitemaps, most recently submitted first.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/SitemapList' }
+        default: { $ref: '#/components/responses/Failure' }
+    put:
+      operationId: submitSitemap
+      summary: Submits a sitemap, or resubmits it if Google already lists it.
+      parameters:
+        - name: siteUrl
+          in: query
+          required: true
+          schema: { type: string }
+          x-oapi-codegen-extra-tags: { validate: 'required,max=2048' }
+        - name: path
+          in: query
+          required: true
+          schema: { type: string }
+          x-oapi-codegen-extra-tags: { validate: 'required,max=2048' }
+      responses:
+        '204':
+          description: Google lists the sitemap.
+        default: { $ref: '#/components/responses/Failure' }
+    delete:
+      operationId: deleteSitemap
+      summary: Removes a sitemap from Google's list, and its stored coverage.
+      parameters:
+        - name: siteUrl
+          in: query
+          required: true
+          schema: { type: string }
+          x-oapi-codegen-extra-tags: { validate: 'required,max=2048' }
+        - name: path
+          in: query
+          required: true
+          schema: { type: string }
+          x-oapi-codegen-extra-tags: { validate: 'required,max=2048' }
+      responses:
+        '204':
+          description: Google no longer lists the sitemap.
+        default: { $ref: '#/components/responses/Failure' }
+
+  /sitemaps/coverage:
+    post:
+      operationId: getSitemapCoverage
+      x-timeout-seconds: 60
+      summary: Returns a sitemap's counts, and starts a new count when one is due.
+      description: |
+        Repeat the request without `refresh` while `status` is `pending`. The
+        request that starts a count reads all of Google's pages, so allow it
+        60 s. A sitemap that Google does not list gives `not_found`.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/SitemapCoverageRequest' }
+      responses:
+        '200':
+          description: The state of the latest count, and the latest result.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/SitemapCoverage' }
+        default: { $ref: '#/components/responses/Failure' }
+
+  /sitemaps/pages:
+    post:
+      operationId: listSitemapPages
+      summary: Lists a counted sitemap's pages in one state, in the file's order.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/SitemapPagesRequest' }
+      responses:
+        '200':
+          description: The next pages.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/SitemapPageList' }
+        default: { $ref: '#/components/responses/Failure' }
+
+  /sitemaps/check:
+    post:
+      operationId: checkSitemapPages
+      x-timeout-seconds: 60
+      summary: Inspects the next batch of a counted sitemap's pages in parallel.
+      description: |
+        Takes unchecked pages first, then the unindexed pages whose inspection
+        is oldest and more than 24 hours old. A batch takes about 7 s; allow it
+        60 s. Repeat it until `isLimitReached`, or until the coverage's
+        `uncheckedCount` and `recheckCount` are both 0. If every inspection of
+        a batch fails, the request fails with that error. Results are saved
+        even if the caller disconnects.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/SitemapCheckRequest' }
+      responses:
+        '200':
+          description: The outcome of the batch.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/SitemapCheckResult' }
+        default: { $ref: '#/components/responses/Failure' }
+
+  /inspect:
+    post:
+      operationId: inspectUrl
+      summary: Inspects one URL, and updates the sitemaps that list it.
+      description: Succeeds without PostgreSQL.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/InspectionRequest' }
+      responses:
+        '200':
+          description: What Google's index holds about the URL.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Inspection' }
+        default: { $ref: '#/components/responses/Failure' }
+
 components:
   securitySchemes:
     accessToken:
@@ -703,3 +839,304 @@ components:
           description: |
             Set for an unfiltered report by date that has data. Rows after this
             day are still being counted.
+
+    SitemapList:
+      type: object
+      required: [sitemaps]
+      properties:
+        sitemaps:
+          type: array
+          items: { $ref: '#/components/schemas/Sitemap' }
+
+    Sitemap:
+      type: object
+      required:
+        - path
+        - isPending
+        - isIndex
+        - submitted
+        - imageCount
+        - videoCount
+        - newsCount
+        - warnings
+        - errors
+      properties:
+        path:
+          { type: string, description: The absolute URL as Google lists it. }
+        type:
+          type: string
+          description: |
+            Google's `sitemap`, `urlList`, `rssFeed`, `atomFeed`,
+            `patternSitemap` or `notSitemap`.
+        lastSubmitted: { type: string, format: date-time }
+        lastDownloaded:
+          type: string
+          format: date-time
+          description: Absent until Google has read the file.
+        isPending: { type: boolean }
+        isIndex: { type: boolean }
+        submitted: { type: integer, description: The pages that Google read. }
+        indexed:
+          type: integer
+          description: Google's retired count. Present only if it is not 0.
+        imageCount: { type: integer }
+        videoCount: { type: integer }
+        newsCount: { type: integer }
+        warnings: { type: integer }
+        errors: { type: integer }
+
+    SitemapCoverageRequest:
+      type: object
+      required: [siteUrl, path]
+      properties:
+        siteUrl:
+          type: string
+          x-oapi-codegen-extra-tags: { validate: 'required,max=2048' }
+        path:
+          type: string
+          x-oapi-codegen-extra-tags: { validate: 'required,max=2048' }
+        childPath:
+          type: string
+          description: Limits the result to this child of the index at `path`.
+        refresh:
+          type: boolean
+          description: Starts a count even if the latest one is still fresh.
+
+    SitemapCoverage:
+      type: object
+      description: |
+        `status` and `failure` describe the latest attempt. The other fields
+        describe the latest successful count, which a pending or failed attempt
+        keeps. Without `countedAt` there is none, and the zeros mean unknown.
+      required:
+        - status
+        - urlCount
+        - indexedCount
+        - notIndexedCount
+        - uncheckedCount
+        - recheckCount
+        - skippedCount
+        - remainingAllowance
+        - reasons
+        - children
+      properties:
+        status: { $ref: '#/components/schemas/CoverageStatus' }
+        failure: { $ref: '#/components/schemas/SitemapFailure' }
+        countedAt: { type: string, format: date-time }
+        urlCount: { type: integer }
+        indexedCount: { type: integer }
+        notIndexedCount: { type: integer }
+        uncheckedCount: { type: integer }
+        recheckCount:
+          type: integer
+          description: Unindexed pages that a batch check would inspect again.
+        skippedCount:
+          type: integer
+          description: |
+            Entries that are invalid or outside the property. They are not
+            part of `urlCount`.
+        remainingAllowance:
+          type: integer
+          description: The inspections that batch checks may still use.
+        reasons:
+          type: array
+          description: The unindexed pages by reason, largest group first.
+          items: { $ref: '#/components/schemas/CoverageReason' }
+        children:
+          type: array
+          description: The files of an index, in its order.
+          items: { $ref: '#/components/schemas/ChildSitemap' }
+
+    CoverageStatus:
+      type: string
+      enum: [pending, ready, failed]
+
+    CoverageReason:
+      type: object
+      required: [coverageState, pageCount]
+      properties:
+        coverageState: { type: string, description: Google's English text. }
+        pageCount: { type: integer }
+
+    ChildSitemap:
+      type: object
+      description: |
+        With `failure`, the counts are those of the pages that were read at
+        `countedAt`. Without `countedAt`, the zeros mean unknown.
+      required: [path, urlCount, indexedCount, notIndexedCount, uncheckedCount]
+      properties:
+        path: { type: string }
+        failure: { $ref: '#/components/schemas/SitemapFailure' }
+        countedAt: { type: string, format: date-time }
+        urlCount: { type: integer }
+        indexedCount: { type: integer }
+        notIndexedCount: { type: integer }
+        uncheckedCount: { type: integer }
+
+    SitemapFailure:
+      type: object
+      required: [reason]
+      properties:
+        reason: { $ref: '#/components/schemas/SitemapFailureReason' }
+        httpStatus: { type: integer, description: Set with `http_error`. }
+
+    SitemapFailureReason:
+      type: string
+      description: |
+        - `unreachable`: DNS, the connection or TLS failed.
+        - `timeout`: the download took too long.
+        - `http_error`: the site answered `httpStatus` instead of 200.
+        - `too_many_redirects`: more than 10 redirects.
+        - `blocked_address`: the address is not public, or not http or https.
+        - `not_sitemap`: the file is empty or in another format, such as HTML.
+        - `malformed`: the XML or gzip data is broken or cut short.
+        - `invalid_urls`: no entry is an absolute http or https URL.
+        - `outside_property`: every page is outside the property.
+        - `nested_index`: a child of an index is itself an index.
+        - `file_too_large`: more than 50 MB unpacked.
+        - `too_many_urls`: more than 50,000 URLs in one file.
+        - `index_too_large`: more than 1,000,000 URLs in one index.
+        - `internal`: this server failed, and has logged why.
+      enum:
+        - unreachable
+        - timeout
+        - http_error
+        - too_many_redirects
+        - blocked_address
+        - not_sitemap
+        - malformed
+        - invalid_urls
+        - outside_property
+        - nested_index
+        - file_too_large
+        - too_many_urls
+        - index_too_large
+        - internal
+
+    PageIndexState:
+      type: string
+      enum: [indexed, not_indexed, unchecked]
+      x-oapi-codegen-extra-tags: { validate: enum }
+
+    SitemapPagesRequest:
+      type: object
+      required: [siteUrl, path, state]
+      properties:
+        siteUrl:
+          type: string
+          x-oapi-codegen-extra-tags: { validate: 'required,max=2048' }
+        path:
+          type: string
+          x-oapi-codegen-extra-tags: { validate: 'required,max=2048' }
+        childPath: { type: string }
+        state: { $ref: '#/components/schemas/PageIndexState' }
+        coverageState:
+          type: string
+          description: Keeps only the pages with this reason.
+        search:
+          type: string
+          description: A part of the URL, in any letter case or percent-encoding.
+          x-oapi-codegen-extra-tags: { validate: 'omitempty,max=2048' }
+        cursor:
+          type: integer
+          minimum: 0
+          description: The `nextCursor` of the previous response.
+          x-oapi-codegen-extra-tags: { validate: 'omitempty,min=0,max=1000000' }
+        rowLimit:
+          type: integer
+          minimum: 1
+          maximum: 1000
+          description: The default is 100.
+          x-oapi-codegen-extra-tags: { validate: 'omitempty,min=1,max=1000' }
+
+    SitemapPageList:
+      type: object
+      required: [pages]
+      properties:
+        pages:
+          type: array
+          items: { $ref: '#/components/schemas/SitemapPage' }
+        nextCursor: { type: integer, description: Absent after the last page. }
+
+    SitemapPage:
+      type: object
+      required: [url]
+      properties:
+        url: { type: string }
+        coverageState: { type: string }
+        checkedAt:
+          type: string
+          format: date-time
+          description: The time of the inspection that decided the state.
+
+    SitemapCheckRequest:
+      type: object
+      required: [siteUrl, path]
+      properties:
+        siteUrl:
+          type: string
+          x-oapi-codegen-extra-tags: { validate: 'required,max=2048' }
+        path:
+          type: string
+          x-oapi-codegen-extra-tags: { validate: 'required,max=2048' }
+        childPath: { type: string }
+        maxCount:
+          type: integer
+          minimum: 1
+          description: The most pages to inspect. A batch never exceeds 60.
+          x-oapi-codegen-extra-tags: { validate: 'omitempty,min=1' }
+
+    SitemapCheckResult:
+      type: object
+      required: [checkedCount, failedCount, isLimitReached, coverage]
+      properties:
+        checkedCount: { type: integer }
+        failedCount:
+          type: integer
+          description: Pages that could not be checked. They keep their state.
+        isLimitReached:
+          type: boolean
+          description: The daily allowance or Google's quota is used up.
+        retryAfterSeconds:
+          type: integer
+          description: Set at the per-minute limit. Wait before the next batch.
+        coverage: { $ref: '#/components/schemas/SitemapCoverage' }
+
+    InspectionRequest:
+      type: object
+      required: [siteUrl, url]
+      properties:
+        siteUrl:
+          type: string
+          x-oapi-codegen-extra-tags: { validate: 'required,max=2048' }
+        url:
+          type: string
+          x-oapi-codegen-extra-tags: { validate: 'required,max=2048' }
+
+    InspectionVerdict:
+      type: string
+      enum: [PASS, NEUTRAL, FAIL]
+
+    Inspection:
+      type: object
+      description: Has Google's values, and omits those that are unspecified.
+      required: [url, verdict, coverageState, checkedAt]
+      properties:
+        url: { type: string, description: The normalized URL that was sent. }
+        verdict: { $ref: '#/components/schemas/InspectionVerdict' }
+        coverageState: { type: string, description: Google's English text. }
+        robotsTxtState: { type: string, description: ALLOWED or DISALLOWED. }
+        indexingState:
+          type: string
+          description: INDEXING_ALLOWED, BLOCKED_BY_META_TAG or BLOCKED_BY_HTTP_HEADER.
+        pageFetchState:
+          type: string
+          description: SUCCESSFUL, or a cause such as SOFT_404 or SERVER_ERROR.
+        crawledAs: { type: string, description: DESKTOP or MOBILE. }
+        lastCrawlTime: { type: string, format: date-time }
+        googleCanonical: { type: string }
+        userCanonical: { type: string }
+        searchConsoleUrl:
+          type: string
+          description: This inspection in Search Console, to request indexing.
+        checkedAt: { type: string, format: date-time }

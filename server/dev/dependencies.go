@@ -34,6 +34,7 @@ func buildDependencies(settings config.Config, variables environment) app.Depend
 	dependencies := app.NewDependencies(settings)
 	dependencies.Logger = logging.NewLogger(os.Stdout, slog.LevelWarn)
 	dependencies.GoogleTransport = fakeGoogleTransport{target: variables.FakeGoogleURL, base: google.NewTransport()}
+	dependencies.SiteTransport = dependencies.GoogleTransport
 	dependencies.ConsentURL = variables.FakeGoogleURL.JoinPath("o/oauth2/v2/auth").String()
 	dependencies.GetAppRedirectURL = func(state string) string {
 		if strings.HasPrefix(state, previewStatePrefix) {

@@ -10,6 +10,7 @@ import (
 	"rankline/server/internal/google"
 	"rankline/server/internal/httpapi"
 	"rankline/server/internal/logging"
+	"rankline/server/internal/sitemap/sitemapfile"
 )
 
 // Dependencies holds what the dev entry and tests replace. None of it can be
@@ -17,6 +18,8 @@ import (
 type Dependencies struct {
 	Logger          *slog.Logger
 	GoogleTransport http.RoundTripper
+	// SiteTransport downloads sitemap files from users' sites.
+	SiteTransport http.RoundTripper
 	// ConsentURL defaults to Google's consent page.
 	ConsentURL        string
 	GetAppRedirectURL func(state string) string
@@ -29,6 +32,7 @@ func NewDependencies(settings config.Config) Dependencies {
 	return Dependencies{
 		Logger:            logging.NewLogger(os.Stdout, slog.LevelInfo),
 		GoogleTransport:   google.NewTransport(),
+		SiteTransport:     sitemapfile.NewPublicTransport(),
 		GetAppRedirectURL: func(string) string { return appRedirectURL },
 		RateLimits:        httpapi.DefaultRateLimits,
 	}

@@ -2,6 +2,7 @@ package app
 
 import (
 	"context"
+	"time"
 
 	"rankline/server/internal/account"
 	"rankline/server/internal/config"
@@ -10,6 +11,8 @@ import (
 	"rankline/server/internal/jobs"
 	"rankline/server/internal/performance"
 	"rankline/server/internal/postgres"
+	"rankline/server/internal/sitemap"
+	"rankline/server/internal/sitemap/sitemapfile"
 )
 
 // wireFeatures builds each feature's service, registers its jobs and sets
@@ -45,6 +48,13 @@ func (s *Server) wireFeatures(ctx context.Context, settings config.Config, depen
 		ReportReader:      reportReader,
 		Grants:            googleClient,
 		Properties:        googleClient,
+	}
+
+	sitemapStore := postgres.NewSitemapStore(s.database, jobRunner)
+	handlers.Sitemaps = &sitemap.Service{Google: googleClient, Coverage: sitemapStore, Evidence: sitemapStore, Logger: s.logger, Now: time.Now}
+	sitemapCounter := &sitemap.Counter{Downloader: sitemapfile.NewDownloader(dependencies.SiteTransport), Store: sitemapStore, Now: time.Now}
+	if err := jobRunner.RegisterSitemapCount(sitemapCounter); err != nil {
+		return err
 	}
 
 	s.Handler, err = httpapi.NewRouter(handlers, httpapi.Options{

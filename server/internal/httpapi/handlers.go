@@ -3,6 +3,7 @@ package httpapi
 import (
 	"rankline/server/internal/account"
 	"rankline/server/internal/performance"
+	"rankline/server/internal/sitemap"
 )
 
 // Handlers implements api.StrictServerInterface on the features' services.
@@ -15,6 +16,7 @@ type Handlers struct {
 	Links      *account.LinkService
 	Grants     GrantRevoker
 	Properties PropertyLister
+	Sitemaps   *sitemap.Service
 
 	Performance  *performance.Service
 	ReportReader *performance.Reader

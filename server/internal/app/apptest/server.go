@@ -113,6 +113,7 @@ func (s *Server) buildDefaults() (config.Config, app.Dependencies) {
 	dependencies := app.NewDependencies(settings)
 	dependencies.Logger = logging.NewLogger(logFile, slog.LevelInfo)
 	dependencies.GoogleTransport = s.Google
+	dependencies.SiteTransport = s.Google
 	return settings, dependencies
 }
 

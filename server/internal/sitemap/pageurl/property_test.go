@@ -19,6 +19,7 @@ func TestPropertyContains(t *testing.T) {
 		{"sc-domain:example.com", " HTTPS://Example.com/a ", true},
 		{"sc-domain:example.com", "https://notexample.com/", false},
 		{"sc-domain:example.com", "https://example.com.other.test/", false},
+		{"sc-domain:example.com", "https://example.com@other.test/", false},
 		{"sc-domain:xn--bcher-kva.example", "https://www.bücher.example/", true},
 		{"https://example.com/blog/", "https://example.com/blog/a", true},
 		{"https://example.com/blog/", "https://example.com/blogger", false},

@@ -26,7 +26,7 @@ var (
 	hostProfile = idna.New(idna.MapForLookup(), idna.StrictDomainName(false), idna.CheckHyphens(false))
 )
 
-// URL is an absolute http or https URL without a fragment.
+// URL is an absolute http or https URL without credentials or a fragment.
 type URL struct {
 	// Address is the URL as a browser requests it. It keeps the original escapes.
 	Address string
@@ -69,21 +69,26 @@ func Parse(rawURL string) (URL, error) {
 // any collision is 3e-8.
 func (u URL) Hash() int64 {
 	digest := sha256.Sum256([]byte(u.Key))
-	return int64(binary.BigEndian.Uint64(digest[:])) //nolint:gosec // The sign of a hash is irrelevant.
+	return int64(binary.BigEndian.Uint64(digest[:]))
 }
 
-// ToSearchText converts a URL, or a typed part of one, to the form in which a
-// substring search ignores letter case and percent-encoding.
+// GetSearchText returns the form of the URL in which ToSearchText's result is found.
+func (u URL) GetSearchText() string {
+	return strings.ToLower(u.Key)
+}
+
+// ToSearchText converts a URL, or a typed part of one, so that a substring
+// search ignores letter case and percent-encoding.
 func ToSearchText(text string) string {
 	if parsed, err := Parse(text); err == nil {
-		text = parsed.Address
+		return parsed.GetSearchText()
 	}
 	return strings.ToLower(decodeEscapes(escapeUnsafeBytes(strings.TrimSpace(text))))
 }
 
 func normalizeOrigin(scheme, authority string) (origin, hostname string, err error) {
 	parsed, err := url.Parse(scheme + "://" + authority)
-	if err != nil || parsed.User != nil {
+	if err != nil {
 		return "", "", ErrInvalid
 	}
 	hostname, err = normalizeHostname(parsed.Hostname())

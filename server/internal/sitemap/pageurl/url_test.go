@@ -80,7 +80,7 @@ func TestRandomPercentEncodingKeepsTheKey(t *testing.T) {
 func TestParseRejectsWhatIsNotAWebURL(t *testing.T) {
 	for _, rawURL := range []string{
 		"", "/about", "example.com/a", "ftp://example.com/", "https://", "https://exa mple.com/",
-		"https://example.com@other.test/", "https://example.com/a\nb", "https://example.com/caf\xe9",
+		`https://other.test\@example.com/`, "https://example.com/a\nb", "https://example.com/caf\xe9",
 		"https://example.com/" + strings.Repeat("é", 400),
 	} {
 		_, err := pageurl.Parse(rawURL)
@@ -89,7 +89,7 @@ func TestParseRejectsWhatIsNotAWebURL(t *testing.T) {
 }
 
 func TestSearchTextIgnoresCaseAndPercentEncoding(t *testing.T) {
-	pageText := pageurl.ToSearchText("https://bücher.example/Caf%C3%A9/50%")
+	pageText := parseURL(t, "https://bücher.example/Caf%C3%A9/50%").GetSearchText()
 	for _, search := range []string{" CAFÉ ", "caf%c3%a9", "50%", "https://Bücher.example/café#menu"} {
 		assert.Contains(t, pageText, pageurl.ToSearchText(search))
 	}

@@ -18,9 +18,10 @@ const (
 	ReasonFileTooLarge     Reason = "file_too_large"
 	ReasonTooManyURLs      Reason = "too_many_urls"
 	ReasonIndexTooLarge    Reason = "index_too_large"
+	ReasonInternal         Reason = "internal"
 )
 
-// Failure is a fault of the site or its file, as opposed to one of this server.
+// Failure is the cause, shown to the user, for which a file has no count.
 // It holds no address, so it is safe to log.
 type Failure struct {
 	Reason Reason
