@@ -172,5 +172,10 @@ export function parseReportRequest(body: unknown): ReportRequest {
     'aggregation_type',
     "'BY_PROPERTY' is not a valid aggregation type in the context of the request.",
   );
+  rejectIf(
+    searchType === 'discover' && dimensions.includes('device'),
+    'dimensions',
+    'Requests for Discover cannot be grouped by device',
+  );
   return request;
 }

@@ -11,11 +11,16 @@ export class ReplyError extends Error {
   }
 }
 
-export function createJsonReply(value: unknown, status = 200): Reply {
+/** With `selectedKeys`, the body omits every other member at any depth. */
+export function createJsonReply(
+  value: unknown,
+  status = 200,
+  selectedKeys?: string[],
+): Reply {
   return {
     status,
     contentType: 'application/json; charset=UTF-8',
-    body: JSON.stringify(value),
+    body: JSON.stringify(value, selectedKeys),
   };
 }
 

@@ -5,13 +5,9 @@ import { createJsonReply, type Reply } from '../http/reply';
 import type { EndpointHandler } from '../http/serveEndpoint';
 import { createRandom } from '../random';
 import type { FakeState } from '../state/FakeState';
-import {
-  createFixAudits,
-  createMetricAudit,
-  LAB_METRICS,
-  type Strategy,
-} from './audits';
+import { createMetricAudit, LAB_METRICS, type Strategy } from './audits';
 import { createLoadingExperience, type LoadingExperience } from './fieldData';
+import { createFixAudits } from './fixAudits';
 import { MISSING_KEY_REPLY, PAGE_SPEED_ERRORS } from './pageSpeedErrors';
 
 const MIN_DAILY_CLICKS_FOR_FIELD_DATA = 20;

@@ -1,6 +1,7 @@
 import { createReport } from '../analytics/report';
 import { parseReportRequest } from '../analytics/request';
 import { API_ERRORS, createInvalidParameterReply } from '../http/apiErrors';
+import { getParameter } from '../http/parameters';
 import { createJsonReply } from '../http/reply';
 import type { EndpointHandler } from '../http/serveEndpoint';
 import { isCreatorProfile } from '../sites/propertyUrls';
@@ -10,6 +11,20 @@ import {
   requireCaller,
   requireProperty,
 } from './access';
+
+const ENVELOPE_KEYS = [
+  'rows',
+  'responseAggregationType',
+  'metadata',
+  'firstIncompleteDate',
+  'firstIncompleteHour',
+];
+
+/** Applies the `rows(...)` selection of a partial-response `fields` parameter. */
+function getSelectedKeys(fields: string): string[] | undefined {
+  const rowKeys = fields.match(/rows\((.+?)\)/)?.[1]?.split(',');
+  return rowKeys && [...ENVELOPE_KEYS, ...rowKeys];
+}
 
 export const searchAnalyticsHandler: EndpointHandler = {
   endpoint: 'searchAnalytics',
@@ -31,6 +46,10 @@ export const searchAnalyticsHandler: EndpointHandler = {
     }
     const reportRequest = parseReportRequest(request.body);
     const model = property.getModel(reportRequest.searchType);
-    return createJsonReply(createReport(model, reportRequest, hasZeroRows));
+    return createJsonReply(
+      createReport(model, reportRequest, hasZeroRows),
+      200,
+      getSelectedKeys(getParameter(request, 'fields')),
+    );
   },
 };
