@@ -8,7 +8,7 @@ const LOOPBACK_ADDRESS = '127.0.0.1';
 /** Longer than Go's 90 s, so that a client never reuses a closing connection. */
 const KEEP_ALIVE_TIMEOUT_MS = 120_000;
 
-export interface FakeGoogleOptions {
+interface FakeGoogleOptions {
   /** The default, 0, selects a free port. */
   port?: number;
   seed?: number;

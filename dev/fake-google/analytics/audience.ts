@@ -1,6 +1,6 @@
 import type { Random } from '../random';
 
-export interface Audience {
+interface Audience {
   country: string;
   device: string;
   share: number;

@@ -6,7 +6,7 @@ const HOURLY_HISTORY_DAYS = 10;
 const HOURS = Array.from({ length: 24 }, (_, hour) => hour);
 
 /** The consecutive time intervals into which a report divides its range. */
-export interface Intervals {
+interface Intervals {
   /** Day indexes, one more than `keys`; fractional for hours. */
   boundaries: Float64Array;
   keys: string[];

@@ -43,7 +43,7 @@ const SEARCH_TYPE_SHARES: Record<
 
 const ANONYMIZED_CLICK_SHARE = 0.2;
 /** Gives every active series an impression in any seven recent days. */
-const MIN_RATE = 0.4;
+const MIN_RATE = 0.25;
 const IMPRESSIONS_PER_AUDIENCE = 4;
 /** Keeps the series count of a busy site close to that of a small one. */
 const MAX_AUDIENCES_PER_DEMAND = 250;
@@ -172,7 +172,7 @@ export function createModel(
           timeline,
           baseUrl,
           ranking,
-          Math.max(MIN_RATE, ranking.demand * scale),
+          Math.max(MIN_RATE * random(1, 2.5), ranking.demand * scale),
         ),
       );
   }

@@ -7,7 +7,7 @@ import { isAggregatedByPage, isFeedType, type ReportRequest } from './request';
 
 const MAX_CACHED_ROWS_PER_MODEL = 300_000;
 
-interface ReportRow {
+export interface ReportRow {
   keys?: (string | null)[];
   clicks: number;
   impressions: number;
@@ -16,7 +16,7 @@ interface ReportRow {
 }
 
 /** The reply of searchanalytics.query. JSON omits the undefined members. */
-export interface Report {
+interface Report {
   rows?: ReportRow[];
   responseAggregationType: 'byPage' | 'byProperty';
   metadata?: { firstIncompleteDate: string } | { firstIncompleteHour: string };

@@ -11,16 +11,11 @@ export class ReplyError extends Error {
   }
 }
 
-/** With `selectedKeys`, the body omits every other member at any depth. */
-export function createJsonReply(
-  value: unknown,
-  status = 200,
-  selectedKeys?: string[],
-): Reply {
+export function createJsonReply(value: unknown, status = 200): Reply {
   return {
     status,
     contentType: 'application/json; charset=UTF-8',
-    body: JSON.stringify(value, selectedKeys),
+    body: JSON.stringify(value),
   };
 }
 

@@ -1,7 +1,7 @@
 import type { TestLogin } from '../../testLogins';
 import { isSearchConsoleScope, WRITE_SCOPE } from './scopes';
 
-export interface LoginChoice extends TestLogin {
+interface LoginChoice extends TestLogin {
   propertyCount: number;
   isSelected: boolean;
 }

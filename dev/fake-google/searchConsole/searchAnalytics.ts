@@ -1,4 +1,4 @@
-import { createReport } from '../analytics/report';
+import { createReport, type ReportRow } from '../analytics/report';
 import { parseReportRequest } from '../analytics/request';
 import { API_ERRORS, createInvalidParameterReply } from '../http/apiErrors';
 import { getParameter } from '../http/parameters';
@@ -12,18 +12,26 @@ import {
   requireProperty,
 } from './access';
 
-const ENVELOPE_KEYS = [
-  'rows',
-  'responseAggregationType',
-  'metadata',
-  'firstIncompleteDate',
-  'firstIncompleteHour',
-];
+const ROW_FIELDS = [
+  'keys',
+  'clicks',
+  'impressions',
+  'ctr',
+  'position',
+] as const;
 
 /** Applies the `rows(...)` selection of a partial-response `fields` parameter. */
-function getSelectedKeys(fields: string): string[] | undefined {
-  const rowKeys = fields.match(/rows\((.+?)\)/)?.[1]?.split(',');
-  return rowKeys && [...ENVELOPE_KEYS, ...rowKeys];
+function clearUnselectedFields(
+  rows: Partial<ReportRow>[],
+  fields: string,
+): void {
+  const selection =
+    fields.match(/rows\((.+?)\)/)?.[1]?.split(',') ?? ROW_FIELDS;
+  for (const field of ROW_FIELDS.filter(name => !selection.includes(name))) {
+    for (const row of rows) {
+      row[field] = undefined;
+    }
+  }
 }
 
 export const searchAnalyticsHandler: EndpointHandler = {
@@ -46,10 +54,8 @@ export const searchAnalyticsHandler: EndpointHandler = {
     }
     const reportRequest = parseReportRequest(request.body);
     const model = property.getModel(reportRequest.searchType);
-    return createJsonReply(
-      createReport(model, reportRequest, hasZeroRows),
-      200,
-      getSelectedKeys(getParameter(request, 'fields')),
-    );
+    const report = createReport(model, reportRequest, hasZeroRows);
+    clearUnselectedFields(report.rows ?? [], getParameter(request, 'fields'));
+    return createJsonReply(report);
   },
 };

@@ -102,7 +102,7 @@ function grantAccess(
 
 export const AGENCY_PROPERTIES: PropertySpec[] = [
   ...grantAccess('siteOwner', [
-    defineSite(TEST_SITES.large, TEXTILES, 3100, 0.07, {
+    defineSite(TEST_SITES.large, TEXTILES, 3100, 0.18, {
       queryCount: 60_000,
       sitemaps: [defineSitemap('sitemap.xml', 'shop/', 4800)],
     }),
@@ -110,17 +110,20 @@ export const AGENCY_PROPERTIES: PropertySpec[] = [
     defineSite(TEST_SITES.lowTraffic, GARDENING, 4, 0.1, { hasZeroRows: true }),
     defineSite(TEST_SITES.silent, TRAVEL, 45, 0.3, { silentDays: 10 }),
     defineSite(TEST_SITES.noData, ACCOUNTING, 0, 0, { sitemaps: [] }),
-    defineSite(TEST_SITES.httpTwin, TRAVEL, 0.02, 0, {
+    defineSite(TEST_SITES.httpTwin, TRAVEL, 12, 0, {
       hasZeroRows: true,
-      queryCount: 0,
+      silentDays: 200,
       sitemaps: [],
     }),
     defineSite(TEST_SITES.httpsTwin, TRAVEL, 260, 0.12),
     defineSite(TEST_SITES.wwwTwin, TRAVEL, 31, -0.08),
     defineSite(TEST_SITES.unicodeHost, GERMAN_BOOKS, 140, 0.09),
     defineSite(TEST_SITES.creatorProfile, BAKING, 0, 0, { sitemaps: [] }),
-    defineSite(TEST_SITES.extremeValues, TRAVEL, 4_400_000, 0.03, {
-      featuredQueries: EXTREME_QUERIES,
+    defineSite(TEST_SITES.extremeValues, TRAVEL, 4_400_000, 0.3, {
+      featuredQueries: EXTREME_QUERIES.map((query, index) => ({
+        ...query,
+        positions: [2.6 + index / 2, 2.4 + index / 3],
+      })),
     }),
     defineSite(TEST_SITES.sitemapFormats, GARDENING, 180, 0.05, {
       sitemaps: SITEMAPS_OF_EVERY_FORMAT,
@@ -128,7 +131,7 @@ export const AGENCY_PROPERTIES: PropertySpec[] = [
     defineSite('sc-domain:alpinekit.example', HIKING, 690, 0.14),
     defineSite('sc-domain:beanledger.example', COFFEE, 96, -0.06),
     defineSite('https://shop.beanledger.example/', COFFEE, 38, 0.22),
-    defineSite('sc-domain:crumbandcrust.example', BAKING, 1240, 0.02),
+    defineSite('sc-domain:crumbandcrust.example', BAKING, 1240, 0.07),
     defineSite('sc-domain:gravelgarage.example', CYCLING, 205, -0.04),
     defineSite('https://www.harborsmiles.example/', DENTISTRY, 58, 0.11),
     defineSite('sc-domain:slowtrains.example', TRAVEL, 870, 0.31),
@@ -140,7 +143,7 @@ export const AGENCY_PROPERTIES: PropertySpec[] = [
     defineSite('sc-domain:copperkettle.example', COFFEE, 152, 0.06),
     defineSite('https://docs.tallybook.example/', ACCOUNTING, 275, 0.17),
     defineSite('sc-domain:flaxhouse.example', TEXTILES, 410, -0.1),
-    defineSite('https://www.islandhopper.example/', TRAVEL, 1580, -0.03),
+    defineSite('https://www.islandhopper.example/', TRAVEL, 1580, 0.08),
     defineSite('sc-domain:meadowseeds.example', GARDENING, 330, 0.26),
     defineSite('https://northpeak.example/journal/', HIKING, 74, 0.01),
     defineSite('sc-domain:pedalworks.example', CYCLING, 118, 0.08),

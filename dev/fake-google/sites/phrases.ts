@@ -1,6 +1,6 @@
 import type { Niche } from './types';
 
-export interface Phrase {
+interface Phrase {
   text: string;
   /** The subject with its modifiers; phrases with one topic share a page. */
   topic: string;

@@ -135,3 +135,9 @@ test('an unverified property is forbidden', async () => {
     errors: [{ reason: 'forbidden' }],
   });
 });
+
+test('the fields parameter selects the members of each row', async () => {
+  const { body } = await google.queryReport(blog, {}, '?fields=rows(clicks)');
+
+  expect(Object.keys(body.rows[0])).toEqual(['clicks']);
+});

@@ -61,12 +61,16 @@ export function createClient(baseUrl, accessToken) {
     });
   const getSitePath = siteUrl =>
     `/webmasters/v3/sites/${encodeURIComponent(siteUrl)}`;
-  const queryReport = (siteUrl, fields = {}) =>
-    sendRequest('POST', `${getSitePath(siteUrl)}/searchAnalytics/query`, {
-      ...getRange(28),
-      rowLimit: 25000,
-      ...fields,
-    });
+  const queryReport = (siteUrl, fields = {}, search = '') =>
+    sendRequest(
+      'POST',
+      `${getSitePath(siteUrl)}/searchAnalytics/query${search}`,
+      {
+        ...getRange(28),
+        rowLimit: 25000,
+        ...fields,
+      },
+    );
   return {
     queryReport,
     queryRows: async (siteUrl, fields = {}) =>
