@@ -13,7 +13,7 @@ import (
 	"rankline/server/internal/domain"
 )
 
-const queueTimeout = 10 * time.Second
+const queueTimeout = 30 * time.Second
 
 type reservationKey struct{}
 

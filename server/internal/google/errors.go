@@ -28,8 +28,8 @@ func classifyError(err error) error {
 	if requestError, ok := errors.AsType[*url.Error](err); ok {
 		return domain.Errorf(domain.CodeGoogleUnavailable, "Google is unreachable: %w", requestError.Err)
 	}
-	// A decoding error quotes the reply, so only its type is reported.
-	return domain.Errorf(domain.CodeGoogleUnavailable, "Google sent an incomplete reply (%T)", err)
+	// A decoding error quotes the reply, so it is left out.
+	return domain.Errorf(domain.CodeGoogleUnavailable, "Google sent an incomplete or malformed reply")
 }
 
 func getErrorCode(apiError *googleapi.Error) domain.Code {

@@ -3,8 +3,11 @@ package performance
 import (
 	"context"
 	"net/url"
-	"regexp"
+	"runtime"
+	"slices"
 	"strings"
+
+	"golang.org/x/sync/errgroup"
 
 	"rankline/server/internal/domain"
 )
@@ -26,11 +29,10 @@ func compileSearch(search Search) (keyMatcher, error) {
 	}
 	matchText := func(text string) bool { return strings.Contains(strings.ToLower(text), substring) }
 	if search.Operator == domain.OperatorIncludingRegex {
-		pattern, err := compileExpression("(?i)" + search.Expression)
-		if err != nil {
+		var err error
+		if matchText, err = compileRegex(search.Expression); err != nil {
 			return nil, err
 		}
-		matchText = pattern.MatchString
 	}
 	isNegated := search.Operator == domain.OperatorNotContains
 	return func(key domain.RowKey) bool {
@@ -54,40 +56,43 @@ func matchValue(value string, matchText func(string) bool) bool {
 	return err == nil && matchText(decoded)
 }
 
-func compileExpression(expression string) (*regexp.Regexp, error) {
-	pattern, err := regexp.Compile(expression)
-	if err != nil {
-		return nil, domain.Errorf(domain.CodeInvalidExpression, "expression is not valid RE2: %w", err)
-	}
-	return pattern, nil
-}
-
 // validateFilters refuses a bad regular expression before it costs a call.
 func validateFilters(filters []domain.Filter) error {
 	for _, filter := range filters {
 		if filter.Operator != domain.OperatorIncludingRegex && filter.Operator != domain.OperatorExcludingRegex {
 			continue
 		}
-		if _, err := compileExpression(filter.Expression); err != nil {
+		if _, err := compileRegex(filter.Expression); err != nil {
 			return err
 		}
 	}
 	return nil
 }
 
-// searchRows stops when ctx ends, since an expression can be expensive.
+// searchRows uses every core and stops when ctx ends, since a regular expression
+// can take microseconds a row.
 func searchRows(ctx context.Context, rows []domain.Row, matchKey keyMatcher) ([]domain.Row, error) {
 	if matchKey == nil {
 		return rows, nil
 	}
-	var matches []domain.Row
-	for _, row := range rows {
-		if err := ctx.Err(); err != nil {
-			return nil, domain.Errorf(domain.CodeInvalidExpression, "expression takes too long to match: %w", err)
-		}
-		if matchKey(row.Key) {
-			matches = append(matches, row)
-		}
+	chunks := slices.Collect(slices.Chunk(rows, len(rows)/runtime.GOMAXPROCS(0)+1))
+	matches := make([][]domain.Row, len(chunks))
+	var group errgroup.Group
+	for index, chunk := range chunks {
+		group.Go(func() error {
+			for _, row := range chunk {
+				if err := ctx.Err(); err != nil {
+					return domain.Errorf(domain.CodeInvalidExpression, "expression takes too long to match: %w", err)
+				}
+				if matchKey(row.Key) {
+					matches[index] = append(matches[index], row)
+				}
+			}
+			return nil
+		})
 	}
-	return matches, nil
+	if err := group.Wait(); err != nil {
+		return nil, err
+	}
+	return slices.Concat(matches...), nil
 }

@@ -1,0 +1,74 @@
+package performance
+
+import (
+	"regexp"
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"rankline/server/internal/domain"
+)
+
+func TestSearch(t *testing.T) {
+	service := newServiceWithRows(
+		buildRow("rye bread", 4, 9, 1),
+		buildRow("c++ books", 3, 9, 1),
+		buildRow("/Caf%C3%A9", 2, 9, 1),
+		buildRow("/50%", 1, 9, 1),
+	)
+	for name, test := range map[string]struct {
+		search   Search
+		expected []string
+	}{
+		"ignores case and spacing":     {Search{domain.OperatorContains, " RYE  Bread "}, []string{"rye bread"}},
+		"takes symbols literally":      {Search{domain.OperatorContains, "c++"}, []string{"c++ books"}},
+		"matches a decoded page":       {Search{domain.OperatorContains, "café"}, []string{"/Caf%C3%A9"}},
+		"matches a malformed encoding": {Search{domain.OperatorContains, "50%"}, []string{"/50%"}},
+		"can exclude":                  {Search{domain.OperatorNotContains, "/"}, []string{"rye bread", "c++ books"}},
+		"takes a regular expression":   {Search{domain.OperatorIncludingRegex, `^RYE|\d%$`}, []string{"rye bread", "/50%"}},
+		"keeps every row when blank":   {Search{domain.OperatorNotContains, " "}, []string{"rye bread", "c++ books", "/Caf%C3%A9", "/50%"}},
+	} {
+		t.Run(name, func(t *testing.T) {
+			request := buildRequest()
+			request.Search = test.search
+
+			assert.Equal(t, test.expected, listKeys(getPage(t, service, request).Rows))
+		})
+	}
+}
+
+func TestSearchCoversGooglesLastPage(t *testing.T) {
+	request := buildRequest()
+	request.Search = Search{Operator: domain.OperatorContains, Expression: "59999"}
+
+	assert.Equal(t, []string{"query 59999"}, listKeys(getPage(t, newServiceWithRows(buildRows(60_000)...), request).Rows))
+}
+
+func TestABadExpressionIsRefusedBeforeAnyCall(t *testing.T) {
+	for name, request := range map[string]Request{
+		"search": {Search: Search{Operator: domain.OperatorIncludingRegex, Expression: "(rye"}},
+		"filter": {Query: domain.ReportQuery{Filters: []domain.Filter{{Operator: domain.OperatorExcludingRegex, Expression: "(?!rye)"}}}},
+	} {
+		t.Run(name, func(t *testing.T) {
+			source := &fakeSource{}
+
+			_, err := source.newService().GetReport(t.Context(), ana, request)
+
+			assert.Equal(t, domain.CodeInvalidExpression, domain.CodeOf(err))
+			assert.Empty(t, source.calls)
+		})
+	}
+}
+
+func TestCompileRegexAgreesWithPackageRegexp(t *testing.T) {
+	expressions := []string{`(wool|linen).*rug`, `^(how|what)\b`, `rugs?$`, `(big )?rug`, `wool|\d`, `wool|`, `(ru)+g`, `x*rug`, `(wool){0,2}rug`, `οδος`, `[^a-z ]`}
+	texts := []string{"Wool Rug", "linen rugs", "rug", "how to", "2027", "ΟΔΟΣ", "οδοσ", "towel"}
+	for _, expression := range expressions {
+		matchText, err := compileRegex(expression)
+		require.NoError(t, err)
+		for _, text := range texts {
+			assert.Equal(t, regexp.MustCompile("(?i)"+expression).MatchString(text), matchText(text), "%s on %q", expression, text)
+		}
+	}
+}
