@@ -7,6 +7,9 @@ generate:
 compatibility:
   always-prefix-enum-values: true
 output-options:
+  # The WebSocket has its own handler, which uses the generated message types.
+  exclude-operation-ids: [openLiveConnection]
+  skip-prune: true
   name-normalizer: ToCamelCaseWithInitialisms
   type-mapping:
     string:

@@ -379,6 +379,153 @@ paths:
               schema: { $ref: '#/components/schemas/Inspection' }
         default: { $ref: '#/components/responses/Failure' }
 
+  /alerts/settings:
+    put:
+      operationId: saveAlertSettings
+      summary: Replaces the link's alert settings.
+      security:
+        - accessToken: []
+          accountId: []
+          deviceSecret: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/AlertSettings' }
+      responses:
+        '200':
+          description: The current state of the link's alerts.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/AlertStatus' }
+        default: { $ref: '#/components/responses/Failure' }
+
+  /alerts/status:
+    get:
+      operationId: getAlertStatus
+      summary: Returns the state of the link's alerts without calling Google.
+      security:
+        - accessToken: []
+          accountId: []
+          deviceSecret: []
+      responses:
+        '200':
+          description: The current state of the link's alerts.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/AlertStatus' }
+        default: { $ref: '#/components/responses/Failure' }
+
+  /alerts/check:
+    post:
+      operationId: checkAlerts
+      summary: Evaluates the link's properties with the caller's token.
+      description: |
+        Reads the least recently checked properties first and stops after 12
+        seconds. A property that fails or is not reached keeps its
+        `lastCheckedAt`. The request fails only if no property was checked.
+      security:
+        - accessToken: []
+          accountId: []
+          deviceSecret: []
+      responses:
+        '200':
+          description: The state after the check, and the events to show.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/AlertCheckResult' }
+        default: { $ref: '#/components/responses/Failure' }
+
+  /alerts/service-account/verification:
+    post:
+      operationId: verifyServiceAccount
+      summary: Tests whether the service account can read a property.
+      description: |
+        Checks the property with the caller's token first, which proves the
+        caller's access. Gives `not_found` if the server has no service account
+        or the link has no rule for the property.
+      security:
+        - accessToken: []
+          accountId: []
+          deviceSecret: []
+      parameters:
+        - { name: siteUrl, in: query, required: true, schema: { type: string } }
+      responses:
+        '200':
+          description: The current state of the link's alerts.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/AlertStatus' }
+        default: { $ref: '#/components/responses/Failure' }
+
+  /alerts/events:
+    get:
+      operationId: listAlertEvents
+      summary: Lists the device's latest 500 events, of all its accounts.
+      security:
+        - deviceSecret: []
+      responses:
+        '200':
+          description: The events, newest first.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/AlertEventList' }
+        default: { $ref: '#/components/responses/Failure' }
+
+  /alerts/acknowledgements:
+    post:
+      operationId: acknowledgeAlertEvents
+      summary: Ends the delivery of events. Unknown ids are ignored.
+      security:
+        - deviceSecret: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/AlertAcknowledgement' }
+      responses:
+        '204':
+          description: The events are not delivered again.
+        default: { $ref: '#/components/responses/Failure' }
+
+  /alerts/unsubscribe:
+    parameters:
+      - { name: key, in: query, required: true, schema: { type: string } }
+    get:
+      operationId: getUnsubscribePage
+      summary: Shows a button that unsubscribes, since mail scanners open links.
+      security: []
+      responses:
+        '200': { $ref: '#/components/responses/HtmlPage' }
+        default: { $ref: '#/components/responses/Failure' }
+    post:
+      operationId: unsubscribeFromEmails
+      summary: Turns off the account's alert emails and deletes its address.
+      description: The target of one-click unsubscription (RFC 8058).
+      security: []
+      responses:
+        '200': { $ref: '#/components/responses/HtmlPage' }
+        '404': { $ref: '#/components/responses/HtmlPage' }
+        default: { $ref: '#/components/responses/Failure' }
+
+  /live:
+    get:
+      operationId: openLiveConnection
+      summary: Opens the WebSocket for live updates.
+      description: |
+        The client's first message is a `LiveAuthentication`. The server closes
+        the connection with code 1008 if the secret belongs to no link, and with
+        another code when the client should reconnect. The server pings every 30
+        seconds.
+      security: []
+      x-timeout-seconds: 0
+      responses:
+        '101':
+          description: Each message from the server.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/LiveMessage' }
+
 components:
   securitySchemes:
     accessToken:
@@ -407,6 +554,11 @@ components:
       headers:
         Location:
           required: true
+          schema: { type: string }
+    HtmlPage:
+      description: A page for the system browser.
+      content:
+        text/html:
           schema: { type: string }
 
   schemas:
@@ -1140,3 +1292,238 @@ components:
           type: string
           description: This inspection in Search Console, to request indexing.
         checkedAt: { type: string, format: date-time }
+
+    AlertType:
+      type: string
+      description: |
+        `proofLapsed` needs no rule. It says that the service account stopped
+        reading the property, because no phone has checked it for 14 days.
+      enum: [drop, spike, reachedOne, daily, weekly, proofLapsed]
+
+    AlertSettings:
+      type: object
+      required: [properties, isPro, timeZone, summaryTime, muteWeeklyPattern]
+      properties:
+        properties:
+          type: array
+          description: A property that is omitted or has no types gets no alerts.
+          maxItems: 1000
+          items: { $ref: '#/components/schemas/PropertyAlertRules' }
+          x-oapi-codegen-extra-tags:
+            validate: required,max=1000,unique=SiteURL,dive
+        isPro: { type: boolean }
+        proExpiresAt:
+          type: string
+          format: date-time
+          description: Omitted for the lifetime plan.
+        timeZone:
+          type: string
+          description: An IANA name, such as Europe/Berlin.
+        summaryTime:
+          type: string
+          description: The local time of daily and Monday summaries, as HH:mm.
+        muteWeeklyPattern: { type: boolean }
+        emailEnabledAt:
+          type: string
+          format: date-time
+          description: |
+            When the user turned emails on; omitted while they are off. After
+            an unsubscription, only a different value turns them on again.
+
+    PropertyAlertRules:
+      type: object
+      required: [siteUrl, types, watchedQueries]
+      properties:
+        siteUrl:
+          type: string
+          x-oapi-codegen-extra-tags: { validate: 'required,max=2048' }
+        types:
+          type: array
+          items: { $ref: '#/components/schemas/AlertType' }
+          x-oapi-codegen-extra-tags:
+            validate: unique,dive,oneof=drop spike reachedOne daily weekly
+        watchedQueries:
+          type: array
+          maxItems: 1000
+          items: { type: string }
+          x-oapi-codegen-extra-tags:
+            validate: max=1000,dive,required,max=2048
+
+    AlertStatus:
+      type: object
+      required: [properties, upcomingSummaries, isEmailAvailable, isEmailOn]
+      properties:
+        properties:
+          type: array
+          items: { $ref: '#/components/schemas/PropertyAlertStatus' }
+        upcomingSummaries:
+          type: array
+          description: |
+            The next daily and weekly summaries of the whole device, one for
+            each property, with `firedAt` in the future. The phone replaces its
+            scheduled notifications with one for each `notificationId`. The
+            events that the server stores at that time have the same
+            `notificationId`. A day that was already summarized is left out.
+          items: { $ref: '#/components/schemas/Alert' }
+        serviceAccountEmail:
+          type: string
+          description: Omitted if the server has no service account.
+        isEmailAvailable:
+          type: boolean
+          description: The server has SMTP, and Google has verified the address.
+        isEmailOn: { type: boolean }
+
+    PropertyAlertStatus:
+      type: object
+      required: [siteUrl, isBelowFloor, hasLostAccess, serviceAccountState]
+      properties:
+        siteUrl: { type: string }
+        lastCheckedAt: { type: string, format: date-time }
+        isBelowFloor:
+          type: boolean
+          description: The trailing average is under 20 clicks a day, or has fewer than 7 days.
+        hasLostAccess: { type: boolean }
+        serviceAccountState:
+          { $ref: '#/components/schemas/ServiceAccountState' }
+        proofExpiresAt:
+          type: string
+          format: date-time
+          description: 14 days after the last read with the user's own token.
+
+    ServiceAccountState:
+      type: string
+      description: |
+        - `notAdded`: the service account cannot read the property.
+        - `active`: the server checks the property without the phone.
+        - `lapsed`: it waits for a check with the user's own token.
+      enum: [notAdded, active, lapsed]
+
+    AlertCheckResult:
+      type: object
+      required: [status, events]
+      properties:
+        status: { $ref: '#/components/schemas/AlertStatus' }
+        events:
+          type: array
+          description: The device's unacknowledged events, newest first.
+          items: { $ref: '#/components/schemas/AlertEvent' }
+
+    Alert:
+      type: object
+      required:
+        - notificationId
+        - accountId
+        - siteUrl
+        - type
+        - firedAt
+        - date
+        - isMuted
+      properties:
+        notificationId:
+          type: string
+          description: |
+            Alerts with one id make one notification, shown once. Only the
+            summaries of several properties share an id.
+        accountId: { type: string }
+        siteUrl: { type: string }
+        type: { $ref: '#/components/schemas/AlertType' }
+        firedAt: { type: string, format: date-time }
+        date:
+          type: string
+          format: date
+          description: |
+            The day that the alert describes. For `weekly`, the last of seven
+            days; for `proofLapsed`, the day on which the proof expired.
+        isMuted:
+          type: boolean
+          description: List the alert, but show no notification.
+        traffic: { $ref: '#/components/schemas/AlertTraffic' }
+        ranking: { $ref: '#/components/schemas/AlertRanking' }
+        summary: { $ref: '#/components/schemas/AlertSummary' }
+
+    AlertTraffic:
+      type: object
+      description: Set for `drop` and `spike`.
+      required: [clicks, averageClicks, isUsual]
+      properties:
+        clicks: { type: integer }
+        averageClicks:
+          type: number
+          format: double
+          description: The mean of the seven days before; at least 20.
+        isUsual:
+          type: boolean
+          description: The property does this every week on that weekday.
+
+    AlertRanking:
+      type: object
+      description: Set for `reachedOne`.
+      required: [query, position, previousPosition]
+      properties:
+        query: { type: string }
+        position: { type: number, format: double }
+        previousPosition: { type: number, format: double }
+
+    AlertSummary:
+      type: object
+      description: Set for `daily` and `weekly`.
+      required: [period, current]
+      properties:
+        period: { $ref: '#/components/schemas/ReportPeriod' }
+        current: { $ref: '#/components/schemas/Metrics' }
+        weekBefore: { $ref: '#/components/schemas/Metrics' }
+
+    AlertEvent:
+      type: object
+      description: A stored alert, which is delivered until it is acknowledged.
+      required: [id, isAcknowledged, alert]
+      properties:
+        id: { type: string }
+        isAcknowledged: { type: boolean }
+        alert: { $ref: '#/components/schemas/Alert' }
+
+    AlertEventList:
+      type: object
+      required: [events]
+      properties:
+        events:
+          type: array
+          items: { $ref: '#/components/schemas/AlertEvent' }
+
+    AlertAcknowledgement:
+      type: object
+      required: [eventIds]
+      properties:
+        eventIds:
+          type: array
+          maxItems: 500
+          items: { type: string }
+          x-oapi-codegen-extra-tags: { validate: 'required,max=500' }
+
+    LiveAuthentication:
+      type: object
+      required: [deviceSecret]
+      properties:
+        deviceSecret: { type: string }
+
+    LiveMessage:
+      type: object
+      required: [type]
+      properties:
+        type: { $ref: '#/components/schemas/LiveMessageType' }
+        events:
+          type: array
+          description: Set for `alert`. All unacknowledged events, newest first.
+          items: { $ref: '#/components/schemas/AlertEvent' }
+        accountId:
+          type: string
+          description: Set for `checkRequested`.
+
+    LiveMessageType:
+      type: string
+      description: |
+        - `ready`: sent after authentication, and again if updates may have
+          been lost. An `alert` follows if events wait.
+        - `alert`: show `events`, then call `POST /alerts/acknowledgements`.
+        - `checkRequested`: call `POST /alerts/check` for `accountId`.
+      enum: [ready, alert, checkRequested]

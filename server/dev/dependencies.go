@@ -7,6 +7,7 @@ import (
 	"net/http"
 	"net/url"
 	"os"
+	"path/filepath"
 	"strings"
 
 	"rankline/server/internal/app"
@@ -27,6 +28,7 @@ func buildConfig(variables environment) config.Config {
 		PublicURL:          fmt.Sprintf("http://localhost:%d", variables.Port),
 		GoogleClientID:     "rankline-dev",
 		GoogleClientSecret: "rankline-dev-secret",
+		MailFrom:           "alerts@rankline.example",
 	}
 }
 
@@ -42,6 +44,7 @@ func buildDependencies(settings config.Config, variables environment) app.Depend
 		}
 		return phoneRedirectURL
 	}
+	dependencies.MailSender = fileMailSender{outputDirectory: filepath.Join(os.TempDir(), "rankline-mail")}
 	// End-to-end tests and load benchmarks share one address and a few logins.
 	dependencies.RateLimits = httpapi.RateLimits{PerAccount: math.MaxInt32, PerAddress: math.MaxInt32}
 	return dependencies

@@ -48,6 +48,9 @@ func runDevServer() error {
 		return fmt.Errorf("%w; stop the process that uses the port, or set PORT", err)
 	}
 	settings := buildConfig(variables)
+	if settings.ServiceAccountKey, err = createServiceAccountKey(ctx, variables.FakeGoogleURL); err != nil {
+		return err
+	}
 	server, err := app.NewServer(ctx, settings, buildDependencies(settings, variables))
 	if err != nil {
 		return err

@@ -10,6 +10,7 @@ import (
 	"rankline/server/internal/google"
 	"rankline/server/internal/httpapi"
 	"rankline/server/internal/logging"
+	"rankline/server/internal/mail"
 	"rankline/server/internal/sitemap/sitemapfile"
 )
 
@@ -24,6 +25,8 @@ type Dependencies struct {
 	ConsentURL        string
 	GetAppRedirectURL func(state string) string
 	RateLimits        httpapi.RateLimits
+	// MailSender defaults to the SMTP server of the settings, if there is one.
+	MailSender mail.Sender
 }
 
 // NewDependencies returns the dependencies of a release.

@@ -57,6 +57,17 @@ func (s *Server) wireFeatures(ctx context.Context, settings config.Config, depen
 		return err
 	}
 
+	handlers.LiveHub = s.buildLiveHub()
+	alertStore := postgres.NewAlertStore(s.database, jobRunner)
+	handlers.AlertDelivery = alertStore
+	handlers.Alerts, err = buildAlertService(settings, dependencies, googleClient, reportReader, alertStore)
+	if err != nil {
+		return err
+	}
+	if err := jobRunner.RegisterAlerts(handlers.Alerts); err != nil {
+		return err
+	}
+
 	s.Handler, err = httpapi.NewRouter(handlers, httpapi.Options{
 		Logger:         s.logger,
 		RateLimits:     dependencies.RateLimits,

@@ -24,6 +24,15 @@ type Config struct {
 	AppRedirectURL          string   `env:"APP_REDIRECT_URL" validate:"omitempty,url"`
 	AppleTeamID             string   `env:"APPLE_TEAM_ID" validate:"omitempty,len=10"`
 	AndroidCertFingerprints []string `env:"ANDROID_CERT_FINGERPRINTS" validate:"dive,len=95"`
+
+	// ServiceAccountKey is the content of the file that the variable names.
+	ServiceAccountKey string `env:"GOOGLE_SERVICE_ACCOUNT_KEY_FILE,file" validate:"omitempty,json"`
+
+	SMTPHost     string `env:"SMTP_HOST" validate:"omitempty,hostname_rfc1123|ip"`
+	SMTPPort     int    `env:"SMTP_PORT" envDefault:"587" validate:"min=1,max=65535"`
+	SMTPUsername string `env:"SMTP_USERNAME"`
+	SMTPPassword string `env:"SMTP_PASSWORD"`
+	MailFrom     string `env:"MAIL_FROM" validate:"required_with=SMTPHost,omitempty,email"`
 }
 
 // Load parses and validates environment, which has the form of os.Environ. The

@@ -2,6 +2,8 @@ package httpapi
 
 import (
 	"rankline/server/internal/account"
+	"rankline/server/internal/alert"
+	"rankline/server/internal/live"
 	"rankline/server/internal/performance"
 	"rankline/server/internal/sitemap"
 )
@@ -20,4 +22,8 @@ type Handlers struct {
 
 	Performance  *performance.Service
 	ReportReader *performance.Reader
+
+	Alerts        *alert.Service
+	AlertDelivery AlertDelivery
+	LiveHub       *live.Hub
 }

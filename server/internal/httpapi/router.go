@@ -54,6 +54,7 @@ func NewRouter(handlers *Handlers, options Options) (http.Handler, error) {
 		BaseRouter:       router.With(guard.wrapHandler),
 		ErrorHandlerFunc: writeDecodingError,
 	})
+	router.With(guard.wrapHandler).Get("/live", handlers.serveLiveConnection)
 	return router, nil
 }
 

@@ -66,14 +66,15 @@ func (r *Runner) Run(ctx context.Context) error {
 }
 
 // schedulePeriodicJob makes the leading replica insert args at each time that
-// cronExpression names. It panics if cronExpression is invalid.
+// cronExpression names, and on its election, in case that time had no leader.
+// It panics if cronExpression is invalid.
 func (r *Runner) schedulePeriodicJob(cronExpression string, args river.JobArgs) {
 	schedule, err := cron.ParseStandard(cronExpression)
 	if err != nil {
 		panic(err)
 	}
 	buildJob := func() (river.JobArgs, *river.InsertOpts) { return args, nil }
-	r.client.PeriodicJobs().Add(river.NewPeriodicJob(schedule, buildJob, nil))
+	r.client.PeriodicJobs().Add(river.NewPeriodicJob(schedule, buildJob, &river.PeriodicJobOpts{RunOnStart: true}))
 }
 
 // redactJobError keeps users' data out of the errors that River stores.

@@ -1,0 +1,79 @@
+package alert_test
+
+import (
+	"crypto/rand"
+	"crypto/rsa"
+	"crypto/x509"
+	"encoding/json"
+	"encoding/pem"
+	"net/http"
+	"slices"
+	"strings"
+	"testing"
+	"time"
+
+	"github.com/stretchr/testify/require"
+
+	"rankline/server/internal/app"
+	"rankline/server/internal/app/apptest"
+	"rankline/server/internal/config"
+	"rankline/server/internal/domain"
+	"rankline/server/internal/google/googletest"
+)
+
+const (
+	serviceAccountEmail = "alerts@project.example"
+	serviceAccountToken = googletest.SecretMarker + "-service-account"
+)
+
+var (
+	latestFinalDate = domain.DateOf(time.Now()).AddDays(-3)
+
+	replyForbidden     = googletest.ReplyJSON(http.StatusForbidden, `{"error":{"code":403,"errors":[{"reason":"forbidden"}]}}`)
+	replyQuotaExceeded = googletest.ReplyJSON(http.StatusForbidden, `{"error":{"code":403,"errors":[{"reason":"quotaExceeded"}]}}`)
+	replyWithDrop      = replyWithDaysUntil(latestFinalDate)
+)
+
+// replyWithDaysUntil reports 100 clicks a day, but 60 on latestFinalDate. The
+// query "rye starter" has position 1 on that day and every second day before.
+func replyWithDaysUntil(finalDate domain.Date) http.HandlerFunc {
+	return func(w http.ResponseWriter, r *http.Request) {
+		var request struct{ Dimensions []string }
+		_ = json.NewDecoder(r.Body).Decode(&request)
+		var rows []map[string]any
+		for age := 27; age >= 0; age-- {
+			values := map[string]string{"date": latestFinalDate.AddDays(-age).String(), "query": "rye starter"}
+			keys := slices.Clone(request.Dimensions)
+			for index, dimension := range keys {
+				keys[index] = values[dimension]
+			}
+			rows = append(rows, map[string]any{"keys": keys, "clicks": 100, "impressions": 2000, "position": 1 + 2*(age%2)})
+		}
+		rows[len(rows)-1]["clicks"] = 60
+		metadata := map[string]any{"firstIncompleteDate": finalDate.AddDays(1)}
+		_ = json.NewEncoder(w).Encode(map[string]any{"rows": rows, "metadata": metadata})
+	}
+}
+
+func replyByCaller(userHandler, serviceAccountHandler http.HandlerFunc) http.HandlerFunc {
+	return func(w http.ResponseWriter, r *http.Request) {
+		if strings.HasSuffix(r.Header.Get("Authorization"), serviceAccountToken) {
+			serviceAccountHandler(w, r)
+			return
+		}
+		userHandler(w, r)
+	}
+}
+
+func withServiceAccount(t *testing.T) apptest.Option {
+	t.Helper()
+	privateKey, err := rsa.GenerateKey(rand.Reader, 1024)
+	require.NoError(t, err)
+	keyJSON, err := json.Marshal(map[string]string{
+		"type":         "service_account",
+		"client_email": serviceAccountEmail,
+		"private_key":  string(pem.EncodeToMemory(&pem.Block{Type: "RSA PRIVATE KEY", Bytes: x509.MarshalPKCS1PrivateKey(privateKey)})),
+	})
+	require.NoError(t, err)
+	return func(settings *config.Config, _ *app.Dependencies) { settings.ServiceAccountKey = string(keyJSON) }
+}
