@@ -44,7 +44,7 @@ CREATE TABLE sitemap_snapshots (
     UNIQUE (property_id, path, status)
 );
 
--- The sitemap itself, or each child of an index.
+-- The sitemap itself, and each child of an index.
 CREATE TABLE sitemap_files (
     snapshot_id bigint NOT NULL REFERENCES sitemap_snapshots ON DELETE CASCADE,
     file_index integer NOT NULL,

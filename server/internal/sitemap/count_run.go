@@ -47,14 +47,21 @@ func (r *countRun) readSitemap(ctx context.Context) error {
 	if err != nil {
 		return err
 	}
-	if !document.IsIndex {
-		file, err := r.buildFile(document)
-		if err != nil {
-			return err
-		}
-		return r.addFile(ctx, file)
+	if document.IsIndex {
+		return r.readIndex(ctx, document)
 	}
-	for childURLs := range slices.Chunk(document.URLs, parallelDownloadCount) {
+	file, err := r.buildFile(document)
+	if err != nil {
+		return err
+	}
+	return r.addFile(ctx, file)
+}
+
+func (r *countRun) readIndex(ctx context.Context, index sitemapfile.Document) error {
+	if err := r.addFile(ctx, File{SkippedCount: index.InvalidURLCount, CountedAt: r.Now()}); err != nil {
+		return err
+	}
+	for childURLs := range slices.Chunk(index.URLs, parallelDownloadCount) {
 		if err := r.readChildren(ctx, childURLs); err != nil {
 			return err
 		}

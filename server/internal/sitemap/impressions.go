@@ -16,8 +16,6 @@ const (
 	impressionDayCount = 28
 	// impressionsLifetime lets the counts that start together share one report.
 	impressionsLifetime = time.Minute
-	// maxImpressionRows keeps the report within one request. Later pages stay unchecked.
-	maxImpressionRows   = 500_000
 	parallelQueryCount  = 5
 	maxExpressionLength = 4096
 )
@@ -38,8 +36,7 @@ type conflict struct {
 }
 
 func (s *Service) refreshImpressions(ctx context.Context, accessToken string, site Site) error {
-	impressions := Impressions{URLHashes: []int64{}, ReadAt: s.Now()}
-	isFresh, err := s.Evidence.HasImpressionsReadSince(ctx, site, impressions.ReadAt.Add(-impressionsLifetime))
+	isFresh, err := s.Evidence.HasImpressionsReadSince(ctx, site, s.Now().Add(-impressionsLifetime))
 	if err != nil || isFresh {
 		return err
 	}
@@ -47,70 +44,74 @@ func (s *Service) refreshImpressions(ctx context.Context, accessToken string, si
 	if err != nil {
 		return err
 	}
-
-	today := domain.DateOf(impressions.ReadAt)
-	query := domain.ReportQuery{SiteURL: site.SiteURL, Period: domain.Period{Start: today.AddDays(-impressionDayCount), End: today}}
-	conflictsByPage := map[string]conflict{}
-	err = s.visitPagesWithImpressions(ctx, accessToken, query, func(page string, urlHash int64) {
-		impressions.URLHashes = append(impressions.URLHashes, urlHash)
-		if inspectedAt, isUnindexed := unindexedTimes[urlHash]; isUnindexed {
-			conflictsByPage[page] = conflict{urlHash: urlHash, inspectedOn: domain.DateOf(inspectedAt)}
-		}
-	})
-	if err != nil {
-		return err
-	}
-	slices.Sort(impressions.URLHashes)
-	impressions.SupersededHashes, err = s.findSupersededInspections(ctx, accessToken, query, conflictsByPage)
+	impressions, err := s.readImpressions(ctx, accessToken, site.SiteURL, unindexedTimes)
 	if err != nil {
 		return err
 	}
 	return s.Evidence.SaveImpressions(ctx, site, impressions)
 }
 
-// visitPagesWithImpressions passes each page to visit in Google's spelling. Most
-// sites need one call, so only the calls after the first run in parallel.
-func (s *Service) visitPagesWithImpressions(ctx context.Context, accessToken string, query domain.ReportQuery, visit func(page string, urlHash int64)) error {
-	query.Dimensions = []domain.Dimension{domain.DimensionPage}
-	for startRow, callCount := 0, 1; startRow < maxImpressionRows; callCount = parallelQueryCount {
-		rows, err := queryInParallel(ctx, callCount, func(ctx context.Context, index int) (domain.ReportPage, error) {
-			return s.Google.QuerySearchAnalytics(ctx, accessToken, query, startRow+index*domain.MaxPageSize, domain.MaxPageSize)
-		})
-		if err != nil {
-			return err
-		}
-		for _, row := range rows {
-			if pageURL, err := pageurl.Parse(row.Key[0]); err == nil && row.Impressions > 0 {
-				visit(row.Key[0], pageURL.Hash())
-			}
-		}
-		if len(rows) < callCount*domain.MaxPageSize {
-			break
-		}
-		startRow += len(rows)
+func (s *Service) readImpressions(ctx context.Context, accessToken, siteURL string, unindexedTimes map[int64]time.Time) (Impressions, error) {
+	impressions := Impressions{URLHashes: []int64{}, ReadAt: s.Now()}
+	today := domain.DateOf(impressions.ReadAt)
+	query := domain.ReportQuery{
+		SiteURL:    siteURL,
+		Period:     domain.Period{Start: today.AddDays(-impressionDayCount), End: today},
+		Dimensions: []domain.Dimension{domain.DimensionPage},
 	}
-	return nil
+	report, err := s.Reports.ReadAllRows(ctx, accessToken, query)
+	if err != nil {
+		return Impressions{}, err
+	}
+
+	// The keys keep Google's spelling, which is the only one that its filters match.
+	conflictsByPage := map[string]conflict{}
+	for _, row := range report.Rows {
+		pageURL, err := pageurl.Parse(row.Key[0])
+		if err != nil || row.Impressions == 0 {
+			continue
+		}
+		urlHash := pageURL.Hash()
+		impressions.URLHashes = append(impressions.URLHashes, urlHash)
+		if inspectedAt, isUnindexed := unindexedTimes[urlHash]; isUnindexed {
+			conflictsByPage[row.Key[0]] = conflict{urlHash: urlHash, inspectedOn: domain.DateOf(inspectedAt)}
+		}
+	}
+	slices.Sort(impressions.URLHashes)
+	impressions.SupersededHashes, err = s.findSupersededInspections(ctx, accessToken, query, conflictsByPage)
+	return impressions, err
 }
 
 // findSupersededInspections reads the days on which the conflicting pages
 // appeared. Impressions on the day of the inspection may precede it, so only
 // later days count.
 func (s *Service) findSupersededInspections(ctx context.Context, accessToken string, query domain.ReportQuery, conflictsByPage map[string]conflict) ([]int64, error) {
-	query.Dimensions = []domain.Dimension{domain.DimensionPage, domain.DimensionDate}
 	expressions := buildPageExpressions(conflictsByPage)
-	rows, err := queryInParallel(ctx, len(expressions), func(ctx context.Context, index int) (domain.ReportPage, error) {
-		filtered := query
-		filtered.Filters = []domain.Filter{{Dimension: domain.DimensionPage, Operator: domain.OperatorIncludingRegex, Expression: expressions[index]}}
-		return s.Google.QuerySearchAnalytics(ctx, accessToken, filtered, 0, domain.MaxPageSize)
-	})
+	rowsByExpression := make([][]domain.Row, len(expressions))
+	group, ctx := errgroup.WithContext(ctx)
+	group.SetLimit(parallelQueryCount)
+	for index, expression := range expressions {
+		dailyQuery := query
+		dailyQuery.Dimensions = []domain.Dimension{domain.DimensionPage, domain.DimensionDate}
+		dailyQuery.Filters = []domain.Filter{{Dimension: domain.DimensionPage, Operator: domain.OperatorIncludingRegex, Expression: expression}}
+		group.Go(func() error {
+			report, err := s.Reports.ReadAllRows(ctx, accessToken, dailyQuery)
+			rowsByExpression[index] = report.Rows
+			return err
+		})
+	}
+	if err := group.Wait(); err != nil {
+		return nil, err
+	}
+
 	var supersededHashes []int64
-	for _, row := range rows {
+	for _, row := range slices.Concat(rowsByExpression...) {
 		page, isConflict := conflictsByPage[row.Key[0]]
 		if isConflict && row.Impressions > 0 && domain.Date(row.Key[1]).After(page.inspectedOn) {
 			supersededHashes = append(supersededHashes, page.urlHash)
 		}
 	}
-	return supersededHashes, err
+	return supersededHashes, nil
 }
 
 // buildPageExpressions packs the pages into as few filter expressions as Google's limit allows.
@@ -125,21 +126,4 @@ func buildPageExpressions(conflictsByPage map[string]conflict) []string {
 		}
 	}
 	return expressions
-}
-
-func queryInParallel(ctx context.Context, callCount int, runQuery func(ctx context.Context, index int) (domain.ReportPage, error)) ([]domain.Row, error) {
-	rowsByCall := make([][]domain.Row, callCount)
-	group, ctx := errgroup.WithContext(ctx)
-	group.SetLimit(parallelQueryCount)
-	for index := range callCount {
-		group.Go(func() error {
-			reply, err := runQuery(ctx, index)
-			rowsByCall[index] = reply.Rows
-			return err
-		})
-	}
-	if err := group.Wait(); err != nil {
-		return nil, err
-	}
-	return slices.Concat(rowsByCall...), nil
 }

@@ -10,6 +10,7 @@ import (
 	"golang.org/x/sync/singleflight"
 
 	"rankline/server/internal/domain"
+	"rankline/server/internal/performance"
 	"rankline/server/internal/sitemap/pageurl"
 )
 
@@ -23,7 +24,6 @@ type SearchConsole interface {
 	SubmitSitemap(ctx context.Context, accessToken, siteURL, path string) error
 	DeleteSitemap(ctx context.Context, accessToken, siteURL, path string) error
 	InspectURL(ctx context.Context, accessToken, siteURL, pageURL string) (Inspection, error)
-	QuerySearchAnalytics(ctx context.Context, accessToken string, query domain.ReportQuery, startRow, rowLimit int) (domain.ReportPage, error)
 }
 
 // CoverageStore holds the counts of sitemaps. A Target that has no count, or
@@ -59,6 +59,7 @@ type EvidenceStore interface {
 // Service does the work that needs the user's token, and reads the counts.
 type Service struct {
 	Google   SearchConsole
+	Reports  *performance.Reader
 	Coverage CoverageStore
 	Evidence EvidenceStore
 	Logger   *slog.Logger
