@@ -42,6 +42,7 @@ func TestInspectionReturnsGooglesFields(t *testing.T) {
 func TestInspectionAnswersWhilePostgreSQLIsDown(t *testing.T) {
 	t.Parallel()
 	server := apptest.StartServer(t)
+	countSitemap(t, server, server.SignIn("ana", "phone"), "https://example.com/")
 	postgrestest.StartOutage(t, server.Database)
 
 	assert.Equal(t, http.StatusOK, sendInspection(server, "https://example.com/old").Status)
