@@ -25,6 +25,7 @@ export type FailureCode =
   | 'invalid_response'
   | 'consent_declined'
   | 'account_removed'
+  | 'free_limit_reached'
   | 'device_failure';
 
 export interface Failure {

@@ -5,6 +5,7 @@ import type { StartListening } from '../store/appStore';
 import { appOpened, connectionRestored } from '../store/deviceSlice';
 import { registerAccountEffects } from './accountRepository';
 import { registerCacheEffects } from './cacheRepository';
+import { registerPageCheckEffects } from './pageCheckRepository';
 
 /** Fetches the queries of mounted screens again when new data may be available. */
 function registerRefetchEffects(startListening: StartListening): void {
@@ -19,5 +20,6 @@ function registerRefetchEffects(startListening: StartListening): void {
 export function registerEffects(startListening: StartListening): void {
   registerAccountEffects(startListening);
   registerCacheEffects(startListening);
+  registerPageCheckEffects(startListening);
   registerRefetchEffects(startListening);
 }

@@ -46,6 +46,15 @@ export function decodePath(text: string): string {
   }
 }
 
+function normalizeUrl(text: string): string {
+  return decodePath(parsePageUrl(text)?.href ?? text);
+}
+
+/** Ignores the fragment, and the spelling of the host and of percent-encoding. */
+export function isSameUrl(first: string, second: string): boolean {
+  return normalizeUrl(first) === normalizeUrl(second);
+}
+
 /** `https://example.com/caf%C3%A9` becomes `/café`. */
 export function formatPagePath(pageUrl: string): string {
   const url = URL.parse(pageUrl);

@@ -2,11 +2,14 @@ import { combineSlices } from '@reduxjs/toolkit';
 import { z } from 'zod';
 import { baseApi } from '../api/baseApi';
 import { zGoogleAccount } from '../services/account';
+import { zPageCheck } from '../services/pageCheck';
 import { accountsSlice } from './accountsSlice';
 import { billingSlice, zBillingState } from './billingSlice';
 import { deviceSlice } from './deviceSlice';
 import { historySlice, zStoredHistory } from './historySlice';
+import { inspectionsSlice, zRecentInspections } from './inspectionsSlice';
 import { navigationSlice } from './navigationSlice';
+import { pageChecksSlice } from './pageChecksSlice';
 import { pendingRemovalsSlice } from './pendingRemovalsSlice';
 import { pinnedPropertiesSlice } from './pinnedPropertiesSlice';
 import { propertiesSlice, zStoredPropertyList } from './propertiesSlice';
@@ -20,7 +23,9 @@ export const reduceSlices = combineSlices(
   billingSlice,
   deviceSlice,
   historySlice,
+  inspectionsSlice,
   navigationSlice,
+  pageChecksSlice,
   pendingRemovalsSlice,
   pinnedPropertiesSlice,
   propertiesSlice,
@@ -46,6 +51,8 @@ export const zDeviceSlices = z.object({
 export const zAccountSlices = z.object({
   accounts: z.record(z.string(), zGoogleAccount),
   history: z.record(z.string(), zStoredHistory),
+  inspections: z.record(z.string(), zRecentInspections),
+  pageChecks: z.record(z.string(), zPageCheck),
   pinnedProperties: z.record(z.string(), z.literal(true)),
   properties: z.record(z.string(), zStoredPropertyList),
 });

@@ -1,0 +1,94 @@
+import { baseApi } from '../api/baseApi';
+import { zInspection, zPerformanceReport } from '../api/generated/zod.gen';
+import { FailureError } from '../services/failure';
+import type { AppThunk } from '../store/appStore';
+import {
+  freeInspectionsReleased,
+  freeInspectionsReserved,
+} from '../store/billingSlice';
+import { urlInspected } from '../store/inspectionsSlice';
+import { selectInspectionAllowance } from '../store/selectors';
+import type {
+  InspectionRequest,
+  PerformanceReport,
+  PerformanceRequest,
+  PropertyRef,
+  ReportPeriod,
+} from '../types';
+import { invalidateCoverage } from './sitemapRepository';
+
+interface Reservation {
+  count: number;
+  /** Returns to the allowance whatever exceeds `usedCount`. */
+  settle: (usedCount: number) => void;
+}
+
+/**
+ * Takes up to `maxCount` inspections from the allowance before a request is
+ * sent, so that concurrent requests cannot exceed it. Throws if none is left.
+ */
+export function reserveInspections(maxCount: number): AppThunk<Reservation> {
+  return (dispatch, getState) => {
+    const allowance = selectInspectionAllowance(getState());
+    if (allowance === Infinity) {
+      return { count: maxCount, settle: () => undefined };
+    }
+    if (allowance === 0) {
+      throw new FailureError(
+        'free_limit_reached',
+        'no free inspection is left today',
+      );
+    }
+    const count = Math.min(maxCount, allowance);
+    const time = getState().device.currentTime;
+    dispatch(freeInspectionsReserved({ count, time }));
+    return {
+      count,
+      settle: usedCount =>
+        dispatch(freeInspectionsReleased({ count: count - usedCount, time })),
+    };
+  };
+}
+
+/** Adds the result to the inspections slice. */
+export function inspectUrl(property: PropertyRef, url: string): AppThunk {
+  return async (dispatch, _getState, { apiClient }) => {
+    const { accountId, siteUrl } = property;
+    const body: InspectionRequest = { siteUrl, url };
+    const reservation = dispatch(reserveInspections(1));
+    try {
+      const result = await apiClient.send(
+        { accountId, method: 'POST', path: '/inspect', body },
+        zInspection,
+      );
+      // Screens look it up by `url`, which the server may spell differently.
+      dispatch(urlInspected({ property, inspection: { ...result, url } }));
+      dispatch(invalidateCoverage(property));
+    } catch (error) {
+      reservation.settle(0);
+      throw error;
+    }
+  };
+}
+
+export const { useGetPageTotalsQuery } = baseApi.injectEndpoints({
+  endpoints: build => ({
+    getPageTotals: build.query<
+      PerformanceReport,
+      PropertyRef & { url: string; range: ReportPeriod }
+    >({
+      query: ({ accountId, siteUrl, url, range }) => ({
+        accountId,
+        method: 'POST',
+        path: '/performance',
+        body: {
+          siteUrl,
+          range,
+          dimensions: [],
+          filters: [{ dimension: 'page', operator: 'equals', expression: url }],
+        } satisfies PerformanceRequest,
+      }),
+      responseSchema: zPerformanceReport,
+    }),
+  }),
+});

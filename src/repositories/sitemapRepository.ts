@@ -1,0 +1,116 @@
+import { z } from 'zod';
+import type { ApiRequest } from '../api/apiClient';
+import { baseApi } from '../api/baseApi';
+import {
+  zSitemapCoverage,
+  zSitemapList,
+  zSitemapPageList,
+} from '../api/generated/zod.gen';
+import { LONG_TIMEOUT_MS } from '../api/httpRequest';
+import { createPropertyKey } from '../services/account';
+import type { SitemapRef } from '../services/pageCheck';
+import type { AppThunk } from '../store/appStore';
+import type {
+  PropertyRef,
+  SitemapCoverage,
+  SitemapCoverageRequest,
+  SitemapList,
+  SitemapPageList,
+  SitemapPagesRequest,
+} from '../types';
+import type { AccountArgs } from './cacheRepository';
+
+export const zLoadedSitemapPages = z.object({
+  pages: z.array(zSitemapPageList),
+});
+
+function createCoverageTags(
+  property: PropertyRef,
+): [{ type: 'Coverage'; id: string }] {
+  return [{ type: 'Coverage', id: createPropertyKey(property) }];
+}
+
+function createCoverageRequest({
+  accountId,
+  ...body
+}: SitemapCoverageRequest & AccountArgs): ApiRequest {
+  return {
+    accountId,
+    method: 'POST',
+    path: '/sitemaps/coverage',
+    body,
+    timeoutMs: LONG_TIMEOUT_MS,
+  };
+}
+
+export const sitemapRepository = baseApi
+  .enhanceEndpoints({ addTagTypes: ['Coverage', 'Sitemaps'] })
+  .injectEndpoints({
+    endpoints: build => ({
+      listSitemaps: build.query<SitemapList, PropertyRef>({
+        query: ({ accountId, siteUrl }) => ({
+          accountId,
+          path: '/sitemaps',
+          params: { siteUrl },
+        }),
+        responseSchema: zSitemapList,
+        providesTags: ['Sitemaps'],
+      }),
+      getCoverage: build.query<SitemapCoverage, SitemapRef>({
+        query: createCoverageRequest,
+        responseSchema: zSitemapCoverage,
+        providesTags: (_result, _error, args) => createCoverageTags(args),
+      }),
+      listSitemapPages: build.infiniteQuery<
+        SitemapPageList,
+        Omit<SitemapPagesRequest, 'cursor'> & AccountArgs,
+        number
+      >({
+        query: ({ queryArg: { accountId, ...filter }, pageParam: cursor }) => ({
+          accountId,
+          method: 'POST',
+          path: '/sitemaps/pages',
+          body: { ...filter, cursor } satisfies SitemapPagesRequest,
+        }),
+        infiniteQueryOptions: {
+          initialPageParam: 0,
+          getNextPageParam: list => list.nextCursor,
+        },
+        responseSchema: zSitemapPageList,
+        providesTags: (_result, _error, args) => createCoverageTags(args),
+      }),
+    }),
+  });
+
+export const {
+  useListSitemapsQuery,
+  useGetCoverageQuery,
+  useListSitemapPagesInfiniteQuery,
+} = sitemapRepository;
+export { zSitemapCoverage, zSitemapList };
+
+/** Fetches the mounted counts and page lists of `property` again. */
+export function invalidateCoverage(property: PropertyRef): AppThunk<void> {
+  return dispatch => {
+    dispatch(
+      sitemapRepository.util.invalidateTags(createCoverageTags(property)),
+    );
+  };
+}
+
+/** Makes the server download and count the sitemaps at `paths` again. */
+export function recountSitemaps(
+  property: PropertyRef,
+  paths: string[],
+): AppThunk {
+  return async (dispatch, _getState, { apiClient }) => {
+    await Promise.all(
+      paths.map(path =>
+        apiClient.send(
+          createCoverageRequest({ ...property, path, refresh: true }),
+          zSitemapCoverage,
+        ),
+      ),
+    ).finally(() => dispatch(invalidateCoverage(property)));
+  };
+}
