@@ -48,6 +48,9 @@ const NOISE_LENGTH = 4 * MAX_NOISE_OFFSET;
 const NOISE_AMPLITUDE = 0.25;
 const MAX_DAY_JITTER = 0.25;
 
+// Each lookup of the global Math is slow in Jest's sandbox.
+const { floor, max, min } = Math;
+
 const random = createRandom('noise');
 
 const DAY_JITTER = Float64Array.from({ length: NOISE_LENGTH }, () =>
@@ -68,7 +71,7 @@ function createNoiseIntegral(): Float64Array {
 const NOISE_INTEGRAL = createNoiseIntegral();
 
 function interpolate(values: Float64Array, index: number): number {
-  const lowerIndex = Math.floor(index);
+  const lowerIndex = floor(index);
   const lower = values[lowerIndex] ?? 0;
   return (
     lower + ((values[lowerIndex + 1] ?? lower) - lower) * (index - lowerIndex)
@@ -108,19 +111,17 @@ export function countImpressions(
   dayIndex: number,
 ): number {
   const { startIndex, endIndex, noiseOffset, rate, phase } = series;
-  const index = Math.min(Math.max(dayIndex, startIndex), endIndex);
+  const index = min(max(dayIndex, startIndex), endIndex);
   const jitter = DAY_JITTER[noiseOffset + index] ?? 0;
-  return Math.floor(
-    rate * interpolate(cumulativeVolume, index + jitter) + phase,
-  );
+  return floor(rate * interpolate(cumulativeVolume, index + jitter) + phase);
 }
 
 function countModelClicks(series: Series, impressions: number): number {
   const { ctrBefore, ctrAfter, phase } = series;
-  return Math.floor(
+  return floor(
     ctrBefore * impressions +
       (ctrAfter - ctrBefore) * integrateTransition(series, impressions) -
-      Math.min(ctrBefore, ctrAfter) * integrateNoise(series, impressions) +
+      min(ctrBefore, ctrAfter) * integrateNoise(series, impressions) +
       phase,
   );
 }
@@ -135,25 +136,24 @@ export function countClicks(series: Series, impressions: number): number {
     return total;
   }
   const { start, end, clicks } = series.clickOverride;
-  const overlapEnd = Math.min(impressions, end);
+  const overlapEnd = min(impressions, end);
   const replacedClicks =
     countModelClicks(series, overlapEnd) - countModelClicks(series, start);
   return (
     total -
     replacedClicks +
-    Math.floor((clicks * (overlapEnd - start)) / (end - start))
+    floor((clicks * (overlapEnd - start)) / (end - start))
   );
 }
 
 /** Returns the running total of positions at a count of `impressions`. */
 function sumPositions(series: Series, impressions: number): number {
   const { positionBefore, positionAfter, firstPositionStart } = series;
-  const count = Math.min(impressions, firstPositionStart);
-  const modelSum = Math.floor(
+  const count = min(impressions, firstPositionStart);
+  const modelSum = floor(
     positionBefore * count +
       (positionAfter - positionBefore) * integrateTransition(series, count) +
-      (Math.min(positionBefore, positionAfter) - 1) *
-        integrateNoise(series, count),
+      (min(positionBefore, positionAfter) - 1) * integrateNoise(series, count),
   );
   return modelSum + (impressions - count);
 }
@@ -164,14 +164,14 @@ function countImpressionsAt(
   cumulativeVolume: Float64Array,
   dayIndex: number,
 ): number {
-  const wholeIndex = Math.floor(dayIndex);
+  const wholeIndex = floor(dayIndex);
   const count = countImpressions(series, cumulativeVolume, wholeIndex);
   if (wholeIndex === dayIndex) {
     return count;
   }
   const dayCount =
     countImpressions(series, cumulativeVolume, wholeIndex + 1) - count;
-  return count + Math.floor(dayCount * (dayIndex - wholeIndex) + series.phase);
+  return count + floor(dayCount * (dayIndex - wholeIndex) + series.phase);
 }
 
 /** Adds `series` to `intervals`, which lie between the day indexes `boundaries`. */

@@ -1,17 +1,23 @@
 import { randomUUID } from 'node:crypto';
-import { exportJWK, generateKeyPair, SignJWT, type JSONWebKeySet } from 'jose';
+import {
+  exportJWK,
+  generateKeyPair,
+  SignJWT,
+  type GenerateKeyPairResult,
+  type JSONWebKeySet,
+} from 'jose';
 import { EMAIL_SCOPE } from './scopes';
 import type { Grant } from './TokenStore';
 
 export const SIGNING_ALGORITHM = 'RS256';
 
-/** Signs ID tokens with a key that is generated in the background at start. */
+/** Signs ID tokens with a key that is generated on first use. */
 export class IdTokenSigner {
   private readonly keyId = randomUUID();
-  private readonly keyPair = generateKeyPair(SIGNING_ALGORITHM);
+  private keyPair?: Promise<GenerateKeyPairResult>;
 
   async getKeySet(): Promise<JSONWebKeySet> {
-    const key = await exportJWK((await this.keyPair).publicKey);
+    const key = await exportJWK((await this.getKeyPair()).publicKey);
     return {
       keys: [{ ...key, kid: this.keyId, alg: SIGNING_ALGORITHM, use: 'sig' }],
     };
@@ -37,6 +43,11 @@ export class IdTokenSigner {
       .setSubject(id)
       .setIssuedAt()
       .setExpirationTime('1h')
-      .sign((await this.keyPair).privateKey);
+      .sign((await this.getKeyPair()).privateKey);
+  }
+
+  private getKeyPair(): Promise<GenerateKeyPairResult> {
+    this.keyPair ??= generateKeyPair(SIGNING_ALGORITHM);
+    return this.keyPair;
   }
 }
