@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { DatabaseError } from 'pg';
-import { runMaintenanceQuery } from './database';
+import { DEVELOPMENT_DATABASE_URL, runMaintenanceQuery } from './database';
 
 const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 const MACOS_CHROMIUM_PATHS = [
@@ -58,6 +58,11 @@ function describeConnectionError(error: Error): string {
 }
 
 export async function requirePostgres(): Promise<void> {
+  if (!URL.canParse(DEVELOPMENT_DATABASE_URL)) {
+    exitWithMessage(
+      `DATABASE_URL is not a URL. Percent-encode the password, and set ${URL_EXAMPLE}`,
+    );
+  }
   const { rows } = await runMaintenanceQuery(
     `SELECT rolname, rolcreatedb OR rolsuper AS can_create
      FROM pg_roles WHERE rolname = current_user`,

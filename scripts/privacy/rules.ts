@@ -88,7 +88,7 @@ function listStringLiterals(bundle: string): string[] {
     sourceType: 'script',
   });
   types.traverseFast(syntaxTree, node => {
-    if (node.type === 'StringLiteral') {
+    if (node.type === 'StringLiteral' || node.type === 'DirectiveLiteral') {
       literals.push(node.value);
     } else if (node.type === 'TemplateElement') {
       literals.push(node.value.raw);

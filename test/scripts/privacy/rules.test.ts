@@ -85,11 +85,16 @@ describe('permissions', () => {
 describe('release bundle', () => {
   test.each([
     ['fetch("https://Metrics.example/collect")', 'metrics.example'],
+    ['fetch(`https://events.example/${id}`)', 'events.example'],
     ['new WebSocket("wss://live.example:8443")', 'live.example'],
     ['"https://search.google.com@proxy.example/"', 'proxy.example'],
     ['"https://search.google.com.example/"', 'search.google.com.example'],
   ])('reports the host in %s', (code, expected) => {
     expect(findUnlistedHosts(code)).toEqual([expected]);
+  });
+
+  test('ignores a host in a comment', () => {
+    expect(findUnlistedHosts('// See https://manual.example')).toEqual([]);
   });
 
   test('accepts a host on the allowlist', () => {
