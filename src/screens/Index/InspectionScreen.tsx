@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { AppButton } from '../../components/AppButton';
+import { DetailHeader } from '../../components/DetailHeader';
+import { IconButton } from '../../components/IconButton';
+import { ScreenLayout } from '../../components/ScreenLayout';
+import { useOpenUrl } from '../../hooks/useOpenUrl';
+import { useTimeFormatter } from '../../hooks/useTimeFormatter';
+import { FactCard } from './components/FactCard';
+import { InspectionFailure } from './components/InspectionFailure';
+import { InspectionSkeleton } from './components/InspectionSkeleton';
+import { NextStepCard } from './components/NextStepCard';
+import { PageTotals } from './components/PageTotals';
+import { SearchConsoleButton } from './components/SearchConsoleButton';
+import { VerdictCard } from './components/VerdictCard';
+import { listInspectionFacts } from './services/inspectionFacts';
+import { useInspectionViewModel } from './viewmodel/useInspectionViewModel';
+
+export function InspectionScreen(): ReactElement {
+  const { url, inspection, isInspecting, openPaywall, testPageSpeed } =
+    useInspectionViewModel();
+  const timeFormatter = useTimeFormatter();
+  const openUrl = useOpenUrl();
+  const { data } = inspection;
+  const actions = data && (
+    <>
+      <IconButton
+        icon="refresh"
+        label="Inspect again"
+        isDisabled={isInspecting}
+        onPress={inspection.refresh}
+      />
+      <IconButton
+        icon="open-in-new"
+        label="Open the page"
+        size={22}
+        onPress={() => openUrl(url)}
+      />
+    </>
+  );
+  return (
+    <ScreenLayout
+      header={<DetailHeader title="URL inspection" actions={actions} />}
+    >
+      {inspection.isLoading && <InspectionSkeleton url={url} />}
+      <InspectionFailure inspection={inspection} onUpgrade={openPaywall} />
+      {data && (
+        <>
+          <VerdictCard inspection={data} isInspecting={isInspecting} />
+          {data.verdict !== 'PASS' && <NextStepCard inspection={data} />}
+          <FactCard facts={listInspectionFacts(data, timeFormatter)} />
+          <PageTotals url={url} />
+          <AppButton
+            variant="tonal"
+            icon="speedometer"
+            label="Test page speed"
+            onPress={testPageSpeed}
+          />
+          {data.verdict === 'PASS' && (
+            <SearchConsoleButton inspection={data} variant="text" />
+          )}
+        </>
+      )}
+    </ScreenLayout>
+  );
+}

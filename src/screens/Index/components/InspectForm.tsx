@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { Keyboard, View } from 'react-native';
+import { AppButton } from '../../../components/AppButton';
+import { AppText } from '../../../components/AppText';
+import { NoticeBanner } from '../../../components/NoticeBanner';
+import { TextField } from '../../../components/TextField';
+import { useThemedStyles } from '../../../hooks/useThemedStyles';
+import { createStyles } from '../styles/InspectForm.styles';
+import { useInspectFormViewModel } from '../viewmodel/useInspectFormViewModel';
+
+export function InspectForm(): ReactElement {
+  const styles = useThemedStyles(createStyles);
+  const { text, changeText, error, hint, isOnline, inspect, switchOffer } =
+    useInspectFormViewModel();
+
+  function handleSubmit(): void {
+    Keyboard.dismiss();
+    inspect();
+  }
+
+  return (
+    <View style={styles.form}>
+      <View style={styles.row}>
+        <TextField
+          label="URL to inspect"
+          isLabelHidden
+          mode="url"
+          icon="link-variant"
+          placeholder="Paste a URL to inspect"
+          value={text}
+          error={error}
+          onChangeText={changeText}
+          onSubmitEditing={handleSubmit}
+          style={styles.field}
+        />
+        <AppButton
+          label="Inspect"
+          isDisabled={!isOnline}
+          onPress={handleSubmit}
+          style={styles.button}
+        />
+      </View>
+      {hint !== undefined && error === undefined && (
+        <AppText size="caption" color="secondary">
+          {hint}
+        </AppText>
+      )}
+      {switchOffer && (
+        <NoticeBanner
+          tone="accent"
+          icon="swap-horizontal"
+          message={`It’s in ${switchOffer.propertyName}`}
+          detail="Switch to that property to inspect it."
+          action={{ label: 'Switch', onPress: switchOffer.accept }}
+        />
+      )}
+    </View>
+  );
+}

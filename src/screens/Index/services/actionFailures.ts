@@ -1,0 +1,48 @@
+import { FREE_INSPECTIONS_PER_DAY } from '../../../services/entitlement';
+import { describeFailure } from '../../../services/failure';
+import type { Failure } from '../../../types';
+
+export interface Notice {
+  message: string;
+  detail: string;
+}
+
+export const NEEDS_CONNECTION = describeFailure({ code: 'offline' });
+
+/** `defaultMessage` heads a failure that has no heading of its own. */
+export function describeActionFailure(
+  failure: Pick<Failure, 'code'>,
+  defaultMessage: string,
+): Notice {
+  const text = describeFailure(failure);
+  switch (failure.code) {
+    case 'offline':
+      return { message: NEEDS_CONNECTION, detail: 'Your phone is offline.' };
+    case 'timeout':
+    case 'unreachable':
+      return { message: NEEDS_CONNECTION, detail: text };
+    case 'consent_declined':
+      return {
+        message: 'Permission wasn’t given',
+        detail: 'Nothing was changed. Try again to allow it.',
+      };
+    case 'free_limit_reached':
+      return {
+        message: 'No free inspections left today',
+        detail: `You get ${FREE_INSPECTIONS_PER_DAY} more at midnight. Pro has no such limit.`,
+      };
+    case 'inspection_limit_reached':
+      return {
+        message: text,
+        detail:
+          'Google allows each property 2,000 inspections in 24 hours, across all tools.',
+      };
+    case 'url_outside_property':
+      return {
+        message: text,
+        detail: 'Google inspects only the pages of the open property.',
+      };
+    default:
+      return { message: defaultMessage, detail: text };
+  }
+}

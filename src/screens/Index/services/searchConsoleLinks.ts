@@ -1,0 +1,9 @@
+const BASE_URL = 'https://search.google.com/search-console';
+
+export function createOverviewLink(siteUrl: string): string {
+  return `${BASE_URL}?resource_id=${encodeURIComponent(siteUrl)}`;
+}
+
+export function createSitemapsLink(siteUrl: string): string {
+  return `${BASE_URL}/sitemaps?resource_id=${encodeURIComponent(siteUrl)}`;
+}

@@ -1,0 +1,67 @@
+import { describeFailure } from '../../../services/failure';
+import { cleanUrlText, hasScheme } from '../../../services/pageUrl';
+import { getPropertyRootUrl } from '../../../services/property';
+import {
+  isUrlInProperty,
+  resolvePropertyUrl,
+} from '../../../services/propertyUrl';
+import type { Property } from '../../../types';
+import { formatFullUrl } from './urlFormat';
+
+const DEFAULT_SITEMAP_NAME = 'sitemap.xml';
+
+/** `url` accompanies an `error` when it is valid but outside the property. */
+type UrlInput =
+  | { url: string; error?: undefined }
+  | { url?: string; error: string };
+
+export function parseUrlInput(text: string, siteUrl: string): UrlInput {
+  const url = resolvePropertyUrl(text, siteUrl)?.href;
+  if (url === undefined) {
+    return { error: 'Enter a web address, or a path such as /about' };
+  }
+  return isUrlInProperty(url, siteUrl)
+    ? { url }
+    : { url, error: describeFailure({ code: 'url_outside_property' }) };
+}
+
+/** The text with which the sitemap field starts. */
+export function getSitemapPrefix(siteUrl: string): string {
+  return formatFullUrl(getPropertyRootUrl(siteUrl)?.href ?? '');
+}
+
+/** Drops `prefix` if a whole address or a leading slash was pasted after it. */
+function removeRedundantPrefix(text: string, prefix: string): string {
+  if (!text.startsWith(prefix)) {
+    return text;
+  }
+  const addedText = cleanUrlText(text.slice(prefix.length));
+  const [, address = ''] = prefix.split('//');
+  const isWholeAddress =
+    hasScheme(addedText) ||
+    addedText.replace(/^www\./, '').startsWith(address.replace(/^www\./, ''));
+  return isWholeAddress ? addedText : prefix + addedText.replace(/^\/+/, '');
+}
+
+/** The property's address alone stands for its `sitemap.xml`. */
+export function parseSitemapInput(text: string, siteUrl: string): UrlInput {
+  const prefix = getSitemapPrefix(siteUrl);
+  const address = removeRedundantPrefix(cleanUrlText(text), prefix);
+  return parseUrlInput(
+    address === prefix || address === '' ? DEFAULT_SITEMAP_NAME : address,
+    siteUrl,
+  );
+}
+
+/** Prefers a property of `accountId`. An unverified one cannot inspect. */
+export function findPropertyOfUrl(
+  url: string,
+  properties: Property[],
+  accountId: string,
+): Property | undefined {
+  const matches = properties.filter(
+    ({ siteUrl, permissionLevel }) =>
+      permissionLevel !== 'unverified' && isUrlInProperty(url, siteUrl),
+  );
+  return matches.find(match => match.accountId === accountId) ?? matches[0];
+}

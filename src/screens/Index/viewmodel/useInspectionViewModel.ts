@@ -1,0 +1,98 @@
+import { useEffect, useEffectEvent, useMemo, useState } from 'react';
+import { useActivePropertyRef } from '../../../hooks/useActiveProperty';
+import {
+  useAppNavigation,
+  useRouteParams,
+} from '../../../hooks/useAppNavigation';
+import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useIsOnline } from '../../../hooks/useIsOnline';
+import { inspectUrl } from '../../../repositories/inspectionRepository';
+import { isSameUrl, parsePageUrl } from '../../../services/pageUrl';
+import { isUrlInProperty } from '../../../services/propertyUrl';
+import { useAppDispatch } from '../../../store/hooks';
+import type { FailureCode, Inspection, Resource } from '../../../types';
+import { useInspectionAllowance, useRecentInspections } from './useInspections';
+
+interface InspectionViewModel {
+  url: string;
+  /** Its `refresh` inspects the URL again. */
+  inspection: Resource<Inspection>;
+  isInspecting: boolean;
+  openPaywall: () => void;
+  testPageSpeed: () => void;
+}
+
+/** Returns why `url` cannot be inspected now, without a request. */
+function useRefusalCode(url: string): FailureCode | undefined {
+  const { siteUrl } = useActivePropertyRef();
+  const isOnline = useIsOnline();
+  const allowance = useInspectionAllowance();
+  if (!isUrlInProperty(url, siteUrl)) {
+    return 'url_outside_property';
+  }
+  if (!isOnline) {
+    return 'offline';
+  }
+  return allowance === 0 ? 'free_limit_reached' : undefined;
+}
+
+export function useInspectionViewModel(): InspectionViewModel {
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const property = useActivePropertyRef();
+  const params = useRouteParams<'Inspection'>();
+  const url = parsePageUrl(params.url)?.href ?? params.url;
+  const inspections = useRecentInspections();
+  const stored = useMemo(
+    () => inspections.find(inspection => isSameUrl(inspection.url, url)),
+    [inspections, url],
+  );
+  const refusalCode = useRefusalCode(url);
+  const request = useAsyncAction(() => dispatch(inspectUrl(property, url)));
+  // A refused inspection stays due, so it runs after a purchase or once online.
+  const [isDue, setIsDue] = useState(params.isForced ?? stored === undefined);
+
+  function openPaywall(): void {
+    navigation.navigate('Paywall');
+  }
+
+  function attemptInspection(): void {
+    setIsDue(refusalCode !== undefined);
+    if (refusalCode === undefined) {
+      request.run();
+    } else if (refusalCode === 'free_limit_reached' && navigation.isFocused()) {
+      openPaywall();
+    }
+  }
+
+  const attemptIfDue = useEffectEvent(() => {
+    if (isDue) {
+      attemptInspection();
+    }
+  });
+  useEffect(() => attemptIfDue(), [refusalCode]);
+
+  const failure =
+    isDue && refusalCode
+      ? { code: refusalCode, message: `inspection of ${url} was refused` }
+      : request.failure;
+
+  return {
+    url,
+    inspection: {
+      data: stored,
+      fetchedAt: stored && Date.parse(stored.checkedAt),
+      failure,
+      isLoading: stored === undefined && failure === undefined,
+      refresh: async () => attemptInspection(),
+    },
+    isInspecting: request.isPending,
+    openPaywall,
+    testPageSpeed: () =>
+      navigation.navigate('ToolsTab', {
+        screen: 'Tools',
+        params: { url },
+        pop: true,
+      }),
+  };
+}
