@@ -4,11 +4,13 @@ import {
   createFakeHomeWidget,
   type FakeHomeWidget,
 } from '../../test/fakes/fakeHomeWidget';
+import type { FakeSharing } from '../../test/fakes/fakeSharing';
 import type { ServiceUrls } from '../serviceUrls';
 import { createPreviewBilling, type PreviewBilling } from './standIns/billing';
 import { createPreviewBrowser, type PreviewBrowser } from './standIns/browser';
 import { GradientFill } from './standIns/GradientFill';
 import { createPreviewNetwork, type PreviewNetwork } from './standIns/network';
+import { createPreviewSharing } from './standIns/sharing';
 import { StaticPage } from './standIns/StaticPage';
 
 /** Narrows the dependencies that the control panel and tests operate. */
@@ -17,6 +19,7 @@ export interface PreviewDependencies extends AppDependencies {
   browser: PreviewBrowser;
   homeWidget: FakeHomeWidget;
   network: PreviewNetwork;
+  sharing: FakeSharing;
 }
 
 export function createPreviewDependencies({
@@ -37,6 +40,7 @@ export function createPreviewDependencies({
     billing: createPreviewBilling(clock),
     haptics: { playSelectionTick() {} },
     homeWidget: createFakeHomeWidget(),
+    sharing: createPreviewSharing(),
     splashScreen: { hide() {} },
     views: { GradientFill, StaticPage },
     // With `card`, a covered screen is hidden and its list loses its offset.

@@ -1,5 +1,5 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
-import type { DimensionFilter } from '../types';
+import type { DimensionFilter, ReportPeriod } from '../types';
 
 /** Every tab has a stack of these routes, so a detail opens inside any tab. */
 export type TabStackParamList = {
@@ -14,6 +14,12 @@ export type TabStackParamList = {
   };
   /** The last filter is the detail's subject; the others narrow it. */
   DimensionDetail: { filters: DimensionFilter[] };
+  /** The queries and pages that gained or lost Web clicks between two periods. */
+  ClickChanges: {
+    range: ReportPeriod;
+    compareRange: ReportPeriod;
+    direction: 'rising' | 'falling';
+  };
   Inspection: { url: string };
 };
 

@@ -2,6 +2,7 @@ import type { NativeStackNavigationOptions } from '@react-navigation/native-stac
 import type { Billing } from './Billing';
 import type { Clock, Haptics, NetworkStatus, SplashScreen } from './device';
 import type { HomeWidget } from './HomeWidget';
+import type { Sharing } from './Sharing';
 import type { KeyValueStorage, SecureStorage } from './storage';
 import type { SystemBrowser } from './SystemBrowser';
 import type { PlatformViews } from './views';
@@ -23,6 +24,7 @@ export interface AppDependencies {
   network: NetworkStatus;
   billing: Billing;
   haptics: Haptics;
+  sharing: Sharing;
   splashScreen: SplashScreen;
   homeWidget: HomeWidget;
   views: PlatformViews;

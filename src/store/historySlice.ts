@@ -19,7 +19,7 @@ type StoredHistory = z.infer<typeof zStoredHistory>;
 
 const initialState: Record<string, StoredHistory> = {};
 
-function createHistoryKey(ref: HistoryRef): string {
+export function createHistoryKey(ref: HistoryRef): string {
   return createAccountKey(ref.accountId, ref.siteUrl, ref.searchType);
 }
 

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { baseApi } from '../api/baseApi';
 import { zGoogleAccount } from '../services/account';
 import { zPageCheck } from '../services/pageCheck';
+import { zWatchItem } from '../services/watchlist';
 import { accountsSlice } from './accountsSlice';
 import { billingSlice, zBillingState } from './billingSlice';
 import { deviceSlice } from './deviceSlice';
@@ -16,6 +17,8 @@ import { propertiesSlice, zStoredPropertyList } from './propertiesSlice';
 import { reportOptionsSlice, zReportOptions } from './reportOptionsSlice';
 import { settingsSlice, zSettings } from './settingsSlice';
 import { storageSlice } from './storageSlice';
+import { watchHistorySlice, zWatchHistory } from './watchHistorySlice';
+import { watchlistSlice } from './watchlistSlice';
 
 export const reduceSlices = combineSlices(
   baseApi,
@@ -32,6 +35,8 @@ export const reduceSlices = combineSlices(
   reportOptionsSlice,
   settingsSlice,
   storageSlice,
+  watchHistorySlice,
+  watchlistSlice,
 );
 
 export type RootState = ReturnType<typeof reduceSlices>;
@@ -55,6 +60,8 @@ export const zAccountSlices = z.object({
   pageChecks: z.record(z.string(), zPageCheck),
   pinnedProperties: z.record(z.string(), z.literal(true)),
   properties: z.record(z.string(), zStoredPropertyList),
+  watchHistory: z.record(z.string(), z.array(zWatchHistory)),
+  watchlist: z.record(z.string(), z.array(zWatchItem)),
 });
 
 export const deviceSliceNames = zDeviceSlices.keyof().options;

@@ -4,6 +4,7 @@ import { createFakeBilling } from '../fakes/fakeBilling';
 import { createFakeClock, createFakeNetwork } from '../fakes/fakeDevice';
 import { createFakeHomeWidget } from '../fakes/fakeHomeWidget';
 import { createFakeServer } from '../fakes/fakeServer';
+import { createFakeSharing } from '../fakes/fakeSharing';
 import {
   createFakeKeyValueStorage,
   createFakeSecureStorage,
@@ -32,6 +33,7 @@ export function createTestDependencies() {
     network,
     billing: createFakeBilling(clock),
     haptics: { playSelectionTick: jest.fn() },
+    sharing: createFakeSharing(),
     splashScreen: { hide: jest.fn() },
     homeWidget: createFakeHomeWidget(),
     views: { GradientFill: () => null, StaticPage: jest.fn(() => null) },

@@ -107,6 +107,16 @@ textarea {
   font: 16px Inter-Medium;
   cursor: pointer;
 }
+.shared-item {
+  display: grid;
+  gap: 16px;
+  padding: 16px;
+  overflow: auto;
+  overflow-wrap: anywhere;
+}
+.shared-item img {
+  width: 100%;
+}
 .embedded-page {
   flex: 1;
   width: 100%;

@@ -6,6 +6,7 @@ import { createKeychainStorage } from './keychainStorage';
 import { NativeGradientFill } from './NativeGradientFill';
 import { NativeStaticPage } from './NativeStaticPage';
 import { createNetworkStatus } from './networkStatus';
+import { sharing } from './sharing';
 import { splashScreen } from './splashScreen';
 import { createSystemBrowser, type ServerAddresses } from './systemBrowser';
 import { unavailableBilling } from './unavailableBilling';
@@ -26,6 +27,7 @@ export function createNativeDependencies(
     network: createNetworkStatus(),
     billing: unavailableBilling,
     haptics,
+    sharing,
     splashScreen,
     homeWidget: createHomeWidget(installStorage),
     views: { GradientFill: NativeGradientFill, StaticPage: NativeStaticPage },
