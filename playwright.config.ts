@@ -1,5 +1,6 @@
 import { defineConfig } from '@playwright/test';
 import { requireChromium } from './dev/launch/prerequisites';
+import { DEFAULT_VIEWPORT, SCALE_FACTOR } from './e2e/support/capture';
 
 export default defineConfig({
   testDir: 'e2e',
@@ -12,7 +13,7 @@ export default defineConfig({
   expect: { timeout: 20_000 },
   use: {
     actionTimeout: 20_000,
-    viewport: { width: 390, height: 844 },
+    viewport: DEFAULT_VIEWPORT,
     locale: 'en-US',
     contextOptions: { reducedMotion: 'reduce' },
     screenshot: 'only-on-failure',
@@ -32,7 +33,7 @@ export default defineConfig({
       testMatch: '*.screens.ts',
       timeout: 300_000,
       teardown: 'contact-sheets',
-      use: { deviceScaleFactor: 2 },
+      use: { deviceScaleFactor: SCALE_FACTOR },
     },
     { name: 'contact-sheets', testMatch: 'contactSheets.teardown.ts' },
   ],

@@ -3,7 +3,13 @@ import path from 'node:path';
 import { DatabaseError } from 'pg';
 import { DEVELOPMENT_DATABASE_URL, runMaintenanceQuery } from './database';
 
-const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+// The headless shell uses the least CPU time.
+const CHROMIUM_NAMES = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 const MACOS_CHROMIUM_PATHS = [
   '/Applications/Chromium.app/Contents/MacOS/Chromium',
   '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome',

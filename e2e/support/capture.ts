@@ -4,12 +4,18 @@ import { expect, type Page } from '@playwright/test';
 
 export const SCREENSHOT_DIRECTORY = 'build/screenshots';
 
-// The default viewport and theme come last, so a test continues with them.
-const VIEWPORTS = [
-  { width: 320, height: 640 },
-  { width: 390, height: 844 },
-];
+const IS_QUICK_RUN = Boolean(process.env.QUICK_SCREENSHOTS);
+export const SCALE_FACTOR = IS_QUICK_RUN ? 1 : 2;
+
+const SMALL_VIEWPORT = { width: 320, height: 640 };
+export const DEFAULT_VIEWPORT = { width: 390, height: 844 };
+
+// The default theme and viewport come last, so a test continues with them.
 const THEMES = ['dark', 'light'] as const;
+const ALL_VIEWPORTS = [SMALL_VIEWPORT, DEFAULT_VIEWPORT];
+const VIEWPORTS_BY_THEME = IS_QUICK_RUN
+  ? { dark: [SMALL_VIEWPORT], light: [DEFAULT_VIEWPORT] }
+  : { dark: ALL_VIEWPORTS, light: ALL_VIEWPORTS };
 
 // These rules concern a browser's Tab key, which the phone app never meets.
 const BROWSER_ONLY_RULES = ['aria-hidden-focus', 'scrollable-region-focusable'];
@@ -53,7 +59,7 @@ export async function captureScreen(
 ): Promise<void> {
   for (const theme of THEMES) {
     await page.emulateMedia({ colorScheme: theme });
-    for (const viewport of VIEWPORTS) {
+    for (const viewport of VIEWPORTS_BY_THEME[theme]) {
       await page.setViewportSize(viewport);
       await waitForStableLayout(page);
       const variant = `${theme}-${viewport.width}`;

@@ -24,11 +24,12 @@ function isSheetOutdated(directory: string): boolean {
 }
 
 function renderSheet(directory: string): string {
+  const [, width] = path.basename(directory).split('-');
   const figures = readdirSync(directory).map(file => {
     const source = `${path.basename(directory)}/${encodeURIComponent(file)}`;
     return `<figure>${
       path.parse(file).name
-    }<img srcset="${source} 2x"></figure>`;
+    }<img src="${source}" width="${width}"></figure>`;
   });
   return `<!DOCTYPE html><meta charset="utf-8"><style>${STYLE}</style>${figures.join(
     '',
