@@ -13,6 +13,7 @@ import (
 	"golang.org/x/sync/errgroup"
 
 	"rankline/server/internal/config"
+	"rankline/server/internal/jobs"
 	"rankline/server/internal/postgres"
 )
 
@@ -25,18 +26,20 @@ const (
 	maxHeaderBytes  = 32 << 10
 )
 
-// Server is a migrated and wired server that has not started yet.
+// Server is a migrated and wired server that accepts no requests until Serve is called.
 type Server struct {
 	// Handler may be wrapped before Serve is called.
 	Handler http.Handler
 
-	logger   *slog.Logger
-	database *postgres.Database
+	logger    *slog.Logger
+	database  *postgres.Database
+	jobRunner *jobs.Runner
 	// backgroundTasks run until their context ends. An error stops the server.
 	backgroundTasks []func(ctx context.Context) error
 }
 
-// NewServer connects to PostgreSQL, migrates it and wires the features.
+// NewServer connects to PostgreSQL, migrates it, wires the features and starts
+// the job workers.
 func NewServer(ctx context.Context, settings config.Config, dependencies Dependencies) (*Server, error) {
 	database, err := postgres.Open(ctx, settings.DatabaseURL)
 	if err != nil {
@@ -47,11 +50,15 @@ func NewServer(ctx context.Context, settings config.Config, dependencies Depende
 		database.Close()
 		return nil, err
 	}
+	if err := server.jobRunner.Start(ctx); err != nil {
+		database.Close()
+		return nil, err
+	}
 	return server, nil
 }
 
 // Serve runs until ctx ends or a part fails. It then drains the open requests,
-// stops the background tasks and closes the database, in that order.
+// stops the background tasks and jobs, and closes the database, in that order.
 func (s *Server) Serve(ctx context.Context, listener net.Listener) error {
 	defer s.database.Close()
 	httpServer := &http.Server{
@@ -79,7 +86,7 @@ func (s *Server) Serve(ctx context.Context, listener net.Listener) error {
 	<-ctx.Done()
 	s.drainRequests(httpServer)
 	stopTasks()
-	return group.Wait()
+	return errors.Join(s.jobRunner.Stop(), group.Wait())
 }
 
 func (s *Server) drainRequests(httpServer *http.Server) {

@@ -16,7 +16,7 @@ import (
 )
 
 // wireFeatures builds each feature's service, registers its jobs and sets
-// s.Handler and s.backgroundTasks.
+// s.Handler, s.jobRunner and s.backgroundTasks.
 func (s *Server) wireFeatures(ctx context.Context, settings config.Config, dependencies Dependencies) error {
 	googleClient, err := google.NewClient(ctx, google.Options{
 		Transport:    dependencies.GoogleTransport,
@@ -32,7 +32,7 @@ func (s *Server) wireFeatures(ctx context.Context, settings config.Config, depen
 	if err != nil {
 		return err
 	}
-	s.backgroundTasks = append(s.backgroundTasks, jobRunner.Run)
+	s.jobRunner = jobRunner
 
 	verifier := account.NewTokenVerifier(googleClient)
 	links := account.NewLinkService(postgres.NewLinkStore(s.database))

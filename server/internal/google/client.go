@@ -9,6 +9,7 @@ import (
 	"net/http"
 
 	"github.com/MicahParks/keyfunc/v3"
+	"github.com/klauspost/compress/gzhttp"
 	"github.com/maypok86/otter/v2"
 	"golang.org/x/oauth2"
 	"golang.org/x/oauth2/google"
@@ -39,7 +40,8 @@ type Client struct {
 // NewClient makes no network call.
 func NewClient(ctx context.Context, options Options) (*Client, error) {
 	httpClient := &http.Client{
-		Transport: headerTransport{base: options.Transport},
+		// gzhttp decompresses faster than net/http.
+		Transport: headerTransport{base: gzhttp.Transport(options.Transport, gzhttp.TransportEnableZstd(false))},
 		// Following a redirect would send the token to its target.
 		CheckRedirect: func(*http.Request, []*http.Request) error { return http.ErrUseLastResponse },
 	}

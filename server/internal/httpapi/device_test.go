@@ -3,10 +3,13 @@ package httpapi_test
 import (
 	"net/http"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"rankline/server/internal/app/apptest"
+	"rankline/server/internal/domain"
 	"rankline/server/internal/postgres/postgrestest"
 )
 
@@ -37,4 +40,18 @@ func TestDeletingAMissingLinkSucceeds(t *testing.T) {
 	client := apptest.StartServer(t).NewClient("ana", "phone")
 
 	assert.Equal(t, http.StatusNoContent, client.Send(http.MethodDelete, "/device/links/ana", nil).Status)
+}
+
+func TestLinkingResumesAfterADatabaseOutage(t *testing.T) {
+	t.Parallel()
+	server := apptest.StartServer(t)
+	client := server.SignIn("ana", "phone")
+	endOutage := postgrestest.StartOutage(t, server.Database)
+	require.Equal(t, domain.CodeDatabaseUnavailable, client.Send(http.MethodPut, "/device/link", nil).GetErrorCode())
+
+	endOutage()
+
+	assert.Eventually(t, func() bool {
+		return client.Send(http.MethodPut, "/device/link", nil).Status == http.StatusNoContent
+	}, time.Minute, 10*time.Millisecond)
 }

@@ -18,15 +18,15 @@ type (
 	deviceSecretKey struct{}
 )
 
-// operationGuard enforces each route's Operation, so that a new route needs a
+// operationGuard enforces each route's operationPolicy, so that a new route needs a
 // verified account unless openapi.yaml says otherwise.
 type operationGuard struct {
-	operations     map[string]Operation
+	operations     map[string]operationPolicy
 	verifier       *account.TokenVerifier
 	accountLimiter *httprate.RateLimiter
 }
 
-func newOperationGuard(operations map[string]Operation, verifier *account.TokenVerifier, accountRateLimit int) operationGuard {
+func newOperationGuard(operations map[string]operationPolicy, verifier *account.TokenVerifier, accountRateLimit int) operationGuard {
 	return operationGuard{
 		operations:     operations,
 		verifier:       verifier,

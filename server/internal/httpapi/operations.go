@@ -18,8 +18,8 @@ const (
 
 var operationMethods = []string{"get", "head", "post", "put", "patch", "delete"}
 
-// Operation holds what openapi.yaml requires of the requests to one route.
-type Operation struct {
+// operationPolicy holds what openapi.yaml requires of the requests to one route.
+type operationPolicy struct {
 	NeedsAccount      bool
 	NeedsDeviceSecret bool
 	// Timeout is 0 for a route without one.
@@ -30,8 +30,8 @@ type Operation struct {
 // securityRequirement maps the names of security schemes to their scopes.
 type securityRequirement map[string][]string
 
-// LoadOperations reads openapi.yaml. A key has the form "GET /speed/{id}".
-func LoadOperations() (map[string]Operation, error) {
+// loadOperations reads openapi.yaml. A key has the form "GET /speed/{id}".
+func loadOperations() (map[string]operationPolicy, error) {
 	var document struct {
 		Security []securityRequirement
 		Paths    map[string]map[string]yaml.Node
@@ -39,7 +39,7 @@ func LoadOperations() (map[string]Operation, error) {
 	if err := yaml.Unmarshal(server.OpenAPI, &document); err != nil {
 		return nil, fmt.Errorf("parse openapi.yaml: %w", err)
 	}
-	operations := map[string]Operation{}
+	operations := map[string]operationPolicy{}
 	for path, pathItem := range document.Paths {
 		for method, node := range pathItem {
 			if !slices.Contains(operationMethods, method) {
@@ -56,19 +56,19 @@ func LoadOperations() (map[string]Operation, error) {
 	return operations, nil
 }
 
-func parseOperation(node yaml.Node, defaultSecurity []securityRequirement) (Operation, error) {
+func parseOperation(node yaml.Node, defaultSecurity []securityRequirement) (operationPolicy, error) {
 	fields := struct {
 		Security       []securityRequirement
 		TimeoutSeconds int   `yaml:"x-timeout-seconds"`
 		MaxBodyBytes   int64 `yaml:"x-max-body-bytes"`
 	}{defaultSecurity, defaultTimeoutSeconds, defaultMaxBodyBytes}
 	if err := node.Decode(&fields); err != nil {
-		return Operation{}, err
+		return operationPolicy{}, err
 	}
 	if len(fields.Security) > 1 {
-		return Operation{}, fmt.Errorf("security must have at most 1 requirement, got %d", len(fields.Security))
+		return operationPolicy{}, fmt.Errorf("security must have at most 1 requirement, got %d", len(fields.Security))
 	}
-	operation := Operation{Timeout: time.Duration(fields.TimeoutSeconds) * time.Second, MaxBodyBytes: fields.MaxBodyBytes}
+	operation := operationPolicy{Timeout: time.Duration(fields.TimeoutSeconds) * time.Second, MaxBodyBytes: fields.MaxBodyBytes}
 	for _, requirement := range fields.Security {
 		for scheme := range requirement {
 			switch scheme {
@@ -77,7 +77,7 @@ func parseOperation(node yaml.Node, defaultSecurity []securityRequirement) (Oper
 			case "deviceSecret":
 				operation.NeedsDeviceSecret = true
 			default:
-				return Operation{}, fmt.Errorf("security scheme %s is not supported", scheme)
+				return operationPolicy{}, fmt.Errorf("security scheme %s is not supported", scheme)
 			}
 		}
 	}

@@ -24,7 +24,7 @@ type Options struct {
 
 // NewRouter returns the server's HTTP handler.
 func NewRouter(handlers *Handlers, options Options) (http.Handler, error) {
-	operations, err := LoadOperations()
+	operations, err := loadOperations()
 	if err != nil {
 		return nil, err
 	}

@@ -29,7 +29,7 @@ const (
 	finishedRetention = 24 * time.Hour
 )
 
-// Runner inserts and works jobs. Register every worker before calling Run.
+// Runner inserts and works jobs. Register every worker before calling Start.
 type Runner struct {
 	client  *river.Client[pgx.Tx]
 	workers *river.Workers
@@ -55,14 +55,18 @@ func NewRunner(pool *pgxpool.Pool, logger *slog.Logger) (*Runner, error) {
 	return &Runner{client: client, workers: workers}, nil
 }
 
-// Run works jobs until ctx ends and the running jobs have stopped.
-func (r *Runner) Run(ctx context.Context) error {
-	uncancelled := context.WithoutCancel(ctx)
-	if err := r.client.Start(uncancelled); err != nil {
+// Start works jobs until Stop is called. It fails if PostgreSQL is unreachable,
+// whereas a started runner outlasts an outage.
+func (r *Runner) Start(ctx context.Context) error {
+	if err := r.client.Start(context.WithoutCancel(ctx)); err != nil {
 		return fmt.Errorf("start River client: %w", err)
 	}
-	<-ctx.Done()
-	return r.client.Stop(uncancelled)
+	return nil
+}
+
+// Stop returns when the running jobs have ended.
+func (r *Runner) Stop() error {
+	return r.client.Stop(context.Background())
 }
 
 // schedulePeriodicJob makes the leading replica insert args at each time that

@@ -104,16 +104,18 @@ func newClickMeasure(period, comparePeriod domain.Period) changeMeasure {
 	}
 }
 
-// listLostRows returns a zero row for each key that only the comparison has. If
-// the current period is truncated, no key is known to be absent from it.
+// listLostRows returns a zero row for each key that had clicks and is now absent.
+// If the current period is truncated, no key is known to be absent from it.
 func listLostRows(periods periodRows) []domain.Row {
 	if periods.current.isTruncated {
 		return nil
 	}
 	var lostRows []domain.Row
-	currentIndex := periods.current.getIndex()
 	for _, row := range periods.comparison.rows {
-		if row.Clicks > 0 && currentIndex[row.Key] == nil {
+		if row.Clicks == 0 {
+			continue
+		}
+		if _, isCurrent := periods.current.indexByKey[row.Key]; !isCurrent {
 			lostRows = append(lostRows, domain.Row{Key: row.Key})
 		}
 	}
@@ -137,6 +139,7 @@ func splitMovers(rows []domain.Row, comparison *rowSet, measureChange changeMeas
 }
 
 func sortMovers(movers []Mover, sort Sort) []Mover {
+	slices.SortFunc(movers, func(a, b Mover) int { return compareByClicks(a.Row.Row, b.Row.Row) })
 	if sort == (Sort{}) {
 		return sortByKey(movers, func(mover Mover) float64 { return -math.Abs(mover.Change) })
 	}

@@ -3,6 +3,7 @@ package performance
 import (
 	"cmp"
 	"context"
+	"slices"
 
 	"rankline/server/internal/domain"
 )
@@ -33,6 +34,7 @@ func (s *Service) FindQuickWins(ctx context.Context, caller domain.Caller, reque
 	if rows, err = searchRows(ctx, rows, matchKey); err != nil {
 		return Page{}, err
 	}
+	slices.SortFunc(rows, compareByClicks)
 	request.Sort = cmp.Or(request.Sort, Sort{Metric: MetricImpressions})
 	return buildPage(rows, periods, request), nil
 }

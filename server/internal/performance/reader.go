@@ -32,6 +32,8 @@ type Report struct {
 	LatestFinalDate domain.Date
 
 	firstIncompleteDate domain.Date
+	// indexByKey is valid while Rows is in Google's order.
+	indexByKey map[domain.RowKey]int
 }
 
 // Reader reads whole reports from Google, without a cache.
@@ -92,41 +94,41 @@ func (r *Reader) readReport(ctx context.Context, accessToken string, query domai
 	if err := readPages(0, expectedPageCount); err != nil {
 		return Report{}, err
 	}
-	if isFullPage(pages[expectedPageCount-1]) {
+	if !isLastPage(pages[expectedPageCount-1]) {
 		if err := readPages(expectedPageCount, pageLimit); err != nil {
 			return Report{}, err
 		}
 	}
-	return Report{
-		Rows:                joinPages(pages),
-		IsTruncated:         isFullPage(pages[pageLimit-1]),
-		firstIncompleteDate: pages[0].FirstIncompleteDate,
-	}, nil
+	return joinPages(pages), nil
 }
 
-func isFullPage(page domain.ReportPage) bool {
-	return len(page.Rows) >= domain.MaxPageSize
+func isLastPage(page domain.ReportPage) bool {
+	return len(page.Rows) < domain.MaxPageSize
 }
 
 // joinPages drops repeated rows: Google promises no order among equal clicks,
 // so two pages can hold the same row.
-func joinPages(pages []domain.ReportPage) []domain.Row {
-	if len(pages) == 1 || !isFullPage(pages[0]) {
-		return pages[0].Rows
+func joinPages(pages []domain.ReportPage) Report {
+	if lastIndex := slices.IndexFunc(pages, isLastPage); lastIndex >= 0 {
+		pages = pages[:lastIndex+1]
 	}
 	rowCount := 0
 	for _, page := range pages {
 		rowCount += len(page.Rows)
 	}
-	rows := make([]domain.Row, 0, rowCount)
-	isSeen := make(map[domain.RowKey]bool, rowCount)
+	report := Report{
+		Rows:                make([]domain.Row, 0, rowCount),
+		IsTruncated:         !isLastPage(pages[len(pages)-1]),
+		firstIncompleteDate: pages[0].FirstIncompleteDate,
+		indexByKey:          make(map[domain.RowKey]int, rowCount),
+	}
 	for _, page := range pages {
 		for _, row := range page.Rows {
-			if !isSeen[row.Key] {
-				isSeen[row.Key] = true
-				rows = append(rows, row)
+			if _, isRepeated := report.indexByKey[row.Key]; !isRepeated {
+				report.indexByKey[row.Key] = len(report.Rows)
+				report.Rows = append(report.Rows, row)
 			}
 		}
 	}
-	return rows
+	return report
 }

@@ -43,7 +43,7 @@ func newRowCache(reader *Reader) *rowCache {
 	}
 }
 
-// getTopRows returns a set whose first rowCount rows are the report's. It reads
+// getTopRows returns a set that holds the report's top rowCount rows. It reads
 // only Google's first page if that settles them, and isPartial then says whether
 // getAllRows would read more.
 func (c *rowCache) getTopRows(ctx context.Context, caller domain.Caller, query domain.ReportQuery, rowCount int) (set *rowSet, isPartial bool, err error) {

@@ -8,29 +8,30 @@ import (
 	"rankline/server/internal/domain"
 )
 
-// rowOverheadBytes covers a row and its index entry, without the key's text.
-const rowOverheadBytes = 140
+// rowOverheadBytes covers a row in both orders and its index entry, without the
+// key's text.
+const rowOverheadBytes = 190
 
-// rowSet is a report in the default order. Requests share it, so it never changes.
+// rowSet is a cached report. Requests share it, so it never changes.
 type rowSet struct {
+	// rows is in Google's order.
 	rows        []domain.Row
+	indexByKey  map[domain.RowKey]int
 	isTruncated bool
-	// getIndex builds the index on first use, since only comparisons need it.
-	getIndex func() map[domain.RowKey]*domain.Metrics
+	// getSortedRows sorts by compareByClicks on first use. Comparisons, movers
+	// and quick wins do without it.
+	getSortedRows func() []domain.Row
 }
 
 func newRowSet(report Report) *rowSet {
-	rows := report.Rows
-	slices.SortFunc(rows, compareByClicks)
 	return &rowSet{
-		rows:        rows,
+		rows:        report.Rows,
+		indexByKey:  report.indexByKey,
 		isTruncated: report.IsTruncated,
-		getIndex: sync.OnceValue(func() map[domain.RowKey]*domain.Metrics {
-			metricsByKey := make(map[domain.RowKey]*domain.Metrics, len(rows))
-			for index := range rows {
-				metricsByKey[rows[index].Key] = &rows[index].Metrics
-			}
-			return metricsByKey
+		getSortedRows: sync.OnceValue(func() []domain.Row {
+			rows := slices.Clone(report.Rows)
+			slices.SortFunc(rows, compareByClicks)
+			return rows
 		}),
 	}
 }
@@ -46,8 +47,11 @@ func compareByClicks(a, b domain.Row) int {
 // findMetrics returns zeros for an absent key, or nil if the key may be among
 // the rows that were not read.
 func (s *rowSet) findMetrics(key domain.RowKey) *domain.Metrics {
-	if metrics, isFound := s.getIndex()[key]; isFound || s.isTruncated {
-		return metrics
+	if index, isFound := s.indexByKey[key]; isFound {
+		return &s.rows[index].Metrics
+	}
+	if s.isTruncated {
+		return nil
 	}
 	return &domain.Metrics{}
 }

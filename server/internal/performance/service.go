@@ -37,7 +37,7 @@ func (s *Service) GetReport(ctx context.Context, caller domain.Caller, request R
 	if err != nil {
 		return Page{}, err
 	}
-	rows := periods.current.rows
+	rows := periods.current.getSortedRows()
 	if request.TopRowCount > 0 {
 		rows = rows[:min(request.TopRowCount, len(rows))]
 	}

@@ -4,7 +4,6 @@ package apptest
 
 import (
 	"context"
-	"fmt"
 	"log/slog"
 	"net"
 	"net/http"
@@ -42,16 +41,26 @@ type Server struct {
 type Option func(settings *config.Config, dependencies *app.Dependencies)
 
 // StartServer starts a server that ends with the test. The test then fails if
-// a table holds a credential, or the log holds a credential, email or site address.
+// the log holds user data, a table holds a credential, or removing every
+// account leaves a row behind.
 func StartServer(t testing.TB, options ...Option) *Server {
 	t.Helper()
-	return startServer(t, postgrestest.CreateDatabase(t), googletest.StartServer(t), options)
+	databaseURL := postgrestest.CreateDatabase(t)
+	server := &Server{Google: googletest.StartServer(t), Database: postgrestest.OpenDatabase(t, databaseURL), t: t, databaseURL: databaseURL}
+	t.Cleanup(func() {
+		server.assertTablesHaveNoCredentials()
+		server.assertRemovalLeavesNothing()
+	})
+	server.startServing(options)
+	return server
 }
 
 // StartReplica starts another server on the database and Google of s.
 func (s *Server) StartReplica(options ...Option) *Server {
 	s.t.Helper()
-	return startServer(s.t, s.databaseURL, s.Google, options)
+	replica := *s
+	replica.startServing(options)
+	return &replica
 }
 
 // ReadLog returns everything that the server has logged.
@@ -62,20 +71,15 @@ func (s *Server) ReadLog() string {
 	return string(content)
 }
 
-func startServer(t testing.TB, databaseURL string, google *googletest.Server, options []Option) *Server {
+func (s *Server) startServing(options []Option) {
+	t := s.t
 	t.Helper()
 	listener, err := net.Listen("tcp", "127.0.0.1:0")
 	require.NoError(t, err)
-	server := &Server{
-		URL:         "http://" + listener.Addr().String(),
-		Google:      google,
-		Database:    postgrestest.OpenDatabase(t, databaseURL),
-		t:           t,
-		databaseURL: databaseURL,
-		logPath:     filepath.Join(t.TempDir(), "server.log"),
-		transport:   &http.Transport{DisableKeepAlives: true},
-	}
-	settings, dependencies := server.buildDefaults()
+	s.URL = "http://" + listener.Addr().String()
+	s.logPath = filepath.Join(t.TempDir(), "server.log")
+	s.transport = &http.Transport{DisableKeepAlives: true}
+	settings, dependencies := s.buildDefaults()
 	for _, applyOption := range options {
 		applyOption(&settings, &dependencies)
 	}
@@ -85,18 +89,17 @@ func startServer(t testing.TB, databaseURL string, google *googletest.Server, op
 	ctx, cancel := context.WithCancel(context.Background())
 	result := make(chan error, 1)
 	go func() { result <- appServer.Serve(ctx, listener) }()
-	server.Stop = sync.OnceFunc(func() {
+	s.Stop = sync.OnceFunc(func() {
 		cancel()
 		assert.NoError(t, <-result)
 	})
 	t.Cleanup(func() {
-		server.Stop()
-		server.assertNoLeaks()
+		s.Stop()
+		s.assertLogHasNoUserData()
 		if t.Failed() {
-			t.Log(server.ReadLog())
+			t.Log(s.ReadLog())
 		}
 	})
-	return server
 }
 
 func (s *Server) buildDefaults() (config.Config, app.Dependencies) {
@@ -115,14 +118,4 @@ func (s *Server) buildDefaults() (config.Config, app.Dependencies) {
 	dependencies.GoogleTransport = s.Google
 	dependencies.SiteTransport = s.Google
 	return settings, dependencies
-}
-
-// assertNoLeaks relies on tests naming their sites and mailboxes with "example".
-func (s *Server) assertNoLeaks() {
-	log := s.ReadLog()
-	assert.NotContains(s.t, log, googletest.SecretMarker, "the log holds a credential")
-	assert.NotContains(s.t, log, "example", "the log holds an email or site address")
-	for table, rows := range postgrestest.DumpTables(s.t, s.Database) {
-		assert.NotContains(s.t, fmt.Sprint(rows), googletest.SecretMarker, "table %s holds a credential", table)
-	}
 }
