@@ -23,11 +23,11 @@ type Search struct {
 type keyMatcher func(key domain.RowKey) bool
 
 func compileSearch(search Search) (keyMatcher, error) {
-	substring := normalizeQuery(search.Expression)
+	substring := foldText(normalizeQuery(search.Expression))
 	if substring == "" {
 		return nil, nil
 	}
-	matchText := func(text string) bool { return strings.Contains(strings.ToLower(text), substring) }
+	matchText := func(text string) bool { return strings.Contains(foldText(text), substring) }
 	if search.Operator == domain.OperatorIncludingRegex {
 		var err error
 		if matchText, err = compileRegex(search.Expression); err != nil {
@@ -39,6 +39,11 @@ func compileSearch(search Search) (keyMatcher, error) {
 		isMatch := matchValue(key[0], matchText) || matchValue(key[1], matchText)
 		return isMatch != isNegated
 	}, nil
+}
+
+// foldText also straightens the apostrophe that phone keyboards type.
+func foldText(text string) string {
+	return strings.ReplaceAll(strings.ToLower(text), "’", "'")
 }
 
 // matchValue also tries value without percent-encoding, as the app shows pages.

@@ -38,6 +38,14 @@ func TestSearch(t *testing.T) {
 	}
 }
 
+func TestSearchMatchesEitherApostrophe(t *testing.T) {
+	service := newServiceWithRows(buildRow("men's boots", 2, 9, 1), buildRow("men’s hats", 1, 9, 1))
+	request := buildRequest()
+	request.Search = Search{Operator: domain.OperatorContains, Expression: "men’s"}
+
+	assert.Len(t, getPage(t, service, request).Rows, 2)
+}
+
 func TestSearchCoversGooglesLastPage(t *testing.T) {
 	request := buildRequest()
 	request.Search = Search{Operator: domain.OperatorContains, Expression: "59999"}
