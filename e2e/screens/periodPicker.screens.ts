@@ -25,7 +25,7 @@ test('typed dates', async ({ app, account, page, capture }) => {
   await getDatesButton(page).click();
   await chooseOption(page, 'Last year');
   await capture('recent-range');
-  await chooseOption(page, 'Custom');
+  await page.getByRole('dialog').getByRole('radio', { name: 'Custom' }).click();
   await page
     .getByRole('textbox', { name: 'Compare from' })
     .fill(getPastDay(96));

@@ -13,6 +13,8 @@ interface ChipProps {
   trailingIcon?: IconName;
   /** When defined, the chip has the role `radio`; otherwise `button`. */
   isSelected?: boolean;
+  /** Shares the width of its row with the other chips. */
+  isStretched?: boolean;
   /** Replaces `label` as the accessible name. */
   accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
@@ -24,6 +26,7 @@ export function Chip({
   icon,
   trailingIcon,
   isSelected,
+  isStretched = false,
   accessibilityLabel = label,
   style,
 }: ChipProps): ReactElement {
@@ -35,9 +38,15 @@ export function Chip({
       aria-checked={isSelected}
       aria-label={accessibilityLabel}
       onPress={() => onPress()}
-      style={[styles.touchTarget, style]}
+      style={[styles.touchTarget, isStretched && styles.stretched, style]}
     >
-      <View style={[styles.chip, isSelected && styles.selected]}>
+      <View
+        style={[
+          styles.chip,
+          isSelected && styles.selected,
+          isStretched && styles.stretchedChip,
+        ]}
+      >
         {icon && <AppIcon name={icon} size={16} color={iconColor} />}
         <AppText
           size="label"

@@ -6,6 +6,8 @@ type Coordinates = Pick<PlottedPoint, 'x' | 'y'>;
 
 const PATH_DIGITS = 1;
 const SPARKLINE_INSET = 2;
+/** As a share of the maximum. A smaller variation is noise, and stays flat. */
+const MIN_SPARKLINE_SPAN = 0.1;
 
 const generateLine = line<Coordinates>()
   .defined(point => point.y !== null)
@@ -67,6 +69,9 @@ export function createSparklinePath(
   isInverted: boolean,
 ): string {
   const numbers = values.filter(value => value !== null);
+  const min = Math.min(...numbers);
+  const max = Math.max(...numbers);
+  const padding = Math.max(max * MIN_SPARKLINE_SPAN - (max - min), 0) / 2;
   const top = SPARKLINE_INSET;
   const bottom = height - SPARKLINE_INSET;
   const scaleX = scaleLinear(
@@ -74,7 +79,7 @@ export function createSparklinePath(
     [SPARKLINE_INSET, width - SPARKLINE_INSET],
   );
   const scaleY = scaleLinear(
-    [Math.min(...numbers), Math.max(...numbers)],
+    [min - padding, max + padding],
     isInverted ? [top, bottom] : [bottom, top],
   );
   return createLinePath(

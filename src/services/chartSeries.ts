@@ -52,7 +52,7 @@ interface PeriodReader {
   finalDayCount: number;
 }
 
-const MAX_SPARKLINE_POINTS = 31;
+const MAX_SPARKLINE_POINTS = 22;
 
 function createPeriodReader(
   history: DailyHistory,
@@ -164,8 +164,8 @@ export function getPointPeriod(line: ChartLine, point: Bucket): ReportPeriod {
 }
 
 /**
- * Returns at most 31 values for the period's final days. A longer period is
- * grouped into equal runs of whole weeks that end on its last final day.
+ * Returns the trend of the period's final days. Above 22 days, each value covers
+ * a moving window of whole weeks, which removes the weekly rhythm.
  */
 export function getSparklineValues(
   history: DailyHistory,
@@ -176,7 +176,9 @@ export function getSparklineValues(
   const dayCount = reader.finalDayCount;
   const weekCount = Math.ceil(dayCount / DAYS_PER_WEEK / MAX_SPARKLINE_POINTS);
   const size = dayCount <= MAX_SPARKLINE_POINTS ? 1 : weekCount * DAYS_PER_WEEK;
-  return Array.from({ length: Math.floor(dayCount / size) }, (_, index) =>
-    reader.getValue((dayCount % size) + index * size, size),
+  const length = Math.min(dayCount - size + 1, MAX_SPARKLINE_POINTS);
+  const stride = (dayCount - size) / Math.max(length - 1, 1);
+  return Array.from({ length }, (_, index) =>
+    reader.getValue(Math.round(index * stride), size),
   );
 }

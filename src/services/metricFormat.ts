@@ -103,8 +103,9 @@ export function formatRowDetails(
   const unit = impressions === 1 ? 'impression' : 'impressions';
   return [
     `${formatMetric('impressions', impressions, locale)} ${unit}`,
-    ctr !== null && `${formatMetric('ctr', ctr, locale)} CTR`,
-    position !== null && `Pos. ${formatMetric('position', position, locale)}`,
+    ctr !== null && `${formatMetric('ctr', ctr, locale)}\u00a0CTR`,
+    position !== null &&
+      `Pos.\u00a0${formatMetric('position', position, locale)}`,
   ]
     .filter(Boolean)
     .join(' · ');

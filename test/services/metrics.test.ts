@@ -92,6 +92,6 @@ test('the details of a row omit a missing position', () => {
   };
 
   expect(formatRowDetails(metrics, 'en-US')).toBe(
-    '6,120 impressions · 2.3% CTR',
+    '6,120 impressions · 2.3%\u00a0CTR',
   );
 });

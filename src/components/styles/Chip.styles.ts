@@ -21,6 +21,8 @@ export const createStyles = ({ colors, radii, spacing, tones }: AppTheme) =>
       borderColor: colors.border,
       backgroundColor: colors.surface,
     },
+    stretched: { flexGrow: 1 },
+    stretchedChip: { paddingHorizontal: 5, gap: spacing.xs },
     selected: {
       borderColor: tones.accent.background,
       backgroundColor: tones.accent.background,

@@ -22,17 +22,20 @@ export function DashboardScreen(): ReactElement {
   const viewModel = useDashboardViewModel();
   const { history, periods, topQueries } = viewModel;
 
+  const stepper = history.data && periods && (
+    <PeriodStepper
+      history={history.data}
+      range={periods.range}
+      onDatesPress={viewModel.openPicker}
+    />
+  );
+
   function renderReport(data: DailyHistory): ReactElement {
     if (periods === undefined) {
       return <NoTrafficMessage onRefresh={history.refresh} />;
     }
     return (
       <>
-        <PeriodStepper
-          history={data}
-          range={periods.range}
-          onDatesPress={viewModel.openPicker}
-        />
         <PerformanceSection history={data} periods={periods}>
           <BreakdownChips />
           {topQueries && (
@@ -69,6 +72,7 @@ export function DashboardScreen(): ReactElement {
           <ReportControls
             segment={viewModel.segment}
             onSegmentChange={viewModel.chooseSegment}
+            stepper={stepper}
           />
           <ResourceView resource={history} skeleton={<DashboardSkeleton />}>
             {renderReport}

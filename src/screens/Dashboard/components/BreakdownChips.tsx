@@ -2,9 +2,7 @@ import type { ReactElement } from 'react';
 import type { IconName } from '../../../components/AppIcon';
 import { Chip } from '../../../components/Chip';
 import { ChipRow } from '../../../components/ChipRow';
-import { useThemedStyles } from '../../../hooks/useThemedStyles';
 import type { DimensionFilter } from '../../../types';
-import { createStyles } from '../styles/BreakdownChips.styles';
 import { useDrillDownViewModel } from '../viewmodel/useDrillDownViewModel';
 
 const CHIPS: Record<
@@ -18,7 +16,6 @@ const CHIPS: Record<
 };
 
 export function BreakdownChips(): ReactElement {
-  const styles = useThemedStyles(createStyles);
   const { dimensions, isPro, openBreakdown } = useDrillDownViewModel();
   return (
     <ChipRow>
@@ -33,7 +30,7 @@ export function BreakdownChips(): ReactElement {
               isPro ? '' : ', needs Pro'
             }`}
             onPress={() => openBreakdown(dimension)}
-            style={styles.chip}
+            isStretched
           />
         );
       })}

@@ -3,25 +3,17 @@ import { View } from 'react-native';
 import { AppPressable } from '../../../components/AppPressable';
 import { AppText, COMPACT_FONT_SCALE_LIMIT } from '../../../components/AppText';
 import { IconButton } from '../../../components/IconButton';
-import { ToggleSwitch } from '../../../components/ToggleSwitch';
 import { usePeriodFormatter } from '../../../hooks/usePeriodFormatter';
 import { usePeriodChoice } from '../../../hooks/useReportOptions';
 import { useThemedStyles } from '../../../hooks/useThemedStyles';
 import type { DailyHistory } from '../../../services/dailyHistory';
 import {
   canStepChoice,
-  getComparisonKind,
   type StepDirection,
   stepChoice,
 } from '../../../services/periodChoice';
 import type { ReportPeriod } from '../../../types';
 import { createStyles } from '../styles/PeriodStepper.styles';
-
-const COMPARISON_NAMES = {
-  previous: 'previous period',
-  lastYear: 'last year',
-  custom: 'custom period',
-};
 
 interface PeriodStepperProps {
   history: DailyHistory;
@@ -29,7 +21,7 @@ interface PeriodStepperProps {
   onDatesPress: () => void;
 }
 
-/** The real dates between two arrows, and the comparison's switch. */
+/** The real dates between two arrows. */
 export function PeriodStepper({
   history,
   range,
@@ -38,7 +30,6 @@ export function PeriodStepper({
   const styles = useThemedStyles(createStyles);
   const [choice, choosePeriod] = usePeriodChoice();
   const formatPeriod = usePeriodFormatter();
-  const comparisonName = COMPARISON_NAMES[getComparisonKind(choice)];
 
   function renderArrow(direction: StepDirection): ReactElement {
     return (
@@ -71,20 +62,6 @@ export function PeriodStepper({
         </AppText>
       </AppPressable>
       {renderArrow(1)}
-      <AppText
-        aria-hidden
-        size="caption"
-        color="secondary"
-        maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
-        style={styles.comparisonLabel}
-      >
-        {`Compare to\n${comparisonName}`}
-      </AppText>
-      <ToggleSwitch
-        label={`Compare to ${comparisonName}`}
-        value={choice.isComparing}
-        onChange={isComparing => choosePeriod({ ...choice, isComparing })}
-      />
     </View>
   );
 }

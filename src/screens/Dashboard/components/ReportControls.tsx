@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { SearchTypeButton } from '../../../components/SearchTypeButton';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { useThemedStyles } from '../../../hooks/useThemedStyles';
@@ -9,6 +9,10 @@ import {
 } from '../../../services/periodPresets';
 import { createStyles } from '../styles/ReportControls.styles';
 import type { PeriodSegment } from '../viewmodel/useDashboardViewModel';
+import { ComparisonSwitch } from './ComparisonSwitch';
+
+/** At the default text size, a narrower screen needs a third row. */
+const TWO_ROW_MIN_WIDTH = 360;
 
 const SEGMENTS: { value: PeriodSegment; label: string }[] = [
   ...TRAILING_PRESETS.map(value => ({ value, label: PRESET_LABELS[value] })),
@@ -18,23 +22,50 @@ const SEGMENTS: { value: PeriodSegment; label: string }[] = [
 interface ReportControlsProps {
   segment: PeriodSegment;
   onSegmentChange: (segment: PeriodSegment) => void;
+  /** A PeriodStepper. Undefined while there is no report to step or compare. */
+  stepper: ReactElement | undefined;
 }
 
 export function ReportControls({
   segment,
   onSegmentChange,
+  stepper,
 }: ReportControlsProps): ReactElement {
   const styles = useThemedStyles(createStyles);
+  const { width, fontScale } = useWindowDimensions();
+  const segments = (
+    <SegmentedControl
+      label="Period"
+      options={SEGMENTS}
+      value={segment}
+      onChange={onSegmentChange}
+    />
+  );
+
+  if (width / fontScale < TWO_ROW_MIN_WIDTH) {
+    return (
+      <>
+        {segments}
+        {stepper && <View style={styles.stepperRow}>{stepper}</View>}
+        <View style={styles.row}>
+          <SearchTypeButton />
+          {stepper && <ComparisonSwitch />}
+        </View>
+      </>
+    );
+  }
   return (
-    <View style={styles.row}>
-      <SegmentedControl
-        label="Period"
-        options={SEGMENTS}
-        value={segment}
-        onChange={onSegmentChange}
-        style={styles.segments}
-      />
-      <SearchTypeButton />
-    </View>
+    <>
+      <View style={styles.row}>
+        <View style={styles.segments}>{segments}</View>
+        <SearchTypeButton />
+      </View>
+      {stepper && (
+        <View style={[styles.row, styles.stepperRow]}>
+          <View style={styles.stepper}>{stepper}</View>
+          <ComparisonSwitch />
+        </View>
+      )}
+    </>
   );
 }

@@ -5,7 +5,7 @@ import {
   findLastDayBeforeSilence,
   getUnfinishedPeriod,
 } from '../../../services/dailyHistory';
-import { formatDay } from '../../../services/dayFormat';
+import { formatDay, isYearImplied } from '../../../services/dayFormat';
 import { type Day, shiftByDays } from '../../../services/days';
 import type { ResolvedPeriods } from '../../../services/periodChoice';
 import { countDays } from '../../../services/periods';
@@ -36,13 +36,12 @@ export function describeSilence(
   locale: string,
 ): string | undefined {
   const lastDay = findLastDayBeforeSilence(history, fetchDay);
-  return lastDay === null
-    ? undefined
-    : `Google has reported nothing since ${formatDay(
-        lastDay,
-        locale,
-        'medium',
-      )}`;
+  if (lastDay === null) {
+    return undefined;
+  }
+  const style = isYearImplied(lastDay, fetchDay) ? 'short' : 'medium';
+  const date = formatDay(lastDay, locale, style);
+  return `Google has reported nothing since ${date}`;
 }
 
 /** Returns what a reader must know about the cards that the chart's title omits. */
@@ -67,11 +66,8 @@ export function getPeriodNote(
   if (isComparing && !isPlainComparison) {
     return describeComparison(periods, locale, today);
   }
+  const firstDay = formatDay(history.firstDate, locale, 'medium');
   return range.startDate < history.firstDate
-    ? `Google’s data starts on ${formatDay(
-        history.firstDate,
-        locale,
-        'medium',
-      )}.`
+    ? `Google’s data starts on ${firstDay}.`
     : undefined;
 }

@@ -3,7 +3,7 @@ import type { AppTheme } from '../../../theme';
 
 export const createStyles = ({ spacing, touchTargetSize }: AppTheme) =>
   StyleSheet.create({
-    card: { paddingTop: 6, paddingBottom: spacing.md },
+    card: { paddingTop: spacing.sm, paddingBottom: spacing.md },
     header: { flexDirection: 'row', alignItems: 'center' },
     titles: {
       flex: 1,

@@ -1,0 +1,8 @@
+import { StyleSheet } from 'react-native';
+import type { AppTheme } from '../../../theme';
+
+export const createStyles = ({ spacing }: AppTheme) =>
+  StyleSheet.create({
+    row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+    label: { textAlign: 'right', lineHeight: 14 },
+  });
