@@ -65,7 +65,20 @@ func replyByCaller(userHandler, serviceAccountHandler http.HandlerFunc) http.Han
 	}
 }
 
+// handleDefaultRoutes reports a 40% drop for every property, to every caller.
+func handleDefaultRoutes(google *googletest.Server) {
+	google.Handle(googletest.SearchAnalyticsRoute, replyWithDrop)
+	google.Handle(googletest.TokenRoute, googletest.ReplyJSON(http.StatusOK, `{"access_token":"`+serviceAccountToken+`"}`))
+}
+
 func withServiceAccount(t *testing.T) apptest.Option {
+	t.Helper()
+	return func(settings *config.Config, _ *app.Dependencies) {
+		settings.ServiceAccountKey = createServiceAccountKey(t)
+	}
+}
+
+func createServiceAccountKey(t testing.TB) string {
 	t.Helper()
 	privateKey, err := rsa.GenerateKey(rand.Reader, 1024)
 	require.NoError(t, err)
@@ -75,5 +88,5 @@ func withServiceAccount(t *testing.T) apptest.Option {
 		"private_key":  string(pem.EncodeToMemory(&pem.Block{Type: "RSA PRIVATE KEY", Bytes: x509.MarshalPKCS1PrivateKey(privateKey)})),
 	})
 	require.NoError(t, err)
-	return func(settings *config.Config, _ *app.Dependencies) { settings.ServiceAccountKey = string(keyJSON) }
+	return string(keyJSON)
 }

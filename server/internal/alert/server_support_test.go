@@ -9,7 +9,6 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"rankline/server/internal/app/apptest"
-	"rankline/server/internal/google/googletest"
 	"rankline/server/internal/httpapi/api"
 	"rankline/server/internal/postgres/postgrestest"
 )
@@ -22,12 +21,10 @@ const (
 	pollInterval = 20 * time.Millisecond
 )
 
-// startServer starts a server whose Google reports a 40% drop for every property.
 func startServer(t *testing.T, options ...apptest.Option) *apptest.Server {
 	t.Helper()
 	server := apptest.StartServer(t, options...)
-	server.Google.Handle(googletest.SearchAnalyticsRoute, replyWithDrop)
-	server.Google.Handle(googletest.TokenRoute, googletest.ReplyJSON(http.StatusOK, `{"access_token":"`+serviceAccountToken+`"}`))
+	handleDefaultRoutes(server.Google)
 	return server
 }
 
