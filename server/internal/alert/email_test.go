@@ -66,6 +66,15 @@ func TestRefusedEmailIsRetriedWithoutStoringTheAddressInItsJob(t *testing.T) {
 	assert.NotContains(t, strings.Join(postgrestest.DumpTables(t, scenario.server.Database)["river_job"], ""), "example")
 }
 
+func TestUsualDropIsListedButNotEmailed(t *testing.T) {
+	t.Parallel()
+	scenario := startEmailScenario(t)
+	scenario.server.Google.Handle(googletest.SearchAnalyticsRoute, replyWithDaysUntil(latestFinalDate, 7, 14, 21))
+
+	assert.Len(t, checkAlerts(scenario.phone).Events, 1)
+	assert.Empty(t, postgrestest.DumpTables(t, scenario.server.Database)["alert_emails"])
+}
+
 func TestTurningEmailsOffDeletesTheAddress(t *testing.T) {
 	t.Parallel()
 	scenario := startEmailScenario(t)

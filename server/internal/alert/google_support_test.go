@@ -34,9 +34,10 @@ var (
 	replyWithDrop      = replyWithDaysUntil(latestFinalDate)
 )
 
-// replyWithDaysUntil reports 100 clicks a day, but 60 on latestFinalDate. The
-// query "rye starter" has position 1 on that day and every second day before.
-func replyWithDaysUntil(finalDate domain.Date) http.HandlerFunc {
+// replyWithDaysUntil reports 100 clicks a day, but 60 on latestFinalDate and
+// earlierDropAges days before it. The query "rye starter" has position 1 on
+// latestFinalDate and every second day before.
+func replyWithDaysUntil(finalDate domain.Date, earlierDropAges ...int) http.HandlerFunc {
 	return func(w http.ResponseWriter, r *http.Request) {
 		var request struct{ Dimensions []string }
 		_ = json.NewDecoder(r.Body).Decode(&request)
@@ -49,7 +50,9 @@ func replyWithDaysUntil(finalDate domain.Date) http.HandlerFunc {
 			}
 			rows = append(rows, map[string]any{"keys": keys, "clicks": 100, "impressions": 2000, "position": 1 + 2*(age%2)})
 		}
-		rows[len(rows)-1]["clicks"] = 60
+		for _, age := range append([]int{0}, earlierDropAges...) {
+			rows[len(rows)-1-age]["clicks"] = 60
+		}
 		metadata := map[string]any{"firstIncompleteDate": finalDate.AddDays(1)}
 		_ = json.NewEncoder(w).Encode(map[string]any{"rows": rows, "metadata": metadata})
 	}

@@ -25,15 +25,13 @@ func (s *Service) fireDeviceSummaries(ctx context.Context, deviceID int64, now t
 	if err != nil {
 		return err
 	}
-	var summaries []Alert
 	nextTimes := map[int64]time.Time{}
 	for _, subscription := range subscriptions {
 		if !subscription.NextSummaryAt.After(now) {
-			summaries = append(summaries, FindNextSummaries(subscription)...)
 			nextTimes[subscription.Link.ID] = subscription.Schedule.FindNextTime(now)
 		}
 	}
-	summaries = slices.DeleteFunc(summaries, func(summary Alert) bool { return summary.FiredAt.After(now) })
+	summaries := slices.DeleteFunc(findDeviceSummaries(subscriptions), func(summary Alert) bool { return summary.FiredAt.After(now) })
 	return s.Store.RecordSummaries(ctx, deviceID, summaries, nextTimes)
 }
 
@@ -41,10 +39,8 @@ func (s *Service) fireDeviceSummaries(ctx context.Context, deviceID int64, now t
 // further check ran, sorted by property.
 func (s *Service) findUpcomingSummaries(ctx context.Context, deviceID int64, subscriptions []Subscription) ([]Alert, error) {
 	summariesByKey := map[string]Alert{}
-	for _, subscription := range subscriptions {
-		for _, summary := range FindNextSummaries(subscription) {
-			summariesByKey[summary.DeduplicationKey()] = summary
-		}
+	for _, summary := range findDeviceSummaries(subscriptions) {
+		summariesByKey[summary.DeduplicationKey()] = summary
 	}
 	storedKeys, err := s.Store.FindStoredKeys(ctx, deviceID, slices.Collect(maps.Keys(summariesByKey)))
 	if err != nil {

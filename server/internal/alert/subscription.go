@@ -7,9 +7,9 @@ import (
 	"rankline/server/internal/domain"
 )
 
-// ProofLifetime is how long a read with the user's own token lets the service
+// proofLifetime is how long a read with the user's own token lets the service
 // account read that property for the user.
-const ProofLifetime = 14 * 24 * time.Hour
+const proofLifetime = 14 * 24 * time.Hour
 
 // Entitlement is the plan that the phone reported.
 type Entitlement struct {
@@ -92,7 +92,7 @@ func (s Subscription) ProofExpiresAt() *time.Time {
 	if s.AccessProvedAt == nil {
 		return nil
 	}
-	return new(s.AccessProvedAt.Add(ProofLifetime))
+	return new(s.AccessProvedAt.Add(proofLifetime))
 }
 
 func (s Subscription) hasProofAt(instant time.Time) bool {

@@ -1,6 +1,7 @@
 package alert
 
 import (
+	"slices"
 	"time"
 
 	"rankline/server/internal/domain"
@@ -25,10 +26,31 @@ func summarizeDays(data PropertyData, dayCount int) Summary {
 	return summary
 }
 
-// FindNextSummaries returns the subscription's next daily and weekly summary,
+// findDeviceSummaries returns the next summaries of one device's subscriptions.
+// Where accounts share a property, it keeps only those with the newest data.
+func findDeviceSummaries(subscriptions []Subscription) []Alert {
+	type propertyKey struct {
+		siteURL   string
+		alertType Type
+	}
+	var summaries []Alert
+	latestDates := map[propertyKey]domain.Date{}
+	for _, subscription := range subscriptions {
+		for _, summary := range findNextSummaries(subscription) {
+			key := propertyKey{summary.SiteURL, summary.Type}
+			latestDates[key] = max(latestDates[key], summary.Date)
+			summaries = append(summaries, summary)
+		}
+	}
+	return slices.DeleteFunc(summaries, func(summary Alert) bool {
+		return summary.Date.Before(latestDates[propertyKey{summary.SiteURL, summary.Type}])
+	})
+}
+
+// findNextSummaries returns the subscription's next daily and weekly summary,
 // each with FiredAt at or after NextSummaryAt. It omits one that would fire
 // after Pro has expired.
-func FindNextSummaries(subscription Subscription) []Alert {
+func findNextSummaries(subscription Subscription) []Alert {
 	fireTimes := map[Type]time.Time{
 		TypeDaily:  subscription.NextSummaryAt,
 		TypeWeekly: subscription.Schedule.findDigestTime(subscription.NextSummaryAt),

@@ -21,7 +21,7 @@ func createCheckedSubscription(t *testing.T, data PropertyData, types ...Type) S
 
 func findOnlySummary(t *testing.T, data PropertyData, alertType Type) Alert {
 	t.Helper()
-	summaries := FindNextSummaries(createCheckedSubscription(t, data, alertType))
+	summaries := findNextSummaries(createCheckedSubscription(t, data, alertType))
 	require.Len(t, summaries, 1)
 	return summaries[0]
 }
@@ -65,9 +65,18 @@ func TestNoSummaryFiresAfterProExpires(t *testing.T) {
 	subscription := createCheckedSubscription(t, createData(repeatClicks(10, 14)), TypeDaily, TypeWeekly)
 	subscription.Entitlement.ExpiresAt = new(parseInstant(t, "2027-01-15T00:00:00Z"))
 
-	assert.Equal(t, []string{"daily 2027-01-09"}, describeAlerts(FindNextSummaries(subscription)))
+	assert.Equal(t, []string{"daily 2027-01-09"}, describeAlerts(findNextSummaries(subscription)))
 }
 
 func TestPropertyWithoutDataHasNoSummary(t *testing.T) {
-	assert.Empty(t, FindNextSummaries(createCheckedSubscription(t, PropertyData{}, TypeDaily, TypeWeekly)))
+	assert.Empty(t, findNextSummaries(createCheckedSubscription(t, PropertyData{}, TypeDaily, TypeWeekly)))
+}
+
+func TestSharedPropertyIsSummarizedFromItsNewestData(t *testing.T) {
+	data := createData(repeatClicks(10, 14))
+	current := createCheckedSubscription(t, data, TypeDaily)
+	data.LatestFinalDate = latestDate.AddDays(-1)
+	stale := createCheckedSubscription(t, data, TypeDaily)
+
+	assert.Equal(t, []string{"daily 2027-01-09"}, describeAlerts(findDeviceSummaries([]Subscription{stale, current})))
 }

@@ -13,6 +13,13 @@ const (
 	patternStandardDeviations = 3
 )
 
+// Traffic describes a drop or spike.
+type Traffic struct {
+	Clicks        int     `json:"clicks"`
+	AverageClicks float64 `json:"averageClicks"`
+	IsUsual       bool    `json:"isUsual"`
+}
+
 // findTrafficAlert returns the drop or spike on date, if there is one.
 func findTrafficAlert(totals History, date domain.Date) (Alert, bool) {
 	if isBelowFloor(totals, date) {
@@ -29,13 +36,6 @@ func findTrafficAlert(totals History, date domain.Date) (Alert, bool) {
 		AverageClicks: float64(trailingClicks) / daysPerWeek,
 		IsUsual:       isWeeklyPattern(totals, date, alertType),
 	}}, true
-}
-
-// Traffic describes a drop or spike.
-type Traffic struct {
-	Clicks        int     `json:"clicks"`
-	AverageClicks float64 `json:"averageClicks"`
-	IsUsual       bool    `json:"isUsual"`
 }
 
 // isBelowFloor reports whether the seven days before date are incomplete or
