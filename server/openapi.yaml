@@ -383,6 +383,7 @@ paths:
     put:
       operationId: saveAlertSettings
       summary: Replaces the link's alert settings.
+      x-max-body-bytes: 4194304
       security:
         - accessToken: []
           accountId: []
