@@ -6,11 +6,15 @@ import (
 	"runtime"
 	"slices"
 	"strings"
+	"time"
 
 	"golang.org/x/sync/errgroup"
 
 	"rankline/server/internal/domain"
 )
+
+// searchTimeout bounds the processor time that one expression can take.
+const searchTimeout = 5 * time.Second
 
 // Search keeps the rows whose key matches Expression, in any letter case.
 // Operator is OperatorContains, OperatorNotContains or OperatorIncludingRegex.
@@ -74,12 +78,13 @@ func validateFilters(filters []domain.Filter) error {
 	return nil
 }
 
-// searchRows uses every core and stops when ctx ends, since a regular expression
-// can take microseconds a row.
+// searchRows uses every core, since a regular expression can take microseconds a row.
 func searchRows(ctx context.Context, rows []domain.Row, matchKey keyMatcher) ([]domain.Row, error) {
 	if matchKey == nil {
 		return rows, nil
 	}
+	ctx, cancel := context.WithTimeout(ctx, searchTimeout)
+	defer cancel()
 	chunks := slices.Collect(slices.Chunk(rows, len(rows)/runtime.GOMAXPROCS(0)+1))
 	matches := make([][]domain.Row, len(chunks))
 	var group errgroup.Group
