@@ -3,6 +3,7 @@ package sitemap
 import (
 	"cmp"
 	"context"
+	"errors"
 	"time"
 
 	"rankline/server/internal/domain"
@@ -61,7 +62,7 @@ func (s *Service) CheckPages(ctx context.Context, accessToken string, target Tar
 }
 
 // inspectWithinAllowance reserves its inspections first, so that concurrent
-// batches cannot exceed the allowance, and returns the failed ones afterwards.
+// batches cannot exceed the allowance, and releases the failed ones afterwards.
 func (s *Service) inspectWithinAllowance(ctx context.Context, accessToken string, site Site, pageURLs []pageurl.URL) (CheckResult, error) {
 	reservedAt := s.Now()
 	reservedCount, err := s.Evidence.ReserveInspections(ctx, site, reservedAt, func(usage Usage) int {
@@ -71,7 +72,8 @@ func (s *Service) inspectWithinAllowance(ctx context.Context, accessToken string
 		return CheckResult{}, err
 	}
 	result, err := s.inspectInParallel(ctx, accessToken, site, pageURLs[:reservedCount])
-	return result, cmp.Or(err, s.Evidence.AddUsage(ctx, site, reservedAt, -result.FailedCount))
+	releaseError := s.Evidence.AddUsage(ctx, site, reservedAt, -result.FailedCount)
+	return result, errors.Join(err, releaseError)
 }
 
 // inspectInParallel saves each outcome as it arrives. A failed inspection is an

@@ -34,7 +34,8 @@ func (s *Service) GetCoverage(ctx context.Context, accessToken string, target Ta
 	}
 
 	err = s.requestCount(ctx, accessToken, target)
-	if isTemporaryGoogleFailure(err) && !isForced && coverage.Status == StatusReady {
+	isFinished := coverage.Status == StatusReady || coverage.Status == StatusFailed
+	if isTemporaryGoogleFailure(err) && isFinished && !isForced {
 		return coverage, nil
 	}
 	if err != nil {

@@ -43,7 +43,11 @@ INSERT INTO sitemap_files (
 ) VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9);
 
 -- name: ListStoredPageHashes :many
-SELECT url_hash FROM sitemap_pages WHERE snapshot_id = @snapshot_id AND url_hash = ANY (@url_hashes::bigint[]);
+-- LATERAL forces one index lookup a hash. With = ANY, the planner scans the
+-- whole snapshot, which has no statistics yet, and a count takes quadratic time.
+SELECT page.url_hash FROM unnest(@url_hashes::bigint[]) AS candidate_hash, LATERAL (
+    SELECT url_hash FROM sitemap_pages WHERE snapshot_id = @snapshot_id::bigint AND url_hash = candidate_hash LIMIT 1
+) page;
 
 -- name: CopySitemapPages :copyfrom
 INSERT INTO sitemap_pages (

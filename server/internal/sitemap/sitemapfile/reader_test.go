@@ -131,6 +131,7 @@ func TestReadNamesTheReasonForARefusal(t *testing.T) {
 		"stray end tag":  {`<urlset>` + twoEntries + `</url>` + twoEntries + `</urlset>`, ReasonMalformed},
 		"unclosed entry": {`<urlset><url><loc>https://example.com/c</loc>` + twoEntries + `</urlset>`, ReasonMalformed},
 		"deep nesting":   {`<urlset>` + strings.Repeat("<a>", 2000) + strings.Repeat("</a>", 2000) + `</urlset>`, ReasonMalformed},
+		"3 MB token":     {`<urlset note="` + strings.Repeat("x", 3<<20) + `"/>`, ReasonNotSitemap},
 		"relative URLs":  {`<urlset><url><loc>/about/</loc></url></urlset>`, ReasonInvalidURLs},
 		"50,001 URLs":    {buildURLList(50_001), ReasonTooManyURLs},
 		"51 MB unpacked": {strings.Repeat(compress(strings.Repeat(strings.Repeat("x", 4095)+"\n", 256)), 51), ReasonFileTooLarge},

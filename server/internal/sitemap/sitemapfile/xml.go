@@ -6,8 +6,12 @@ import (
 	"strings"
 )
 
-// maxXMLDepth bounds the stack of open elements.
-const maxXMLDepth = 1000
+// These limits bound memory. Without them, 50 MB of nested elements or of
+// attributes would decode to gigabytes.
+const (
+	maxXMLDepth   = 1000
+	maxTokenBytes = 2 << 20
+)
 
 // xmlFormat locates the URLs in one kind of document. The root has depth 1.
 type xmlFormat struct {
@@ -27,19 +31,22 @@ var xmlFormatsByRoot = map[string]xmlFormat{
 }
 
 type xmlReader struct {
-	decoder      *xml.Decoder
+	decoder *xml.Decoder
+	// input is the decoder's source. Its limit restarts with each token.
+	input        *io.LimitedReader
 	openElements []xml.Name
 }
 
 // readXML stops at the end of the root element, because caching plugins and
 // hosts append comments and scripts after it.
 func readXML(text io.Reader, builder *documentBuilder) error {
-	decoder := xml.NewDecoder(text)
+	input := &io.LimitedReader{R: text}
+	decoder := xml.NewDecoder(input)
 	// Generators leave "&" unescaped in URLs and use HTML entities in titles.
 	decoder.Strict = false
 	// text is already UTF-8, whichever encoding the XML declaration names.
-	decoder.CharsetReader = func(_ string, input io.Reader) (io.Reader, error) { return input, nil }
-	reader := xmlReader{decoder: decoder}
+	decoder.CharsetReader = func(_ string, source io.Reader) (io.Reader, error) { return source, nil }
+	reader := xmlReader{decoder: decoder, input: input}
 
 	format, isKnown := reader.readFormat()
 	if !isKnown {
@@ -120,6 +127,7 @@ func (r *xmlReader) visitContent(visit func(xml.Token) error) error {
 // readToken matches tags itself. The non-strict decoder would invent missing
 // end tags, and thereby drop entries without an error.
 func (r *xmlReader) readToken() (xml.Token, error) {
+	r.input.N = maxTokenBytes
 	token, err := r.decoder.RawToken()
 	depth := r.getDepth()
 	switch element := token.(type) {
