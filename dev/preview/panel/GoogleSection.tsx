@@ -3,8 +3,8 @@ import { z } from 'zod';
 import type { Endpoint } from '../../fake-google/control/protocol';
 import { FakeGoogleControl } from '../../fake-google/controlClient';
 import { TEST_LOGIN_NAMES } from '../../testLogins';
-import { createPersistentObservable, useObservable } from '../observable';
-import { OptionGroup } from './OptionGroup';
+import { createPersistentObservable } from '../observable';
+import { OptionSection } from './OptionSection';
 import type { SectionProps } from './SectionProps';
 
 const OPTIONS = [
@@ -54,7 +54,6 @@ const storedBehavior = createPersistentObservable<Behavior>(
 );
 
 export function GoogleSection({ preview }: SectionProps): ReactElement {
-  const behavior = useObservable(storedBehavior);
   const google = useMemo(
     () => new FakeGoogleControl(preview.urls.fakeGoogleUrl),
     [preview],
@@ -72,17 +71,10 @@ export function GoogleSection({ preview }: SectionProps): ReactElement {
   }, [google]);
 
   return (
-    <section>
-      <h2>Google</h2>
-      <OptionGroup
-        label="Google"
-        options={OPTIONS}
-        value={behavior}
-        onChange={storedBehavior.setValue}
-      />
+    <OptionSection title="Google" options={OPTIONS} setting={storedBehavior}>
       <button onClick={() => revokeAllTokens(google)}>
         Revoke the access of every test login
       </button>
-    </section>
+    </OptionSection>
   );
 }

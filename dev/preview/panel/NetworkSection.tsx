@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
-import { useObservable } from '../observable';
-import { OptionGroup } from './OptionGroup';
+import { OptionSection } from './OptionSection';
 import type { SectionProps } from './SectionProps';
 
 const OPTIONS = [
@@ -11,15 +10,8 @@ const OPTIONS = [
 export function NetworkSection({ preview }: SectionProps): ReactElement {
   const { isAirplaneMode } = preview.standIns.network;
   return (
-    <section>
-      <h2>Network</h2>
-      <OptionGroup
-        label="Network"
-        options={OPTIONS}
-        value={useObservable(isAirplaneMode)}
-        onChange={isAirplaneMode.setValue}
-      />
+    <OptionSection title="Network" options={OPTIONS} setting={isAirplaneMode}>
       <p>Reload the page to reopen the app.</p>
-    </section>
+    </OptionSection>
   );
 }

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
-import { useObservable } from '../observable';
-import { OptionGroup } from './OptionGroup';
+import { OptionSection } from './OptionSection';
 import type { SectionProps } from './SectionProps';
 
 const OPTIONS = [
@@ -12,15 +11,5 @@ const OPTIONS = [
 
 export function PlanSection({ preview }: SectionProps): ReactElement {
   const { plan } = preview.standIns.billing;
-  return (
-    <section>
-      <h2>Plan</h2>
-      <OptionGroup
-        label="Plan"
-        options={OPTIONS}
-        value={useObservable(plan)}
-        onChange={plan.setValue}
-      />
-    </section>
-  );
+  return <OptionSection title="Plan" options={OPTIONS} setting={plan} />;
 }

@@ -1,7 +1,7 @@
 import { type ReactElement, useLayoutEffect } from 'react';
 import { z } from 'zod';
 import { createPersistentObservable, useObservable } from '../observable';
-import { OptionGroup } from './OptionGroup';
+import { OptionSection } from './OptionSection';
 
 const OPTIONS = [
   { label: 'Automatic', value: 'light dark' },
@@ -24,14 +24,10 @@ export function ThemeSection(): ReactElement {
   }, [colorScheme]);
 
   return (
-    <section>
-      <h2>System theme</h2>
-      <OptionGroup
-        label="System theme"
-        options={OPTIONS}
-        value={colorScheme}
-        onChange={storedColorScheme.setValue}
-      />
-    </section>
+    <OptionSection
+      title="System theme"
+      options={OPTIONS}
+      setting={storedColorScheme}
+    />
   );
 }
