@@ -15,6 +15,7 @@ interface ConfirmDialogProps {
   cancelLabel?: string;
   isDestructive?: boolean;
   isLoading?: boolean;
+  isConfirmDisabled?: boolean;
   onConfirm: () => void;
   onCancel: () => void;
   /** Shown between `message` and the buttons. */
@@ -29,6 +30,7 @@ export function ConfirmDialog({
   cancelLabel = 'Cancel',
   isDestructive = false,
   isLoading,
+  isConfirmDisabled,
   onConfirm,
   onCancel,
   children,
@@ -71,6 +73,7 @@ export function ConfirmDialog({
               variant={isDestructive ? 'destructive' : 'primary'}
               label={confirmLabel}
               isLoading={isLoading}
+              isDisabled={isConfirmDisabled}
               onPress={onConfirm}
               style={styles.button}
             />

@@ -18,7 +18,8 @@ import { useRootViewModel } from './viewmodel/useRootViewModel';
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
 export function RootNavigator(): ReactElement {
-  const { hasAccount, activeProperty, navigationKey } = useRootViewModel();
+  const { hasAccount, activeProperty, navigationKey, mainParams } =
+    useRootViewModel();
   const { splashScreen } = useDependencies();
   const screenOptions = useStackOptions();
   const theme = useNavigationTheme();
@@ -34,7 +35,11 @@ export function RootNavigator(): ReactElement {
                 <Stack.Screen name="Welcome" component={WelcomeScreen} />
               )}
               {hasAccount && activeProperty && (
-                <Stack.Screen name="Main" component={MainTabs} />
+                <Stack.Screen
+                  name="Main"
+                  component={MainTabs}
+                  initialParams={mainParams}
+                />
               )}
               {hasAccount && (
                 <Stack.Screen

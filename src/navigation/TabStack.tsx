@@ -1,6 +1,10 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { DashboardScreen } from '../screens/Dashboard/DashboardScreen';
+import { IndexScreen } from '../screens/Index/IndexScreen';
+import { InspectionScreen } from '../screens/Index/InspectionScreen';
+import { SitemapPagesScreen } from '../screens/Index/SitemapPagesScreen';
+import { SitemapScreen } from '../screens/Index/SitemapScreen';
 import type { TabStackParamList } from './types';
 import { useStackOptions } from './useStackOptions';
 
@@ -22,7 +26,10 @@ export function TabStack({ rootRouteName }: TabStackProps): ReactElement {
     >
       <Stack.Screen name="Dashboard" component={DashboardScreen} />
       <Stack.Screen name="Queries" component={BlankScreen} />
-      <Stack.Screen name="Index" component={BlankScreen} />
+      <Stack.Screen name="Index" component={IndexScreen} />
+      <Stack.Screen name="Inspection" component={InspectionScreen} />
+      <Stack.Screen name="Sitemap" component={SitemapScreen} />
+      <Stack.Screen name="SitemapPages" component={SitemapPagesScreen} />
       <Stack.Screen name="Tools" component={BlankScreen} />
       <Stack.Screen name="Settings" component={BlankScreen} />
     </Stack.Navigator>

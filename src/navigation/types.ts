@@ -1,5 +1,5 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
-import type { DimensionFilter, ReportPeriod } from '../types';
+import type { DimensionFilter, PageIndexState, ReportPeriod } from '../types';
 
 /** Every tab has a stack of these routes, so a detail opens inside any tab. */
 export type TabStackParamList = {
@@ -20,7 +20,15 @@ export type TabStackParamList = {
     compareRange: ReportPeriod;
     direction: 'rising' | 'falling';
   };
-  Inspection: { url: string };
+  /** Shows a stored result for `url` without a request, unless `isForced`. */
+  Inspection: { url: string; isForced?: boolean };
+  Sitemap: { path: string; childPath?: string };
+  SitemapPages: {
+    path: string;
+    childPath?: string;
+    state: PageIndexState;
+    coverageState?: string;
+  };
 };
 
 export type MainTabParamList = Record<

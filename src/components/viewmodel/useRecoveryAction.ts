@@ -11,7 +11,7 @@ import type { AppButtonProps } from '../AppButton';
  * Retry otherwise. `accountId` defaults to that of the active property.
  */
 export function useRecoveryAction(
-  { failure, refresh }: Resource<unknown>,
+  { failure, refresh }: Pick<Resource<unknown>, 'failure' | 'refresh'>,
   accountId?: string,
 ): AppButtonProps {
   const activeProperty = useContext(ActivePropertyContext);

@@ -5,19 +5,17 @@ import { NoticeBanner } from '../../components/NoticeBanner';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { useRouteParams } from '../../hooks/useAppNavigation';
 import { useAppTheme } from '../../hooks/useAppTheme';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useDependencies } from '../../hooks/useDependencies';
-import { useFailureToast } from '../../hooks/useToast';
+import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { createGuidePage } from './services/guidePage';
 
 const SEARCH_CONSOLE_URL = 'https://search.google.com/search-console/welcome';
 
 export function VerificationGuideScreen(): ReactElement {
-  const { browser, views } = useDependencies();
+  const { views } = useDependencies();
   const theme = useAppTheme();
   const params = useRouteParams<'VerificationGuide'>();
-  const openUrl = useAsyncAction((url: string) => browser.openUrl(url));
-  useFailureToast(openUrl.failure);
+  const openUrl = useOpenUrl();
   return (
     <ScreenLayout
       isScrollable={false}
@@ -34,14 +32,11 @@ export function VerificationGuideScreen(): ReactElement {
         <AppButton
           icon="open-in-new"
           label="Open Search Console"
-          onPress={() => openUrl.run(SEARCH_CONSOLE_URL)}
+          onPress={() => openUrl(SEARCH_CONSOLE_URL)}
         />
       }
     >
-      <views.StaticPage
-        html={createGuidePage(theme)}
-        onLinkPress={openUrl.run}
-      />
+      <views.StaticPage html={createGuidePage(theme)} onLinkPress={openUrl} />
     </ScreenLayout>
   );
 }

@@ -1,0 +1,138 @@
+import { TEST_SITES } from '../dev/testLogins';
+import { expect, test } from './support/fixtures';
+import {
+  getButton,
+  getPathRow,
+  openIndexTab,
+  submitSitemap,
+  swipeLeft,
+} from './support/indexTab';
+
+test('acceptance 8: a submitted sitemap is listed after write consent', async ({
+  app,
+  account,
+  page,
+}) => {
+  await app.signIn(account);
+  await openIndexTab(page);
+
+  await submitSitemap(page, 'sitemap.xml');
+  await expect(
+    page.getByRole('alertdialog', { name: 'Allow changes to sitemaps?' }),
+  ).toBeVisible();
+  await getButton(page, 'Continue').click();
+  await app.approveConsent(account);
+
+  await expect(getPathRow(page, '/sitemap.xml')).toContainText(
+    '20 in the file',
+  );
+  expect(await account.getRequests('sitemapSubmit')).toMatchObject([
+    { targetUrl: 'https://trailnotes.example/sitemap.xml', status: 204 },
+  ]);
+});
+
+test('acceptance 9: a sitemap deleted by swipe stays gone after a refresh', async ({
+  app,
+  account,
+  page,
+}) => {
+  await app.signIn(account, { access: 'write' });
+  await openIndexTab(page);
+  const row = getPathRow(page, '/gear/sitemap.xml');
+
+  await swipeLeft(row);
+  await getButton(page, 'Delete').click();
+  await page
+    .getByRole('alertdialog')
+    .getByRole('button', { name: 'Delete' })
+    .click();
+
+  await expect(page.getByText('Sitemap deleted')).toBeVisible();
+  await expect(row).toBeHidden();
+  await app.reopen();
+  const listResponse = page.waitForResponse(/\/sitemaps\?/);
+  await openIndexTab(page);
+  expect(await (await listResponse).text()).not.toContain('/gear/sitemap.xml');
+  await expect(getPathRow(page, '/sitemap_index.xml')).toBeVisible();
+  await expect(row).toBeHidden();
+});
+
+test('a Restricted user is told to get more rights, and is not asked for consent', async ({
+  app,
+  account,
+  page,
+}) => {
+  await account.setPermissionLevel(TEST_SITES.blog, 'siteRestrictedUser');
+  await app.signIn(account);
+  await openIndexTab(page);
+
+  await submitSitemap(page, 'sitemap.xml');
+
+  await expect(page.getByRole('alert')).toContainText('needs more rights');
+  await expect(page.getByRole('alertdialog')).toBeHidden();
+});
+
+test('a full check continues after a restart and ends at the true counts', async ({
+  app,
+  account,
+  page,
+}) => {
+  const truth = await account.getIndexTruth(
+    TEST_SITES.blog,
+    'https://trailnotes.example/sitemap_index.xml',
+  );
+  await app.signIn(account, { plan: 'yearly' });
+  await openIndexTab(page);
+  await getPathRow(page, '/sitemap_index.xml').click();
+  // Only the first batch reaches the server before the restart.
+  await page.route('**/sitemaps/check', route => route.abort());
+  await page.route('**/sitemaps/check', route => route.continue(), {
+    times: 1,
+  });
+  await getButton(page, /^Check \d+ remaining pages/).click();
+  await expect(page.getByText(/^Checked 60 of/)).toBeVisible();
+  await expect(page.getByText(/^Paused/)).toBeVisible();
+
+  await page.unroute('**/sitemaps/check');
+  await app.reopen();
+  await openIndexTab(page);
+  await getPathRow(page, '/sitemap_index.xml').click();
+
+  await expect(getButton(page, 'Not checked yet: 0')).toBeVisible();
+  await expect(
+    getButton(page, `Indexed: ${truth.indexedCount.toLocaleString('en-US')}`),
+  ).toBeVisible();
+  await expect(
+    getButton(page, `Not indexed: ${truth.notIndexedCount}`),
+  ).toBeVisible();
+  expect(await account.getRequests('inspect')).toHaveLength(
+    truth.pages.filter(({ hasImpressions }) => !hasImpressions).length,
+  );
+});
+
+test('an inspected page leaves the list of unchecked pages', async ({
+  app,
+  account,
+  page,
+}) => {
+  const truth = await account.getIndexTruth(
+    TEST_SITES.blog,
+    'https://trailnotes.example/gear/sitemap.xml',
+  );
+  const { pathname } = new URL(
+    truth.pages.findLast(({ isIndexed }) => !isIndexed)!.url,
+  );
+  await app.signIn(account);
+  await openIndexTab(page);
+  await getPathRow(page, '/gear/sitemap.xml').click();
+  await getButton(page, /^Not checked yet: /).click();
+  await page.getByRole('textbox', { name: 'Search pages' }).fill(pathname);
+
+  await getPathRow(page, pathname).click();
+  await expect(page.getByRole('heading', { name: 'Next step' })).toBeVisible();
+  await getButton(page, 'Back').click();
+
+  await expect(page.getByText('No matching pages')).toBeVisible();
+  await page.getByRole('radio', { name: 'Not indexed' }).click();
+  await expect(getPathRow(page, pathname)).toContainText('Checked just now');
+});
