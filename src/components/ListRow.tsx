@@ -13,6 +13,8 @@ interface ListRowProps {
   titleColor?: TextColor;
   titleLineCount?: number;
   subtitle?: string;
+  /** Shown below `subtitle`. */
+  footer?: ReactNode;
   /** Drawn on an IconTile of `iconTone`. Use `leading` for anything else. */
   icon?: IconName;
   iconTone?: Tone;
@@ -37,6 +39,7 @@ export function ListRow({
   titleColor,
   titleLineCount = 2,
   subtitle,
+  footer,
   icon,
   iconTone,
   leading,
@@ -74,6 +77,7 @@ export function ListRow({
             {subtitle}
           </AppText>
         ) : null}
+        {footer}
       </View>
       {value ? (
         <AppText

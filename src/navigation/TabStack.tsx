@@ -5,6 +5,10 @@ import { IndexScreen } from '../screens/Index/IndexScreen';
 import { InspectionScreen } from '../screens/Index/InspectionScreen';
 import { SitemapPagesScreen } from '../screens/Index/SitemapPagesScreen';
 import { SitemapScreen } from '../screens/Index/SitemapScreen';
+import { BreakdownScreen } from '../screens/Queries/BreakdownScreen';
+import { ClickChangesScreen } from '../screens/Queries/ClickChangesScreen';
+import { DimensionDetailScreen } from '../screens/Queries/DimensionDetailScreen';
+import { QueriesScreen } from '../screens/Queries/QueriesScreen';
 import type { TabStackParamList } from './types';
 import { useStackOptions } from './useStackOptions';
 
@@ -25,13 +29,16 @@ export function TabStack({ rootRouteName }: TabStackProps): ReactElement {
       screenOptions={useStackOptions()}
     >
       <Stack.Screen name="Dashboard" component={DashboardScreen} />
-      <Stack.Screen name="Queries" component={BlankScreen} />
       <Stack.Screen name="Index" component={IndexScreen} />
       <Stack.Screen name="Inspection" component={InspectionScreen} />
       <Stack.Screen name="Sitemap" component={SitemapScreen} />
       <Stack.Screen name="SitemapPages" component={SitemapPagesScreen} />
+      <Stack.Screen name="Queries" component={QueriesScreen} />
       <Stack.Screen name="Tools" component={BlankScreen} />
       <Stack.Screen name="Settings" component={BlankScreen} />
+      <Stack.Screen name="Breakdown" component={BreakdownScreen} />
+      <Stack.Screen name="DimensionDetail" component={DimensionDetailScreen} />
+      <Stack.Screen name="ClickChanges" component={ClickChangesScreen} />
     </Stack.Navigator>
   );
 }

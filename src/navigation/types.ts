@@ -1,5 +1,18 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
-import type { DimensionFilter, PageIndexState, ReportPeriod } from '../types';
+import type {
+  DimensionFilter,
+  PageIndexState,
+  ReportPeriod,
+  RowSort,
+  SearchType,
+} from '../types';
+
+/** Replaces the period and search type that all tabs share, for one route. */
+export interface FixedReport {
+  searchType: SearchType;
+  range: ReportPeriod;
+  compareRange: ReportPeriod;
+}
 
 /** Every tab has a stack of these routes, so a detail opens inside any tab. */
 export type TabStackParamList = {
@@ -11,14 +24,23 @@ export type TabStackParamList = {
   Breakdown: {
     dimension: DimensionFilter['dimension'];
     filters: DimensionFilter[];
+    sort?: RowSort;
+    fixedReport?: FixedReport;
   };
   /** The last filter is the detail's subject; the others narrow it. */
-  DimensionDetail: { filters: DimensionFilter[] };
-  /** The queries and pages that gained or lost Web clicks between two periods. */
+  DimensionDetail: {
+    filters: DimensionFilter[];
+    fixedReport?: FixedReport;
+    /** Leads with the queries for which the page nearly ranks. */
+    isQuickWin?: boolean;
+  };
+  /** The queries and pages that gained or lost clicks between two periods. */
   ClickChanges: {
     range: ReportPeriod;
     compareRange: ReportPeriod;
     direction: 'rising' | 'falling';
+    /** The default is Web. */
+    searchType?: SearchType;
   };
   /** Shows a stored result for `url` without a request, unless `isForced`. */
   Inspection: { url: string; isForced?: boolean };

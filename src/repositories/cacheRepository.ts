@@ -6,6 +6,9 @@ import type { CacheEntry } from '../storage/responseCache';
 import type { AppThunk, StartListening } from '../store/appStore';
 import { runQueryThunk } from './queryThunk';
 
+/** In characters. A list of 100,000 rows would evict every other entry. */
+const MAX_ENTRY_SIZE = 2_000_000;
+
 export interface AccountArgs {
   accountId: string;
 }
@@ -55,6 +58,10 @@ export function registerCacheEffects(startListening: StartListening): void {
     async effect(action, { extra: { dependencies, responseCache } }) {
       const query = zAccountQueryMeta.safeParse(action.meta).data?.arg;
       if (query === undefined || action.payload === null) {
+        return;
+      }
+      // A paged list keeps the entry that its earlier pages wrote.
+      if (JSON.stringify(action.payload).length > MAX_ENTRY_SIZE) {
         return;
       }
       const entry = {

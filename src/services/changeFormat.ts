@@ -14,7 +14,7 @@ function roundToTenth(value: number): number {
   return Math.round(value * 10) / 10;
 }
 
-function createArrowLabel(isRise: boolean, amount: string): ChangeLabel {
+export function createArrowLabel(isRise: boolean, amount: string): ChangeLabel {
   return isRise
     ? { text: `↑ ${amount}`, spokenText: `up ${amount}`, tone: 'positive' }
     : { text: `↓ ${amount}`, spokenText: `down ${amount}`, tone: 'negative' };

@@ -20,6 +20,7 @@ export function isProActive(
   return entitlement.expiresAt === null || currentTime < entitlement.expiresAt;
 }
 
+export const FREE_QUERY_LIMIT = 25;
 export const FREE_INSPECTIONS_PER_DAY = 10;
 
 /** The free inspections of this phone on `day`, a date in its own time zone. */

@@ -95,18 +95,31 @@ export function formatMetric(
     : METRIC_FORMATTERS[metric][style](value, locale);
 }
 
-/** "6,120 impressions · 2.3% CTR · Pos. 8.4", without a metric that has no value. */
-export function formatRowDetails(
-  { impressions, ctr, position }: Metrics,
+function formatMetricWithUnit(
+  metric: MetricName,
+  value: number,
   locale: string,
 ): string {
-  const unit = impressions === 1 ? 'impression' : 'impressions';
-  return [
-    `${formatMetric('impressions', impressions, locale)} ${unit}`,
-    ctr !== null && `${formatMetric('ctr', ctr, locale)}\u00a0CTR`,
-    position !== null &&
-      `Pos.\u00a0${formatMetric('position', position, locale)}`,
-  ]
-    .filter(Boolean)
+  const text = formatMetric(metric, value, locale);
+  const words = {
+    clicks: [text, value === 1 ? 'click' : 'clicks'],
+    impressions: [text, value === 1 ? 'impression' : 'impressions'],
+    ctr: [text, 'CTR'],
+    position: ['Pos.', text],
+  };
+  return words[metric].join('\u00a0');
+}
+
+/** "6,120 impressions · 2.3% CTR · Pos. 8.4", without a metric that has no value. */
+export function formatRowDetails(
+  metrics: Metrics,
+  locale: string,
+  metricNames: MetricName[] = ['impressions', 'ctr', 'position'],
+): string {
+  return metricNames
+    .flatMap(metric => {
+      const value = metrics[metric];
+      return value === null ? [] : formatMetricWithUnit(metric, value, locale);
+    })
     .join(' · ');
 }

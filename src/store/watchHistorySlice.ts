@@ -35,8 +35,11 @@ export const watchHistorySlice = createSlice({
   selectors: {
     selectWatchHistories: (lists, ref: HistoryRef) =>
       lists[createHistoryKey(ref)] ?? NO_HISTORIES,
+    selectWatchHistory: (lists, ref: HistoryRef, query: string) =>
+      lists[createHistoryKey(ref)]?.find(entry => entry.query === query),
   },
 });
 
 export const { watchHistoriesUpdated } = watchHistorySlice.actions;
-export const { selectWatchHistories } = watchHistorySlice.selectors;
+export const { selectWatchHistories, selectWatchHistory } =
+  watchHistorySlice.selectors;

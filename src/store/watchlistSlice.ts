@@ -42,8 +42,10 @@ export const watchlistSlice = createSlice({
   selectors: {
     selectWatchItems: (lists, property: PropertyRef) =>
       lists[createPropertyKey(property)] ?? NO_ITEMS,
+    selectWatchItem: (lists, property: PropertyRef, query: string) =>
+      lists[createPropertyKey(property)]?.find(item => item.query === query),
   },
 });
 
 export const { queriesPinned, queryUnpinned } = watchlistSlice.actions;
-export const { selectWatchItems } = watchlistSlice.selectors;
+export const { selectWatchItem, selectWatchItems } = watchlistSlice.selectors;

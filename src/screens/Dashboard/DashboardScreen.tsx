@@ -8,6 +8,7 @@ import { StatusMessage } from '../../components/StatusMessage';
 import type { DailyHistory } from '../../services/dailyHistory';
 import { CALENDAR_PRESETS } from '../../services/periodPresets';
 import { BreakdownChips } from './components/BreakdownChips';
+import { ClickChangesRow } from './components/ClickChangesRow';
 import { DashboardSkeleton } from './components/DashboardSkeleton';
 import { NoTrafficMessage } from './components/NoTrafficMessage';
 import { PerformanceSection } from './components/PerformanceSection';
@@ -38,6 +39,7 @@ export function DashboardScreen(): ReactElement {
       <>
         <PerformanceSection history={data} periods={periods}>
           <BreakdownChips />
+          <ClickChangesRow />
           {topQueries && (
             <TopQueries
               resource={topQueries}

@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { CsvButton } from '../../components/CsvButton';
+import { DetailHeader } from '../../components/DetailHeader';
+import { ScreenLayout } from '../../components/ScreenLayout';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { CompareChip } from './components/CompareChip';
+import { FilterChips } from './components/FilterChips';
+import { LockedScreen } from './components/LockedScreen';
+import { RowListView } from './components/RowListView';
+import { SearchBar } from './components/SearchBar';
+import { DIMENSION_LABELS } from './services/dimensions';
+import { useBreakdownViewModel } from './viewmodel/useBreakdownViewModel';
+
+const TITLE = 'Breakdown';
+
+export function BreakdownScreen(): ReactElement {
+  const viewModel = useBreakdownViewModel();
+  const { dimension, dimensions, filters, list } = viewModel;
+  if (viewModel.isLocked) {
+    return <LockedScreen title={TITLE} feature="breakdown" />;
+  }
+  const toolbar = (
+    <>
+      {dimensions.length > 1 && (
+        <SegmentedControl
+          label="Break down by"
+          options={dimensions.map(value => ({
+            value,
+            label: DIMENSION_LABELS[value].singular,
+          }))}
+          value={dimension}
+          onChange={viewModel.chooseDimension}
+        />
+      )}
+      <SearchBar viewModel={list} dimension={dimension} />
+    </>
+  );
+  const actions = <CsvButton source={list.csvSource} />;
+  return (
+    <ScreenLayout
+      header={<DetailHeader title={TITLE} actions={actions} />}
+      toolbar={toolbar}
+      isScrollable={false}
+    >
+      <RowListView viewModel={list} hasShareBars>
+        <FilterChips filters={filters} fixedReport={list.fixedReport}>
+          <CompareChip periods={list.request} />
+        </FilterChips>
+      </RowListView>
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { Chip } from '../../../components/Chip';
+import { useDependencies } from '../../../hooks/useDependencies';
+import { usePeriodChoice } from '../../../hooks/useReportOptions';
+import { useToday } from '../../../hooks/useToday';
+import { formatComparisonCaption } from '../services/listNotes';
+import type { ComparedPeriods } from '../services/rowSummary';
+
+interface CompareChipProps {
+  /** The chip is hidden without them. */
+  periods: ComparedPeriods | undefined;
+}
+
+/** Switches the comparison that all tabs share, and names its dates. */
+export function CompareChip({
+  periods,
+}: CompareChipProps): ReactElement | null {
+  const [choice, choosePeriod] = usePeriodChoice();
+  const { locale } = useDependencies();
+  const today = useToday();
+
+  function toggleComparison(): void {
+    choosePeriod({ ...choice, isComparing: !choice.isComparing });
+  }
+
+  if (periods === undefined) {
+    return null;
+  }
+  if (!choice.isComparing) {
+    return (
+      <Chip icon="swap-horizontal" label="Compare" onPress={toggleComparison} />
+    );
+  }
+  const label =
+    formatComparisonCaption(periods, locale, today) ??
+    'Can’t compare these dates';
+  return (
+    <Chip
+      label={label}
+      accessibilityLabel={`Stop comparing: ${label}`}
+      trailingIcon="close"
+      onPress={toggleComparison}
+    />
+  );
+}

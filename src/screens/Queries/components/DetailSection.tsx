@@ -1,0 +1,110 @@
+import type { ReactElement } from 'react';
+import { AppButton } from '../../../components/AppButton';
+import { FreshnessBanner } from '../../../components/FreshnessBanner';
+import { ListRow } from '../../../components/ListRow';
+import { ListSkeleton } from '../../../components/ListSkeleton';
+import { NoticeBanner } from '../../../components/NoticeBanner';
+import { SectionCard } from '../../../components/SectionCard';
+import { SectionTitle } from '../../../components/SectionTitle';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import type { FixedReport } from '../../../navigation/types';
+import type { ListRequest } from '../../../services/rowList';
+import { DIMENSION_LABELS, getPluralNoun } from '../services/dimensions';
+import { countCompetingPages, isNearPageOne } from '../services/pageInsights';
+import { useRowList } from '../viewmodel/useRowList';
+import { FailureBanner } from './FailureBanner';
+import { ReportRow } from './ReportRow';
+
+const ROW_COUNT = 5;
+
+interface DetailSectionProps {
+  request: ListRequest;
+  fixedReport: FixedReport | undefined;
+  /** False while the screen's own banner already says that data is cached. */
+  isAgeShown: boolean;
+  /** Keeps only the queries that rank just off page one. */
+  isQuickWin?: boolean;
+}
+
+/** The top rows of one dimension, under a detail's filters. */
+export function DetailSection({
+  request,
+  fixedReport,
+  isAgeShown,
+  isQuickWin = false,
+}: DetailSectionProps): ReactElement {
+  const navigation = useAppNavigation();
+  const { resource } = useRowList(request);
+  const { dimension, filters, sort } = request;
+  const noun = getPluralNoun(dimension);
+  const allRows = resource.data?.rows;
+  const rows = isQuickWin ? allRows?.filter(isNearPageOne) : allRows;
+  const isPagesOfQuery =
+    dimension === 'page' &&
+    filters.some(filter => filter.dimension === 'query');
+  const competingCount =
+    isPagesOfQuery && allRows ? countCompetingPages(allRows) : 0;
+  const title = isPagesOfQuery
+    ? 'Pages ranking for it'
+    : DIMENSION_LABELS[dimension].plural;
+
+  return (
+    <>
+      <SectionTitle
+        title={isQuickWin ? 'Nearly ranks for' : title}
+        action={
+          <AppButton
+            label="See all"
+            accessibilityLabel={`See all ${noun}`}
+            variant="text"
+            isCompact
+            onPress={() =>
+              navigation.push('Breakdown', {
+                dimension,
+                filters,
+                sort,
+                fixedReport,
+              })
+            }
+          />
+        }
+      />
+      {isAgeShown && <FreshnessBanner resource={resource} />}
+      {competingCount > 1 && (
+        <NoticeBanner
+          icon="call-split"
+          message={`${competingCount} pages compete for this query`}
+          detail="Merging them, or giving each its own topic, often ranks better."
+        />
+      )}
+      {resource.isLoading && <ListSkeleton rowCount={3} />}
+      {rows ? (
+        <SectionCard hasDividers>
+          {rows.slice(0, ROW_COUNT).map(row => (
+            <ReportRow
+              key={row[dimension]}
+              row={row}
+              request={request}
+              fixedReport={fixedReport}
+            />
+          ))}
+          {rows.length === 0 && (
+            <ListRow
+              title={
+                isQuickWin
+                  ? 'None of its top queries is on page two'
+                  : `No ${noun} in this period`
+              }
+              titleColor="secondary"
+            />
+          )}
+        </SectionCard>
+      ) : (
+        <FailureBanner
+          resource={resource}
+          message={`Couldn’t load the ${noun}`}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { Badge } from '../../../components/Badge';
+import { ChangeBadge } from '../../../components/ChangeBadge';
+import { useThemedStyles } from '../../../hooks/useThemedStyles';
+import type { RowSummary } from '../services/rowSummary';
+import { createStyles } from '../styles/RowFigures.styles';
+
+/** Below this width, a mover's change moves under its values. */
+const MIN_INLINE_WIDTH = 375;
+
+interface RowFiguresProps {
+  summary: RowSummary;
+  isQuickWin: boolean;
+}
+
+function MoverFigures({
+  previousText,
+  valueText,
+  change,
+}: RowSummary): ReactElement {
+  const styles = useThemedStyles(createStyles);
+  const { width, fontScale } = useWindowDimensions();
+  const isInline = width / fontScale >= MIN_INLINE_WIDTH;
+  return (
+    <View style={isInline ? styles.inline : styles.stacked}>
+      <AppText size="label" color="secondary" isTabular>
+        {`${previousText} → `}
+        <AppText size="label" weight="semibold" isTabular>
+          {valueText}
+        </AppText>
+      </AppText>
+      <View style={styles.moverChange}>
+        {change && <ChangeBadge change={change} />}
+      </View>
+    </View>
+  );
+}
+
+/** The right side of a row. */
+export function RowFigures({
+  summary,
+  isQuickWin,
+}: RowFiguresProps): ReactElement {
+  const styles = useThemedStyles(createStyles);
+  const { previousText, valueText, change } = summary;
+  if (previousText !== undefined) {
+    return <MoverFigures {...summary} />;
+  }
+  return (
+    <View style={styles.stacked}>
+      {isQuickWin ? (
+        <Badge label={`Pos. ${valueText}`} tone="warning" />
+      ) : (
+        <AppText size="item" weight="semibold" isTabular>
+          {valueText}
+        </AppText>
+      )}
+      {change && <ChangeBadge change={change} variant="text" />}
+    </View>
+  );
+}

@@ -1,0 +1,125 @@
+import {
+  FlashList,
+  type FlashListRef,
+  type ListRenderItemInfo,
+} from '@shopify/flash-list';
+import {
+  type ReactElement,
+  type ReactNode,
+  useEffect,
+  useMemo,
+  useRef,
+} from 'react';
+import { View } from 'react-native';
+import { CardRow } from '../../../components/CardRow';
+import { FreshnessBanner } from '../../../components/FreshnessBanner';
+import { NoticeBanner } from '../../../components/NoticeBanner';
+import { useDependencies } from '../../../hooks/useDependencies';
+import { useScrollProps } from '../../../hooks/useScrollProps';
+import { useThemedStyles } from '../../../hooks/useThemedStyles';
+import { useToday } from '../../../hooks/useToday';
+import type { PerformanceRow } from '../../../types';
+import { describePartialList } from '../services/listNotes';
+import { createShareScale } from '../services/rowShares';
+import { createStyles } from '../styles/RowListView.styles';
+import type { RowListViewModel } from '../viewmodel/useRowListViewModel';
+import { ListFooter } from './ListFooter';
+import { ListHeading } from './ListHeading';
+import { ListPlaceholder } from './ListPlaceholder';
+import { ReportRow } from './ReportRow';
+
+/** In screen heights before the last loaded row. */
+const LOAD_MORE_THRESHOLD = 4;
+
+interface RowListViewProps {
+  viewModel: RowListViewModel;
+  hasShareBars?: boolean;
+  /** Controls above the rows. They scroll with the list. */
+  children: ReactNode;
+}
+
+/** The list of every segment and breakdown. */
+export function RowListView({
+  viewModel,
+  hasShareBars = false,
+  children,
+}: RowListViewProps): ReactElement {
+  const styles = useThemedStyles(createStyles);
+  const scrollProps = useScrollProps(viewModel.refreshList);
+  const listRef = useRef<FlashListRef<PerformanceRow>>(null);
+  const { locale } = useDependencies();
+  const today = useToday();
+  const { resource, request, direction, fixedReport } = viewModel;
+  const list = resource.data;
+  const rowCount = list?.rows.length ?? 0;
+  const shareScale = useMemo(
+    () =>
+      hasShareBars && list && request
+        ? createShareScale(list, request)
+        : undefined,
+    [hasShareBars, list, request],
+  );
+  const partialNote =
+    list && request && describePartialList(list, request, locale, today);
+  const canLoadMore =
+    list?.hasMore && !viewModel.isFetching && resource.failure === undefined;
+
+  const contentKey = JSON.stringify([request, direction]);
+  useEffect(() => {
+    listRef.current?.scrollToTop();
+  }, [contentKey]);
+
+  function renderItem({
+    item,
+    index,
+  }: ListRenderItemInfo<PerformanceRow>): ReactElement {
+    return (
+      <CardRow isFirst={false} isLast={index === rowCount - 1}>
+        {request && (
+          <ReportRow
+            row={item}
+            request={request}
+            fixedReport={fixedReport}
+            shareScale={shareScale}
+          />
+        )}
+      </CardRow>
+    );
+  }
+
+  const header = (
+    <View style={[styles.header, rowCount === 0 && styles.headerWithoutRows]}>
+      {children}
+      <FreshnessBanner resource={resource} />
+      {partialNote ? (
+        <NoticeBanner
+          tone="neutral"
+          message="This list is partial"
+          detail={partialNote}
+        />
+      ) : null}
+      {list && request && rowCount > 0 && (
+        <ListHeading
+          list={list}
+          request={request}
+          onSortChange={viewModel.chooseSort}
+        />
+      )}
+    </View>
+  );
+
+  return (
+    <FlashList
+      {...scrollProps}
+      ref={listRef}
+      data={list?.rows}
+      renderItem={renderItem}
+      maintainVisibleContentPosition={{ disabled: true }}
+      onEndReached={canLoadMore ? viewModel.loadMoreRows : undefined}
+      onEndReachedThreshold={LOAD_MORE_THRESHOLD}
+      ListHeaderComponent={header}
+      ListEmptyComponent={<ListPlaceholder viewModel={viewModel} />}
+      ListFooterComponent={<ListFooter viewModel={viewModel} />}
+    />
+  );
+}

@@ -1,0 +1,62 @@
+import { type ReactElement, useMemo } from 'react';
+import { View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { ChangeBadge } from '../../../components/ChangeBadge';
+import { MetricLabel } from '../../../components/MetricLabel';
+import { SectionCard } from '../../../components/SectionCard';
+import { TrendChart } from '../../../components/TrendChart';
+import { useDependencies } from '../../../hooks/useDependencies';
+import { usePeriodFormatter } from '../../../hooks/usePeriodFormatter';
+import { useThemedStyles } from '../../../hooks/useThemedStyles';
+import { buildChartSeries } from '../../../services/chartSeries';
+import { formatMetric } from '../../../services/metricFormat';
+import { getTrendPeriod } from '../../../services/metricSummary';
+import { countDays } from '../../../services/periods';
+import type { MetricName } from '../../../types';
+import { describeRowChange } from '../services/rowSummary';
+import type { Trend } from '../services/trendSummary';
+import { createStyles } from '../styles/TrendCards.styles';
+import { ComparisonCaption } from './ComparisonCaption';
+
+export const CHART_HEIGHT = 132;
+
+interface TrendCardProps {
+  trend: Trend;
+  metric: MetricName;
+}
+
+export function TrendCard({ trend, metric }: TrendCardProps): ReactElement {
+  const styles = useThemedStyles(createStyles);
+  const { locale } = useDependencies();
+  const formatPeriod = usePeriodFormatter();
+  const { history, range, compareRange, totals } = trend;
+  const series = useMemo(
+    () =>
+      buildChartSeries(history, {
+        metric,
+        range: getTrendPeriod(history, range),
+        compareRange: countDays(range) > 1 ? compareRange : undefined,
+      }),
+    [compareRange, history, metric, range],
+  );
+  const change = describeRowChange(totals, metric, trend, locale);
+  const header = (
+    <>
+      <View style={styles.row}>
+        <MetricLabel metric={metric} />
+        <ComparisonCaption periods={trend} fallbackText={formatPeriod(range)} />
+      </View>
+      <View style={styles.row}>
+        <AppText size="heading" weight="bold">
+          {formatMetric(metric, totals[metric], locale)}
+        </AppText>
+        {change && <ChangeBadge change={change} />}
+      </View>
+    </>
+  );
+  return (
+    <SectionCard style={styles.card}>
+      <TrendChart series={series} header={header} height={CHART_HEIGHT} />
+    </SectionCard>
+  );
+}

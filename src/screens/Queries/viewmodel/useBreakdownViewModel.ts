@@ -1,0 +1,52 @@
+import { useMemo } from 'react';
+import {
+  useAppNavigation,
+  useRouteParams,
+} from '../../../hooks/useAppNavigation';
+import { useIsPro } from '../../../hooks/useIsPro';
+import type { ListDimension, ListSubject } from '../../../services/rowList';
+import type { DimensionFilter } from '../../../types';
+import { getRemainingDimensions } from '../services/dimensions';
+import { useListReport } from './useListReport';
+import {
+  type RowListViewModel,
+  useRowListViewModel,
+} from './useRowListViewModel';
+
+interface BreakdownViewModel {
+  isLocked: boolean;
+  dimension: ListDimension;
+  dimensions: ListDimension[];
+  chooseDimension: (dimension: ListDimension) => void;
+  filters: DimensionFilter[];
+  list: RowListViewModel;
+}
+
+export function useBreakdownViewModel(): BreakdownViewModel {
+  const navigation = useAppNavigation();
+  const { dimension, filters, sort, fixedReport } =
+    useRouteParams<'Breakdown'>();
+  const isPro = useIsPro();
+  const report = useListReport({ fixedReport });
+  const subject = useMemo(
+    (): ListSubject => ({ kind: 'all', dimension }),
+    [dimension],
+  );
+  const list = useRowListViewModel({
+    subject: isPro ? subject : undefined,
+    report,
+    filters,
+    initialSort: sort,
+  });
+  return {
+    isLocked: !isPro,
+    dimension,
+    dimensions: getRemainingDimensions(filters, report.searchType),
+    chooseDimension(chosenDimension) {
+      list.searchState.changeText('');
+      navigation.setParams({ dimension: chosenDimension });
+    },
+    filters,
+    list,
+  };
+}

@@ -1,0 +1,124 @@
+import { useMemo, useState } from 'react';
+import type { CsvSource } from '../../../hooks/useCsvSharing';
+import { useIsPro } from '../../../hooks/useIsPro';
+import type { FixedReport } from '../../../navigation/types';
+import { fetchAllPages } from '../../../repositories/rowListRepository';
+import type { DailyHistory } from '../../../services/dailyHistory';
+import {
+  isMoverList,
+  joinPages,
+  type ListRequest,
+  type ListSubject,
+  type MoverDirection,
+  type RowList,
+} from '../../../services/rowList';
+import { useAppDispatch } from '../../../store/hooks';
+import type { DimensionFilter, RowSort } from '../../../types';
+import { createListRequest, isListSupported } from '../services/listRequest';
+import {
+  createRowTable,
+  createTableTitle,
+  getListName,
+} from '../services/rowTable';
+import type { ListReport } from './useListReport';
+import { type PagedRowList, useRowList } from './useRowList';
+import { type RowSearchState, useRowSearch } from './useRowSearch';
+
+const NO_FILTERS: DimensionFilter[] = [];
+
+interface RowListOptions {
+  /** Memoize it. Without it, nothing is requested. */
+  subject: ListSubject | undefined;
+  report: ListReport;
+  filters?: DimensionFilter[];
+  direction?: MoverDirection;
+  initialSort?: RowSort;
+}
+
+export interface RowListViewModel extends PagedRowList {
+  /** Undefined while the dates are unknown, and with an `unavailableReason`. */
+  request: ListRequest | undefined;
+  unavailableReason: 'searchType' | 'comparison' | undefined;
+  direction: MoverDirection | undefined;
+  history: DailyHistory | undefined;
+  fixedReport: FixedReport | undefined;
+  searchState: RowSearchState;
+  chooseSort: (sort: RowSort) => void;
+  csvSource: CsvSource | undefined;
+  refreshList: () => Promise<unknown>;
+}
+
+function useCsvSource(
+  list: RowList | undefined,
+  request: ListRequest | undefined,
+  direction: MoverDirection | undefined,
+): CsvSource | undefined {
+  const dispatch = useAppDispatch();
+  if (request === undefined || !list?.rows.length) {
+    return undefined;
+  }
+  return {
+    title: createTableTitle(getListName(request, direction), request),
+    async loadTable() {
+      if (!list.hasMore) {
+        return createRowTable(list.rows, request);
+      }
+      const pages = await dispatch(fetchAllPages(request));
+      const { rows } = joinPages(pages, request.dimension, direction);
+      return createRowTable(rows, request);
+    },
+  };
+}
+
+function findUnavailableReason(
+  subject: ListSubject,
+  filters: DimensionFilter[],
+  { searchType, scope }: ListReport,
+): RowListViewModel['unavailableReason'] {
+  if (!isListSupported(subject, filters, searchType)) {
+    return 'searchType';
+  }
+  return isMoverList(subject) && scope && !scope.compareRange
+    ? 'comparison'
+    : undefined;
+}
+
+export function useRowListViewModel({
+  subject,
+  report,
+  filters = NO_FILTERS,
+  direction,
+  initialSort,
+}: RowListOptions): RowListViewModel {
+  const isPro = useIsPro();
+  const searchState = useRowSearch();
+  const [sort, chooseSort] = useState(initialSort);
+  const { history, scope, fixedReport } = report;
+  const { search } = searchState;
+  const unavailableReason =
+    subject && findUnavailableReason(subject, filters, report);
+  const request = useMemo(
+    () =>
+      subject && scope && unavailableReason === undefined
+        ? createListRequest(subject, scope, { filters, isPro, search, sort })
+        : undefined,
+    [filters, isPro, scope, search, sort, subject, unavailableReason],
+  );
+  const pagedList = useRowList(request, direction);
+  const { resource } = pagedList;
+
+  return {
+    ...pagedList,
+    // Without dates, the list is loading or has failed as the history has.
+    resource: scope ? resource : { ...history, data: undefined },
+    request,
+    unavailableReason,
+    direction,
+    history: history.data,
+    fixedReport,
+    searchState,
+    chooseSort,
+    csvSource: useCsvSource(resource.data, request, direction),
+    refreshList: () => Promise.all([history.refresh(), resource.refresh()]),
+  };
+}
