@@ -114,7 +114,7 @@ export function usePeriodPickerViewModel(
 
   function getSummary(): string {
     if (choice === undefined || periods === undefined) {
-      return 'Enter a start and an end date';
+      return 'Enter valid dates above';
     }
     if (choice.isComparing) {
       return describeComparison(periods, locale, today);
