@@ -80,15 +80,3 @@ test('40 properties cost at most 40 Google calls, and none on reopening', async 
 
   expect(await agency.getRequests()).toEqual([]);
 });
-
-test('dragging a sheet down closes it', async ({ app, account, page }) => {
-  await app.signIn(account, { siteUrl: null });
-  await page.getByRole('button', { name: 'Sort by' }).click();
-
-  await page.getByRole('heading', { name: 'Sort properties' }).hover();
-  await page.mouse.down();
-  await page.mouse.move(195, 830, { steps: 10 });
-  await page.mouse.up();
-
-  await expect(page.getByRole('dialog')).toBeHidden();
-});

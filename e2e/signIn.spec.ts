@@ -1,7 +1,6 @@
 import { expect, test } from './support/fixtures';
+import { revokeGrant } from './support/grants';
 import { getPropertyRows, openPropertyPicker } from './support/propertyPicker';
-
-const TWO_HOURS_MS = 2 * 60 * 60 * 1000;
 
 test('acceptance 1: the first connection lists both properties and opens a Dashboard with four metric cards', async ({
   app,
@@ -85,9 +84,7 @@ test('one of two accounts is reconnected after its grant was revoked', async ({
   await openPropertyPicker(page);
   await expect(getPropertyRows(page)).toHaveCount(2);
 
-  await account.revokeTokens();
-  await page.clock.setSystemTime(Date.now() + TWO_HOURS_MS);
-  await app.reopen();
+  await revokeGrant(app, page, account);
   await openPropertyPicker(page);
   await expect(reconnectButton).toHaveAccessibleName(
     `Reconnect ${account.email}`,

@@ -1,4 +1,5 @@
 import { expect, test } from '../support/fixtures';
+import { revokeGrant } from '../support/grants';
 import { getPropertyRows, openPropertyPicker } from '../support/propertyPicker';
 
 test('welcome', async ({ app, page, capture }) => {
@@ -20,13 +21,8 @@ test('two accounts', async ({ app, account, createAccount, page, capture }) => {
   await expect(getPropertyRows(page).nth(9)).toBeVisible();
   await capture('properties');
 
-  await agency.revokeTokens();
-  await app.evaluate(({ runtime }, accountId) => {
-    runtime.store.dispatch({
-      type: 'accounts/reconnectRequired',
-      payload: accountId,
-    });
-  }, agency.id);
+  await revokeGrant(app, page, agency);
+  await openPropertyPicker(page);
   await expect(page.getByRole('button', { name: 'Reconnect' })).toBeVisible();
   await capture('properties-reconnect');
 
@@ -100,10 +96,14 @@ test('unverified property', async ({ app, createAccount, page, capture }) => {
   await app.signIn(await createAccount('agency'), { siteUrl: null });
   await page.getByLabel('Search properties').fill('newclient');
   await page.getByRole('button', { name: 'Unverified' }).click();
+  await expect(page.getByText('isn’t verified yet')).toBeVisible();
+  await capture('guide-unverified');
+
   await page
     .getByTitle('Web view')
     .contentFrame()
     .getByText('DNS record')
     .click();
-  await capture('guide-unverified');
+  await page.mouse.wheel(0, 330);
+  await capture('guide-method');
 });

@@ -4,6 +4,7 @@ import {
   useContext,
   useEffect,
   useEffectEvent,
+  useLayoutEffect,
 } from 'react';
 import {
   BackHandler,
@@ -32,6 +33,11 @@ export function Overlay({ onClose, children }: OverlayProps): ReactElement {
   const styles = useThemedStyles(createStyles);
   const registerOverlay = useContext(OverlayContext);
   const closeOverlay = useEffectEvent(onClose);
+
+  // KeyboardAvoidingView misses a keyboard that opened before it mounted.
+  useLayoutEffect(() => {
+    Keyboard.dismiss();
+  }, []);
 
   useEffect(() => registerOverlay?.(), [registerOverlay]);
 

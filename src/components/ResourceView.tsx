@@ -33,7 +33,7 @@ const HEADINGS: Partial<Record<FailureCode, FailureHeading>> = {
   quota_exceeded: {
     icon: 'timer-sand',
     tone: 'warning',
-    title: 'Google needs a break',
+    title: 'Google’s limit reached',
   },
   reconnect_required: {
     icon: 'account-alert-outline',

@@ -4,7 +4,12 @@ import {
   useCallback,
   useState,
 } from 'react';
-import { AccessibilityInfo, Platform } from 'react-native';
+import {
+  AccessibilityInfo,
+  KeyboardAvoidingView,
+  Platform,
+  StyleSheet,
+} from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { useThemedStyles } from '../hooks/useThemedStyles';
 import { type ToastAction, ToastContext } from '../hooks/useToast';
@@ -43,19 +48,24 @@ export function ToastHost({ children }: ToastHostProps): ReactElement {
   return (
     <ToastContext value={showToast}>
       {children}
-      {toast && (
-        <Snackbar
-          key={toast.id}
-          visible
-          action={toast.action}
-          duration={toast.action ? DURATION_WITH_ACTION_MS : DURATION_MS}
-          onDismiss={dismissToast}
-          wrapperStyle={styles.wrapper}
-          style={styles.toast}
-        >
-          {toast.message}
-        </Snackbar>
-      )}
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[StyleSheet.absoluteFill, styles.layer]}
+      >
+        {toast && (
+          <Snackbar
+            key={toast.id}
+            visible
+            action={toast.action}
+            duration={toast.action ? DURATION_WITH_ACTION_MS : DURATION_MS}
+            onDismiss={dismissToast}
+            wrapperStyle={styles.wrapper}
+            style={styles.toast}
+          >
+            {toast.message}
+          </Snackbar>
+        )}
+      </KeyboardAvoidingView>
     </ToastContext>
   );
 }

@@ -52,7 +52,7 @@ export function PropertyPickerScreen(): ReactElement {
           <View style={styles.toolbar}>
             <SearchField
               label="Search properties"
-              placeholder="Search"
+              placeholder="Search sites"
               value={viewModel.searchText}
               onChangeText={viewModel.setSearchText}
               style={styles.searchField}

@@ -18,7 +18,7 @@ const BENEFITS: Benefit[] = [
   {
     icon: 'eye-outline',
     title: 'Read-only access',
-    description: 'We ask again before changing a sitemap.',
+    description: 'Sitemap changes need your OK.',
   },
   {
     icon: 'cellphone-lock',
@@ -28,7 +28,7 @@ const BENEFITS: Benefit[] = [
   {
     icon: 'shield-check-outline',
     title: 'No ads, no tracking',
-    description: 'No advertising or analytics code inside.',
+    description: 'No ad or analytics code inside.',
   },
 ];
 
