@@ -3,8 +3,8 @@ import type { AppDriver } from './support/AppDriver';
 import { expect, test } from './support/fixtures';
 import { getPropertyRows, openPropertyPicker } from './support/propertyPicker';
 
-// The agency has 40 properties, of which one is unverified.
-const VERIFIED_PROPERTY_COUNT = 39;
+// Of the agency's 40 properties, one is unverified and one is a creator profile.
+const VERIFIED_WEBSITE_COUNT = 38;
 
 async function waitForHistories(app: AppDriver) {
   await expect
@@ -13,7 +13,7 @@ async function waitForHistories(app: AppDriver) {
         Object.keys(runtime.store.getState().history),
       ),
     )
-    .toHaveLength(VERIFIED_PROPERTY_COUNT);
+    .toHaveLength(VERIFIED_WEBSITE_COUNT);
 }
 
 async function waitForQueries(app: AppDriver) {

@@ -3,7 +3,7 @@ import type { Locator, Page } from '@playwright/test';
 /** Matches the rows of the property picker whose figures have loaded. */
 export function getPropertyRows(page: Page): Locator {
   return page.getByRole('button', {
-    name: / · (Owner|Full|Restricted), .* clicks?/,
+    name: / · (Owner|Full|Restricted).* clicks?/,
   });
 }
 

@@ -12,6 +12,7 @@ interface ListRowProps {
   title: string;
   titleColor?: TextColor;
   titleLineCount?: number;
+  titleEllipsizeMode?: 'middle' | 'tail';
   subtitle?: string;
   /** Shown below `subtitle`. */
   footer?: ReactNode;
@@ -38,6 +39,7 @@ export function ListRow({
   title,
   titleColor,
   titleLineCount = 2,
+  titleEllipsizeMode,
   subtitle,
   footer,
   icon,
@@ -68,6 +70,7 @@ export function ListRow({
           weight="medium"
           color={titleColor}
           numberOfLines={titleLineCount}
+          ellipsizeMode={titleEllipsizeMode}
           style={styles.text}
         >
           {title}

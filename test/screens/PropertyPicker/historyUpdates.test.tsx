@@ -159,3 +159,17 @@ test('a row whose figures end before the printed period names their last day', a
     await screen.findByRole('button', { name: /^cedar.*Data through Jan 2/ }),
   ).toBeOnTheScreen();
 });
+
+test('a creator profile is listed without a request for its report', async () => {
+  const runtime = await startPickerRuntime([
+    {
+      siteUrl: 'sc-creator-profile:instagram.com/ana',
+      permissionLevel: 'owner',
+    },
+  ]);
+
+  await renderScreen(runtime, PropertyPickerScreen);
+
+  expect(screen.getByText('instagram.com/ana')).toBeOnTheScreen();
+  expect(runtime.dependencies.server.getRequests(ROUTE)).toEqual([]);
+});

@@ -7,6 +7,7 @@ import { Skeleton } from '../../../components/Skeleton';
 import { Sparkline } from '../../../components/Sparkline';
 import { useAppTheme } from '../../../hooks/useAppTheme';
 import { useThemedStyles } from '../../../hooks/useThemedStyles';
+import { isReportExpected } from '../services/clickSummary';
 import type { PropertyOverview } from '../services/pickerItems';
 import { createStyles } from '../styles/PropertyFigures.styles';
 
@@ -25,7 +26,7 @@ export function PropertyFigures({
     return <Badge label="Verify" tone="accent" />;
   }
   if (summary === undefined) {
-    return failure ? (
+    return failure || !isReportExpected(property) ? (
       <AppText color="secondary">—</AppText>
     ) : (
       <View style={[styles.figures, styles.skeleton]}>

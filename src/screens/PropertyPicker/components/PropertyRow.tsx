@@ -64,6 +64,8 @@ export function PropertyRow({
     <ListRow
       title={name}
       titleColor={isActive ? 'accent' : 'primary'}
+      titleLineCount={1}
+      titleEllipsizeMode="middle"
       subtitle={subtitle}
       accessibilityLabel={spokenText}
       leading={

@@ -56,7 +56,7 @@ export function describeOverview(
 ): { subtitle: string; spokenText: string } {
   const { property, summary, isActive } = overview;
   const lines = [
-    describeProperty(property),
+    describeProperty(property) + (isActive ? ' · Current' : ''),
     describeStatus(overview, periodEndDate, locale),
   ];
   const spokenParts = [
@@ -65,7 +65,6 @@ export function describeOverview(
     summary &&
       `${summary.valueText} ${summary.clicks === 1 ? 'click' : 'clicks'}`,
     summary?.change?.spokenText,
-    isActive && 'current property',
   ];
   return {
     subtitle: lines.filter(Boolean).join('\n'),

@@ -6,6 +6,7 @@ import { createPropertyKey } from '../../../services/account';
 import { historyInvalidated } from '../../../store/historySlice';
 import { useAppDispatch } from '../../../store/hooks';
 import type { Failure, Property, SearchType } from '../../../types';
+import { isReportExpected } from '../services/clickSummary';
 
 const MAX_CONCURRENT_REQUESTS = 4;
 
@@ -20,7 +21,7 @@ export interface HistoryQueue {
   invalidateHistories: () => void;
 }
 
-/** Updates the stale histories of the verified `properties`, until unmounted. */
+/** Updates the stale histories of `properties`, until unmounted. */
 export function useHistoryQueue(
   properties: Property[],
   searchType: SearchType,
@@ -54,9 +55,7 @@ export function useHistoryQueue(
   );
 
   useEffect(() => {
-    const pending = properties.filter(
-      property => property.permissionLevel !== 'unverified',
-    );
+    const pending = properties.filter(isReportExpected);
 
     // A task chooses its property when it starts, so priority follows scrolling.
     async function updateNextHistory(): Promise<void> {
