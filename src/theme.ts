@@ -4,6 +4,8 @@ export interface ToneColors {
   background: string;
 }
 
+export type Appearance = 'system' | 'light' | 'dark';
+
 export type Tone = 'accent' | 'positive' | 'negative' | 'warning' | 'neutral';
 
 const lightColors = {

@@ -6,7 +6,10 @@ import { StorageNotice } from '../components/StorageNotice';
 import { ActivePropertyContext } from '../hooks/useActiveProperty';
 import { useAppLifecycle } from '../hooks/useAppLifecycle';
 import { useDependencies } from '../hooks/useDependencies';
+import { PaywallScreen } from '../screens/Paywall/PaywallScreen';
+import { PrivacyScreen } from '../screens/Privacy/PrivacyScreen';
 import { PropertyPickerScreen } from '../screens/PropertyPicker/PropertyPickerScreen';
+import { AccountScreen } from '../screens/Settings/AccountScreen';
 import { VerificationGuideScreen } from '../screens/VerificationGuide/VerificationGuideScreen';
 import { WelcomeScreen } from '../screens/Welcome/WelcomeScreen';
 import { MainTabs } from './MainTabs';
@@ -51,6 +54,13 @@ export function RootNavigator(): ReactElement {
                 name="VerificationGuide"
                 component={VerificationGuideScreen}
               />
+              <Stack.Screen name="Account" component={AccountScreen} />
+              <Stack.Screen
+                name="Paywall"
+                component={PaywallScreen}
+                options={{ animation: 'slide_from_bottom' }}
+              />
+              <Stack.Screen name="Privacy" component={PrivacyScreen} />
             </Stack.Group>
           </Stack.Navigator>
           <StorageNotice />

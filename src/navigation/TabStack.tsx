@@ -9,6 +9,7 @@ import { BreakdownScreen } from '../screens/Queries/BreakdownScreen';
 import { ClickChangesScreen } from '../screens/Queries/ClickChangesScreen';
 import { DimensionDetailScreen } from '../screens/Queries/DimensionDetailScreen';
 import { QueriesScreen } from '../screens/Queries/QueriesScreen';
+import { SettingsScreen } from '../screens/Settings/SettingsScreen';
 import type { TabStackParamList } from './types';
 import { useStackOptions } from './useStackOptions';
 
@@ -35,7 +36,7 @@ export function TabStack({ rootRouteName }: TabStackProps): ReactElement {
       <Stack.Screen name="SitemapPages" component={SitemapPagesScreen} />
       <Stack.Screen name="Queries" component={QueriesScreen} />
       <Stack.Screen name="Tools" component={BlankScreen} />
-      <Stack.Screen name="Settings" component={BlankScreen} />
+      <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="Breakdown" component={BreakdownScreen} />
       <Stack.Screen name="DimensionDetail" component={DimensionDetailScreen} />
       <Stack.Screen name="ClickChanges" component={ClickChangesScreen} />

@@ -3,7 +3,12 @@ import { z } from 'zod';
 import { RENEW_LINK_REQUEST } from '../api/apiClient';
 import { baseApi } from '../api/baseApi';
 import { isKeyOfAccount } from '../services/account';
-import { accountRemoved, selectAccounts } from '../store/accountsSlice';
+import { FailureError } from '../services/failure';
+import {
+  accountRemoved,
+  reconnectRequired,
+  selectAccounts,
+} from '../store/accountsSlice';
 import type { AppThunk, StartListening, ThunkContext } from '../store/appStore';
 import { appOpened, connectionRestored } from '../store/deviceSlice';
 import { removalCompleted } from '../store/pendingRemovalsSlice';
@@ -38,6 +43,25 @@ async function deleteDeviceLink(
       z.null(),
     );
   }
+}
+
+/** Ends the account's grant at Google, which signs it out on every device. */
+export function revokeAccess(accountId: string): AppThunk {
+  return async (dispatch, _getState, { apiClient, credentials }) => {
+    const tokens = await credentials.readTokens(accountId);
+    if (tokens === null) {
+      dispatch(reconnectRequired(accountId));
+      throw new FailureError(
+        'reconnect_required',
+        `account ${accountId} has no token to revoke`,
+      );
+    }
+    const body = { refreshToken: tokens.refreshToken };
+    await apiClient.send(
+      { method: 'POST', path: '/auth/revoke', body },
+      z.null(),
+    );
+  };
 }
 
 /**

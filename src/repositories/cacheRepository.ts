@@ -27,15 +27,29 @@ function readCacheEntry(key: string): AppThunk<Promise<CacheEntry | null>> {
     responseCache.readEntry(key);
 }
 
-export const { useGetCacheEntryQuery } = baseApi.injectEndpoints({
-  endpoints: build => ({
-    getCacheEntry: build.query<CacheEntry | null, string>({
-      queryFn: (key, { dispatch }) =>
-        runQueryThunk(dispatch, readCacheEntry(key)),
-      keepUnusedDataFor: 0,
+function readCacheSize(): AppThunk<Promise<number>> {
+  return (_dispatch, _getState, { responseCache }) => responseCache.getSize();
+}
+
+export function clearCache(): AppThunk {
+  return (_dispatch, _getState, { responseCache }) =>
+    responseCache.removeEntries(() => true);
+}
+
+export const { useGetCacheEntryQuery, useGetCacheSizeQuery } =
+  baseApi.injectEndpoints({
+    endpoints: build => ({
+      getCacheEntry: build.query<CacheEntry | null, string>({
+        queryFn: (key, { dispatch }) =>
+          runQueryThunk(dispatch, readCacheEntry(key)),
+        keepUnusedDataFor: 0,
+      }),
+      getCacheSize: build.query<number, void>({
+        queryFn: (_args, { dispatch }) =>
+          runQueryThunk(dispatch, readCacheSize()),
+      }),
     }),
-  }),
-});
+  });
 
 export function createCacheKey(
   endpointName: string,

@@ -43,3 +43,9 @@ export function getUsageAt(
   const day = getUsageDay(time);
   return usage?.day === day ? usage : { day, count: 0 };
 }
+
+export const PLAN_NAMES: Record<Plan, string> = {
+  monthly: 'Monthly',
+  yearly: 'Yearly',
+  lifetime: 'Lifetime',
+};

@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
+import type { Appearance } from '../theme';
 import type { PropertyRef, PropertySort } from '../types';
 import { accountRemoved } from './accountsSlice';
 
@@ -12,7 +13,6 @@ export const zSettings = z.object({
 });
 
 type Settings = z.infer<typeof zSettings>;
-export type Appearance = Settings['appearance'];
 
 const initialState: Settings = {
   activeProperty: null,

@@ -1,0 +1,122 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { AppButton } from '../../components/AppButton';
+import { AppLogo } from '../../components/AppLogo';
+import { AppText } from '../../components/AppText';
+import { type Benefit, BenefitList } from '../../components/BenefitList';
+import { DetailHeader } from '../../components/DetailHeader';
+import { ListRow } from '../../components/ListRow';
+import { NoticeBanner } from '../../components/NoticeBanner';
+import { ScreenLayout } from '../../components/ScreenLayout';
+import { SectionCard } from '../../components/SectionCard';
+import { useThemedStyles } from '../../hooks/useThemedStyles';
+import { describePurchaseOutcome } from '../../services/purchaseOutcome';
+import { PlanList } from './components/PlanList';
+import { PurchaseFooter } from './components/PurchaseFooter';
+import { createStyles } from './styles/PaywallScreen.styles';
+import { usePaywallViewModel } from './viewmodel/usePaywallViewModel';
+
+const BENEFITS: Benefit[] = [
+  {
+    icon: 'infinity',
+    title: 'Every query and breakdown',
+    description: 'By query, page, country and device.',
+  },
+  {
+    icon: 'trending-up',
+    title: 'Movers and Quick Wins',
+    description: 'What changed, and what to fix next.',
+  },
+  {
+    icon: 'star-outline',
+    title: 'Watchlist and alerts',
+    description: 'Drops, spikes and new number ones.',
+  },
+  {
+    icon: 'file-search-outline',
+    title: 'Unlimited URL inspections',
+    description: 'Up to Google’s own daily limit.',
+  },
+];
+
+export function PaywallScreen(): ReactElement {
+  const styles = useThemedStyles(createStyles);
+  const viewModel = usePaywallViewModel();
+  const {
+    proSummary,
+    selectedOffer,
+    purchase,
+    restore,
+    unsuccessfulOutcome: outcome,
+  } = viewModel;
+
+  const restoreButton = (
+    <AppButton
+      isCompact
+      variant="text"
+      label="Restore purchases"
+      isLoading={restore.isPending}
+      isDisabled={purchase.isPending}
+      onPress={restore.run}
+    />
+  );
+  const footer = (
+    <>
+      {outcome && (
+        <NoticeBanner
+          tone={
+            outcome === 'cancelled' || outcome === 'nothingToRestore'
+              ? 'neutral'
+              : 'negative'
+          }
+          message={describePurchaseOutcome(outcome)}
+        />
+      )}
+      {selectedOffer && (
+        <PurchaseFooter
+          offer={selectedOffer}
+          isPurchasing={purchase.isPending}
+          isDisabled={restore.isPending}
+          onPurchase={() => purchase.run(selectedOffer.plan)}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <ScreenLayout
+      header={
+        <DetailHeader
+          navigationButton="close"
+          actions={!proSummary && restoreButton}
+        />
+      }
+      footer={!proSummary && footer}
+    >
+      <AppText
+        role="heading"
+        size="display"
+        weight="bold"
+        style={styles.heading}
+      >
+        {proSummary
+          ? 'You have\nRankline Pro'
+          : 'See everything\nwith Rankline Pro'}
+      </AppText>
+      <BenefitList benefits={BENEFITS} />
+      <View style={styles.choice}>
+        {proSummary ? (
+          <SectionCard hasDividers tint="accent">
+            <ListRow
+              leading={<AppLogo />}
+              title={proSummary}
+              subtitle="Your app store manages this purchase."
+            />
+          </SectionCard>
+        ) : (
+          <PlanList viewModel={viewModel} />
+        )}
+      </View>
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,88 @@
+import { type ReactElement, useState } from 'react';
+import { AppButton } from '../../components/AppButton';
+import { Badge } from '../../components/Badge';
+import { DetailHeader } from '../../components/DetailHeader';
+import { ListRow } from '../../components/ListRow';
+import { NoticeBanner } from '../../components/NoticeBanner';
+import { ScreenLayout } from '../../components/ScreenLayout';
+import { SectionCard } from '../../components/SectionCard';
+import { SectionTitle } from '../../components/SectionTitle';
+import { hasWriteAccess } from '../../services/account';
+import { describeFailure } from '../../services/failure';
+import { AccountRow } from './components/AccountRow';
+import { RemoveAccountDialog } from './components/RemoveAccountDialog';
+import { useAccountViewModel } from './viewmodel/useAccountViewModel';
+
+const ALLOWED_BADGE = <Badge tone="positive" label="Allowed" />;
+
+export function AccountScreen(): ReactElement | null {
+  const { account, reconnect, isReconnecting, removal, revocationBlocker } =
+    useAccountViewModel();
+  const [isConfirming, setIsConfirming] = useState(false);
+  if (account === undefined) {
+    return null;
+  }
+  return (
+    <ScreenLayout header={<DetailHeader title="Account" />}>
+      <SectionCard hasDividers>
+        <AccountRow account={account} />
+      </SectionCard>
+      {account.needsReconnect && (
+        <NoticeBanner
+          tone="warning"
+          message={describeFailure({ code: 'reconnect_required' })}
+        />
+      )}
+      <SectionTitle title="Access that you granted" />
+      <SectionCard hasDividers>
+        <ListRow
+          icon="eye-outline"
+          title="Read search data"
+          subtitle="Reports, sitemaps and inspections"
+          trailing={ALLOWED_BADGE}
+        />
+        <ListRow
+          icon="pencil-outline"
+          title="Change sitemaps"
+          subtitle="Only when you submit or delete one"
+          trailing={
+            hasWriteAccess(account.scopes) ? (
+              ALLOWED_BADGE
+            ) : (
+              <Badge tone="neutral" label="Asks first" />
+            )
+          }
+        />
+      </SectionCard>
+      <AppButton
+        variant={account.needsReconnect ? 'primary' : 'tonal'}
+        icon="refresh"
+        label="Reconnect"
+        isLoading={isReconnecting}
+        onPress={reconnect}
+      />
+      <SectionTitle title="This phone" />
+      <SectionCard hasDividers>
+        <ListRow
+          icon="account-remove-outline"
+          iconTone="negative"
+          title="Remove account"
+          titleColor="negative"
+          subtitle="Deletes what Rankline keeps for it"
+          onPress={() => {
+            removal.clearFailure();
+            setIsConfirming(true);
+          }}
+        />
+      </SectionCard>
+      {isConfirming && (
+        <RemoveAccountDialog
+          email={account.email}
+          removal={removal}
+          revocationBlocker={revocationBlocker}
+          onCancel={() => setIsConfirming(false)}
+        />
+      )}
+    </ScreenLayout>
+  );
+}

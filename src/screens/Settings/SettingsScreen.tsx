@@ -1,0 +1,87 @@
+import type { ReactElement } from 'react';
+import { version } from '../../../package.json';
+import { AppButton } from '../../components/AppButton';
+import { AppLogo } from '../../components/AppLogo';
+import { IndependenceNotice } from '../../components/IndependenceNotice';
+import { ListRow } from '../../components/ListRow';
+import { ScreenLayout } from '../../components/ScreenLayout';
+import { SectionCard } from '../../components/SectionCard';
+import { SectionTitle } from '../../components/SectionTitle';
+import { TabHeader } from '../../components/TabHeader';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { AccountRow } from './components/AccountRow';
+import { AppearanceRow } from './components/AppearanceRow';
+import { useSettingsViewModel } from './viewmodel/useSettingsViewModel';
+
+export function SettingsScreen(): ReactElement {
+  const viewModel = useSettingsViewModel();
+  const { navigate } = useAppNavigation();
+  const { proSummary, restore, cacheClearing } = viewModel;
+  return (
+    <ScreenLayout header={<TabHeader title="Settings" />}>
+      <SectionCard hasDividers tint="accent">
+        {proSummary ? (
+          <ListRow
+            leading={<AppLogo />}
+            title="Rankline Pro"
+            subtitle={proSummary}
+            onPress={() => navigate('Paywall')}
+          />
+        ) : (
+          <ListRow
+            leading={<AppLogo />}
+            title="Free plan"
+            subtitle="Pro adds every query and alerts"
+            action={
+              <AppButton
+                isCompact
+                label="Upgrade"
+                onPress={() => navigate('Paywall')}
+              />
+            }
+          />
+        )}
+      </SectionCard>
+      <SectionTitle title="Accounts" />
+      <SectionCard hasDividers>
+        {viewModel.accounts.map(account => (
+          <AccountRow
+            key={account.id}
+            account={account}
+            onPress={() => navigate('Account', { accountId: account.id })}
+          />
+        ))}
+      </SectionCard>
+      <SectionTitle title="App" />
+      <SectionCard hasDividers>
+        <AppearanceRow
+          appearance={viewModel.appearance}
+          onChoose={viewModel.chooseAppearance}
+        />
+        <ListRow
+          icon="delete-sweep-outline"
+          title="Clear cache"
+          value={viewModel.cacheSize}
+          isDisabled={cacheClearing.isPending}
+          onPress={cacheClearing.run}
+        />
+        <ListRow
+          icon="restore"
+          title="Restore purchases"
+          isDisabled={restore.isPending}
+          onPress={restore.run}
+        />
+      </SectionCard>
+      <SectionTitle title="About" />
+      <SectionCard hasDividers>
+        <ListRow
+          icon="shield-check-outline"
+          title="Privacy"
+          onPress={() => navigate('Privacy')}
+        />
+        <ListRow icon="information-outline" title="Version" value={version} />
+      </SectionCard>
+      <IndependenceNotice />
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,14 @@
+const BYTES_PER_KILOBYTE = 1000;
+const BYTES_PER_MEGABYTE = 1_000_000;
+
+export function formatCacheSize(byteCount: number, locale: string): string {
+  if (byteCount === 0) {
+    return 'Empty';
+  }
+  if (byteCount < BYTES_PER_MEGABYTE) {
+    return `${Math.max(1, Math.floor(byteCount / BYTES_PER_KILOBYTE))} KB`;
+  }
+  return `${(byteCount / BYTES_PER_MEGABYTE).toLocaleString(locale, {
+    maximumFractionDigits: 1,
+  })} MB`;
+}
