@@ -14,6 +14,7 @@ import (
 )
 
 func main() {
+	app.ApplyDefaultMemoryLimit()
 	if err := runServer(); err != nil {
 		fmt.Fprintln(os.Stderr, err)
 		os.Exit(1)

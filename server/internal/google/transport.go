@@ -23,7 +23,7 @@ const (
 	initialRetryDelay = 100 * time.Millisecond
 	retryDelayFactor  = 4
 
-	largeBodyBytes = 512 << 10
+	largeBodyBytes = 256 << 10
 )
 
 // NewTransport returns a transport that keeps connections open for many

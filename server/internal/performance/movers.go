@@ -68,7 +68,8 @@ func (s *Service) FindMovers(ctx context.Context, caller domain.Caller, request 
 	}
 	rows, measureChange := periods.current.rows, changeMeasure(measurePositionChange)
 	if metric == MetricClicks {
-		rows = slices.Concat(rows, listLostRows(periods))
+		// Many rows change in clicks, so rows in order save sortMovers most of its work.
+		rows = slices.Concat(periods.current.getSortedRows(), listLostRows(periods))
 		measureChange = newClickMeasure(request.Query.Period, *request.ComparePeriod)
 	}
 	if rows, err = searchRows(ctx, rows, matchKey); err != nil {
@@ -119,6 +120,7 @@ func listLostRows(periods periodRows) []domain.Row {
 			lostRows = append(lostRows, domain.Row{Key: row.Key})
 		}
 	}
+	slices.SortFunc(lostRows, compareByClicks)
 	return lostRows
 }
 

@@ -12,7 +12,7 @@ import (
 
 const (
 	cacheLifetime      = 15 * time.Minute
-	cacheCapacityBytes = 128 << 20
+	cacheCapacityBytes = 96 << 20
 	entryOverheadBytes = 512
 )
 

@@ -19,7 +19,7 @@ type rowSet struct {
 	indexByKey  map[domain.RowKey]int
 	isTruncated bool
 	// getSortedRows sorts by compareByClicks on first use. Comparisons, movers
-	// and quick wins do without it.
+	// by position and quick wins do without it.
 	getSortedRows func() []domain.Row
 }
 
