@@ -120,7 +120,9 @@ test('an inspected page leaves the list of unchecked pages', async ({
     'https://trailnotes.example/gear/sitemap.xml',
   );
   const { pathname } = new URL(
-    truth.pages.findLast(({ isIndexed }) => !isIndexed)!.url,
+    truth.pages.findLast(
+      ({ coverageState }) => coverageState === 'Not found (404)',
+    )!.url,
   );
   await app.signIn(account);
   await openIndexTab(page);
@@ -132,7 +134,8 @@ test('an inspected page leaves the list of unchecked pages', async ({
   await expect(page.getByRole('heading', { name: 'Next step' })).toBeVisible();
   await getButton(page, 'Back').click();
 
-  await expect(page.getByText('No matching pages')).toBeVisible();
+  await expect(page.getByRole('radio', { name: 'Unchecked' })).toBeChecked();
+  await expect(getPathRow(page, pathname)).toBeHidden();
   await page.getByRole('radio', { name: 'Not indexed' }).click();
-  await expect(getPathRow(page, pathname)).toContainText('Checked just now');
+  await expect(getPathRow(page, pathname)).toContainText('Not found (404)');
 });

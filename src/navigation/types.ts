@@ -42,8 +42,8 @@ export type TabStackParamList = {
     /** The default is Web. */
     searchType?: SearchType;
   };
-  /** Shows a stored result for `url` without a request, unless `isForced`. */
-  Inspection: { url: string; isForced?: boolean };
+  /** Inspects `url` unless its stored result is newer than `maxAgeMs`, by default a day. */
+  Inspection: { url: string; maxAgeMs?: number };
   Sitemap: { path: string; childPath?: string };
   SitemapPages: {
     path: string;

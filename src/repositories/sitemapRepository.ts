@@ -15,10 +15,15 @@ import type {
   SitemapCoverage,
   SitemapCoverageRequest,
   SitemapList,
+  SitemapPage,
   SitemapPageList,
   SitemapPagesRequest,
 } from '../types';
-import type { AccountArgs } from './cacheRepository';
+import { type AccountArgs, createCacheKey } from './cacheRepository';
+
+const MAX_ROW_LIMIT = 1000;
+
+type PageFilter = Omit<SitemapPagesRequest, 'cursor'> & AccountArgs;
 
 export const zLoadedSitemapPages = z.object({
   pages: z.array(zSitemapPageList),
@@ -43,6 +48,13 @@ function createCoverageRequest({
   };
 }
 
+function createPagesRequest({
+  accountId,
+  ...body
+}: SitemapPagesRequest & AccountArgs): ApiRequest {
+  return { accountId, method: 'POST', path: '/sitemaps/pages', body };
+}
+
 export const sitemapRepository = baseApi
   .enhanceEndpoints({ addTagTypes: ['Coverage', 'Sitemaps'] })
   .injectEndpoints({
@@ -63,15 +75,11 @@ export const sitemapRepository = baseApi
       }),
       listSitemapPages: build.infiniteQuery<
         SitemapPageList,
-        Omit<SitemapPagesRequest, 'cursor'> & AccountArgs,
+        PageFilter,
         number
       >({
-        query: ({ queryArg: { accountId, ...filter }, pageParam: cursor }) => ({
-          accountId,
-          method: 'POST',
-          path: '/sitemaps/pages',
-          body: { ...filter, cursor } satisfies SitemapPagesRequest,
-        }),
+        query: ({ queryArg, pageParam }) =>
+          createPagesRequest({ ...queryArg, cursor: pageParam }),
         infiniteQueryOptions: {
           initialPageParam: 0,
           getNextPageParam: list => list.nextCursor,
@@ -112,5 +120,35 @@ export function recountSitemaps(
         ),
       ),
     ).finally(() => dispatch(invalidateCoverage(property)));
+  };
+}
+
+/** Resolves to the counts that were last fetched, if any. Sends no request. */
+export function readCachedCoverage(
+  sitemap: SitemapRef,
+): AppThunk<Promise<SitemapCoverage | undefined>> {
+  return async (_dispatch, _getState, { responseCache }) => {
+    const entry = await responseCache.readEntry(
+      createCacheKey(sitemapRepository.endpoints.getCoverage.name, sitemap),
+    );
+    return zSitemapCoverage.safeParse(entry?.data).data;
+  };
+}
+
+export function fetchAllSitemapPages(
+  filter: PageFilter,
+): AppThunk<Promise<SitemapPage[]>> {
+  return async (_dispatch, _getState, { apiClient }) => {
+    const pages: SitemapPage[] = [];
+    let cursor: number | undefined = 0;
+    while (cursor !== undefined) {
+      const list: SitemapPageList = await apiClient.send(
+        createPagesRequest({ ...filter, cursor, rowLimit: MAX_ROW_LIMIT }),
+        zSitemapPageList,
+      );
+      pages.push(...list.pages);
+      cursor = list.nextCursor;
+    }
+    return pages;
   };
 }

@@ -17,7 +17,7 @@ function createInspectionParams(url: string): RootStackParamList['Main'] {
     screen: 'IndexTab',
     params: {
       screen: 'Inspection',
-      params: { url, isForced: true },
+      params: { url, maxAgeMs: 0 },
       initial: false,
     },
   };

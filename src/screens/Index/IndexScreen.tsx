@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { CsvButton } from '../../components/CsvButton';
 import { FreshnessBanner } from '../../components/FreshnessBanner';
 import { PropertyHeader } from '../../components/PropertyHeader';
 import { ResourceView } from '../../components/ResourceView';
@@ -33,10 +34,21 @@ function ProfileIndex(): ReactElement {
 }
 
 function WebsiteIndex(): ReactElement {
-  const { list, sitemaps, inspections, submission, deletion, refreshScreen } =
-    useIndexViewModel();
+  const {
+    list,
+    sitemaps,
+    inspections,
+    submission,
+    deletion,
+    csvSource,
+    refreshScreen,
+  } = useIndexViewModel();
+  const csvButton = <CsvButton source={csvSource} color="onPrimary" />;
   return (
-    <ScreenLayout header={<PropertyHeader />} onRefresh={refreshScreen}>
+    <ScreenLayout
+      header={<PropertyHeader actions={csvButton} />}
+      onRefresh={refreshScreen}
+    >
       <FreshnessBanner resource={list} />
       <InspectForm />
       <ResourceView resource={list} skeleton={<SitemapListSkeleton />}>

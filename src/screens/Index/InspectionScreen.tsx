@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { AppButton } from '../../components/AppButton';
 import { DetailHeader } from '../../components/DetailHeader';
-import { IconButton } from '../../components/IconButton';
 import { ScreenLayout } from '../../components/ScreenLayout';
-import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { useTimeFormatter } from '../../hooks/useTimeFormatter';
 import { FactCard } from './components/FactCard';
+import { InspectionActions } from './components/InspectionActions';
 import { InspectionFailure } from './components/InspectionFailure';
 import { InspectionSkeleton } from './components/InspectionSkeleton';
 import { NextStepCard } from './components/NextStepCard';
@@ -19,23 +18,15 @@ export function InspectionScreen(): ReactElement {
   const { url, inspection, isInspecting, openPaywall, testPageSpeed } =
     useInspectionViewModel();
   const timeFormatter = useTimeFormatter();
-  const openUrl = useOpenUrl();
   const { data } = inspection;
+  const facts = data ? listInspectionFacts(data, timeFormatter) : [];
   const actions = data && (
-    <>
-      <IconButton
-        icon="refresh"
-        label="Inspect again"
-        isDisabled={isInspecting}
-        onPress={inspection.refresh}
-      />
-      <IconButton
-        icon="open-in-new"
-        label="Open the page"
-        size={22}
-        onPress={() => openUrl(url)}
-      />
-    </>
+    <InspectionActions
+      inspection={data}
+      facts={facts}
+      isInspecting={isInspecting}
+      onInspect={inspection.refresh}
+    />
   );
   return (
     <ScreenLayout
@@ -47,7 +38,7 @@ export function InspectionScreen(): ReactElement {
         <>
           <VerdictCard inspection={data} isInspecting={isInspecting} />
           {data.verdict !== 'PASS' && <NextStepCard inspection={data} />}
-          <FactCard facts={listInspectionFacts(data, timeFormatter)} />
+          <FactCard facts={facts} />
           <PageTotals url={url} />
           <AppButton
             variant="tonal"

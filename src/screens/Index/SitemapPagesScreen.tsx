@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { CsvButton } from '../../components/CsvButton';
 import { DetailHeader } from '../../components/DetailHeader';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { SearchField } from '../../components/SearchField';
@@ -47,7 +48,12 @@ export function SitemapPagesScreen(): ReactElement {
   );
   return (
     <ScreenLayout
-      header={<DetailHeader title={viewModel.title} />}
+      header={
+        <DetailHeader
+          title={viewModel.title}
+          actions={<CsvButton source={viewModel.csvSource} />}
+        />
+      }
       toolbar={toolbar}
       isScrollable={false}
     >

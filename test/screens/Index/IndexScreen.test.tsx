@@ -90,7 +90,7 @@ test('Inspect completes a bare path and asks for a new result', async () => {
   await pressButton('Inspect');
 
   expect(openedRoutes).toEqual([
-    { name: 'Inspection', params: { url: PAGE_URL, isForced: true } },
+    { name: 'Inspection', params: { url: PAGE_URL, maxAgeMs: 0 } },
   ]);
 });
 

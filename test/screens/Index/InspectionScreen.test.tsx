@@ -25,6 +25,36 @@ test('a stored result opens without a call, however its URL is spelled', async (
   expect(server.getRequests('POST /inspect')).toHaveLength(1);
 });
 
+test.each([
+  [undefined, 2],
+  [Infinity, 1],
+])(
+  'a two-day-old result opened with maxAgeMs %s gives %i calls in all',
+  async (maxAgeMs, expected) => {
+    const { runtime, server } = await startIndexRuntime();
+    server.setHandler('POST /inspect', () =>
+      createInspection({ checkedAt: '2027-01-07T17:00:00Z' }),
+    );
+    await runtime.store.dispatch(inspectUrl(TEST_PROPERTY, url));
+
+    await renderScreen(runtime, InspectionScreen, { url, maxAgeMs });
+
+    await screen.findByText('Checked 2 days ago');
+    expect(server.getRequests('POST /inspect')).toHaveLength(expected);
+  },
+);
+
+test('a result is shared as text', async () => {
+  const { runtime, sharing } = await startIndexRuntime();
+  await renderScreen(runtime, InspectionScreen, { url });
+
+  await pressButton('Share result');
+
+  expect(sharing.messages[0]?.text).toContain(
+    'This page is indexed\nhttps://example.com/guide\nCoverage: Submitted and indexed',
+  );
+});
+
 test('a failed second inspection keeps the first result on screen', async () => {
   const { runtime, server } = await startIndexRuntime();
   await renderScreen(runtime, InspectionScreen, { url });

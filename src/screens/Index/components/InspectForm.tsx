@@ -26,7 +26,7 @@ export function InspectForm(): ReactElement {
           isLabelHidden
           mode="url"
           icon="link-variant"
-          placeholder="Paste a URL to inspect"
+          placeholder="Paste a URL or path"
           value={text}
           error={error}
           onChangeText={changeText}

@@ -20,14 +20,11 @@ export function PageRow({
 }: PageRowProps): ReactElement {
   const navigation = useAppNavigation();
   const { formatAge } = useTimeFormatter();
-  const details = [
-    isReasonShown && formatCoverageState(coverageState),
-    checkedAt && `Checked ${formatAge(Date.parse(checkedAt))}`,
-  ];
+  const age = checkedAt && `Checked ${formatAge(Date.parse(checkedAt))}`;
   return (
     <ListRow
       title={formatRelativeUrl(url, baseUrl)}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={isReasonShown ? formatCoverageState(coverageState) : age}
       onPress={() => navigation.navigate('Inspection', { url })}
     />
   );

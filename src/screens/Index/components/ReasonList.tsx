@@ -1,12 +1,15 @@
 import type { ReactElement } from 'react';
 import { AppText } from '../../../components/AppText';
 import { ListRow } from '../../../components/ListRow';
-import { SectionCard } from '../../../components/SectionCard';
 import { SectionTitle } from '../../../components/SectionTitle';
 import { useDependencies } from '../../../hooks/useDependencies';
 import { formatInteger } from '../../../services/metricFormat';
 import type { CoverageReason } from '../../../types';
 import { formatCoverageState } from '../services/coverageReasons';
+import { useExpandableList } from '../viewmodel/useExpandableList';
+import { ExpandableCard } from './ExpandableCard';
+
+const INITIAL_REASON_COUNT = 5;
 
 interface ReasonListProps {
   reasons: CoverageReason[];
@@ -18,14 +21,16 @@ export function ReasonList({
   onPress,
 }: ReasonListProps): ReactElement | null {
   const { locale } = useDependencies();
+  const list = useExpandableList(reasons, INITIAL_REASON_COUNT);
   if (reasons.length === 0) {
     return null;
   }
   return (
     <>
       <SectionTitle title="Why pages aren’t indexed" />
-      <SectionCard hasDividers>
-        {reasons.map(({ coverageState, pageCount }) => (
+      <ExpandableCard
+        list={list}
+        renderItem={({ coverageState, pageCount }) => (
           <ListRow
             key={coverageState}
             title={formatCoverageState(coverageState)}
@@ -37,8 +42,8 @@ export function ReasonList({
             }
             onPress={() => onPress(coverageState)}
           />
-        ))}
-      </SectionCard>
+        )}
+      />
     </>
   );
 }

@@ -34,7 +34,9 @@ export function RecentInspections({
         iconTone={tone}
         title={formatUrlInProperty(url, siteUrl)}
         subtitle={`${label} · ${formatAge(Date.parse(checkedAt))}`}
-        onPress={() => navigation.navigate('Inspection', { url })}
+        onPress={() =>
+          navigation.navigate('Inspection', { url, maxAgeMs: Infinity })
+        }
       />
     );
   }

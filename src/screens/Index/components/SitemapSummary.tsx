@@ -32,17 +32,22 @@ export function SitemapSummary({ sitemap }: SitemapSummaryProps): ReactElement {
     useSitemapSummaryViewModel(sitemap);
   return (
     <>
-      <View style={styles.header}>
-        <View style={styles.titles}>
-          <AppText size="item" weight="medium" numberOfLines={2}>
+      <View>
+        <View style={styles.header}>
+          <AppText
+            size="item"
+            weight="medium"
+            numberOfLines={2}
+            style={styles.title}
+          >
             {title}
           </AppText>
-          <AppText size="caption" color="secondary">
-            {subtitle}
-          </AppText>
+          <Badge {...badge} />
+          <AppIcon name="chevron-right" style={styles.chevron} />
         </View>
-        <Badge {...badge} />
-        <AppIcon name="chevron-right" style={styles.chevron} />
+        <AppText size="caption" color="secondary">
+          {subtitle}
+        </AppText>
       </View>
       <CoverageBar counts={counts} isCounting={isCounting} />
       <View style={styles.figures}>

@@ -24,7 +24,6 @@ export function SubmitSitemapSheet({
       <ModalSheet
         isVisible={write.isOpen}
         title="Submit a sitemap"
-        subtitle="An XML or text sitemap, an index or a feed"
         onClose={write.close}
         footer={
           <AppButton
@@ -39,6 +38,7 @@ export function SubmitSitemapSheet({
           label="Sitemap address"
           mode="url"
           placeholder="sitemap.xml"
+          hint="An XML or text sitemap, an index or a feed"
           autoFocus={!isDuplicate && write.notice === undefined}
           value={submission.text}
           error={submission.fieldError}

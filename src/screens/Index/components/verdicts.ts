@@ -23,7 +23,7 @@ export const VERDICTS: Record<InspectionVerdict, VerdictAppearance> = {
   },
   FAIL: {
     label: 'Error',
-    title: 'An error keeps this page out',
+    title: 'This page has an error',
     tone: 'negative',
     icon: 'close-circle',
   },

@@ -1,6 +1,5 @@
 import { millisecondsInSecond } from 'date-fns/constants';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
-import { formatInteger } from '../../../services/metricFormat';
 import { countPagesToCheck } from '../../../services/pageCheck';
 import type { SitemapCoverage } from '../../../types';
 import { formatCount } from './countFormat';
@@ -51,16 +50,22 @@ export function describeCheckOffer(
       note: 'No free inspections left today. Pro checks them all.',
     };
   }
-  const usedCount = Math.min(allowance, pageCount);
+  if (allowance < pageCount) {
+    return {
+      label: `Check ${allowance} of ${pages}`,
+      note: `Uses the ${formatCount(
+        allowance,
+        'free inspection',
+        locale,
+      )} left today.`,
+    };
+  }
   return {
-    label:
-      usedCount < pageCount
-        ? `Check ${formatInteger(usedCount, locale)} of ${pages}`
-        : `Check ${pages}`,
-    note: `Uses ${usedCount} of your ${formatCount(
-      allowance,
+    label: `Check ${pages}`,
+    note: `Uses ${formatCount(
+      pageCount,
       'free inspection',
       locale,
-    )} left today.`,
+    )}; you have ${allowance} left today.`,
   };
 }

@@ -10,7 +10,7 @@ export const createStyles = ({ cardPadding, colors, spacing }: AppTheme) =>
       backgroundColor: colors.surface,
     },
     header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-    titles: { flex: 1, gap: 2 },
+    title: { flex: 1, marginVertical: 2 },
     chevron: { marginHorizontal: -spacing.xs },
     figures: {
       flexDirection: 'row',

@@ -1,3 +1,4 @@
+import { useDebounce } from 'use-debounce';
 import { useCachedResult } from '../../../hooks/useCachedResult';
 import {
   sitemapRepository,
@@ -7,15 +8,21 @@ import {
 import type { SitemapRef } from '../../../services/pageCheck';
 import type { Resource, SitemapCoverage } from '../../../types';
 
-const POLLING_INTERVAL_MS = 1000;
+const INITIAL_INTERVAL_MS = 700;
+/** Keeps a list of slow sitemaps within the server's rate limit. */
+const SLOW_INTERVAL_MS = 5000;
 
 /** Gives a sitemap's counts, and polls while the server is counting. */
 export function useCoverage(sitemap: SitemapRef): Resource<SitemapCoverage> {
   const { currentData, isError } =
     sitemapRepository.endpoints.getCoverage.useQueryState(sitemap);
   const isCounting = currentData?.status === 'pending' && !isError;
+  const [isSlow] = useDebounce(isCounting, SLOW_INTERVAL_MS);
+  const intervalMs = isSlow ? SLOW_INTERVAL_MS : INITIAL_INTERVAL_MS;
   const query = useGetCoverageQuery(sitemap, {
-    pollingInterval: isCounting ? POLLING_INTERVAL_MS : 0,
+    pollingInterval: isCounting ? intervalMs : 0,
+    // A running check changes the counts with every batch.
+    refetchOnMountOrArgChange: true,
   });
   return useCachedResult(query, zSitemapCoverage);
 }

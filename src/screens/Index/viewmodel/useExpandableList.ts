@@ -12,10 +12,12 @@ export function useExpandableList<Item>(
   items: Item[],
   initialCount: number,
 ): ExpandableList<Item> {
-  const [shownCount, setShownCount] = useState(initialCount);
+  const [limit, setLimit] = useState(initialCount);
+  // The button that shows more would take the room of a single hidden item.
+  const shownCount = items.length > limit + 1 ? limit : items.length;
   return {
     shownItems: items.slice(0, shownCount),
-    hiddenCount: Math.max(items.length - shownCount, 0),
-    showMore: () => setShownCount(shownCount + EXPANSION_SIZE),
+    hiddenCount: items.length - shownCount,
+    showMore: () => setLimit(limit + EXPANSION_SIZE),
   };
 }

@@ -65,7 +65,7 @@ export function useInspectFormViewModel(): InspectFormViewModel {
     if (input.error !== undefined) {
       setRefusal(input);
     } else if (isOnline) {
-      navigation.navigate('Inspection', { url: input.url, isForced: true });
+      navigation.navigate('Inspection', { url: input.url, maxAgeMs: 0 });
     }
   }
 

@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { useActivePropertyRef } from '../../../hooks/useActiveProperty';
 import {
@@ -5,6 +6,7 @@ import {
   useRouteParams,
 } from '../../../hooks/useAppNavigation';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { inspectUrl } from '../../../repositories/inspectionRepository';
 import { isSameUrl, parsePageUrl } from '../../../services/pageUrl';
@@ -40,17 +42,23 @@ export function useInspectionViewModel(): InspectionViewModel {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const property = useActivePropertyRef();
-  const params = useRouteParams<'Inspection'>();
-  const url = parsePageUrl(params.url)?.href ?? params.url;
+  const currentTime = useCurrentTime();
+  const { url: urlText, maxAgeMs = millisecondsInDay } =
+    useRouteParams<'Inspection'>();
+  const url = parsePageUrl(urlText)?.href ?? urlText;
   const inspections = useRecentInspections();
   const stored = useMemo(
     () => inspections.find(inspection => isSameUrl(inspection.url, url)),
     [inspections, url],
   );
+  const fetchedAt = stored && Date.parse(stored.checkedAt);
+  // The server's clock may be ahead of the phone's.
+  const isFresh =
+    fetchedAt !== undefined && Math.abs(currentTime - fetchedAt) < maxAgeMs;
   const refusalCode = useRefusalCode(url);
   const request = useAsyncAction(() => dispatch(inspectUrl(property, url)));
   // A refused inspection stays due, so it runs after a purchase or once online.
-  const [isDue, setIsDue] = useState(params.isForced ?? stored === undefined);
+  const [isDue, setIsDue] = useState(!isFresh);
 
   function openPaywall(): void {
     navigation.navigate('Paywall');
@@ -81,7 +89,7 @@ export function useInspectionViewModel(): InspectionViewModel {
     url,
     inspection: {
       data: stored,
-      fetchedAt: stored && Date.parse(stored.checkedAt),
+      fetchedAt,
       failure,
       isLoading: stored === undefined && failure === undefined,
       refresh: async () => attemptInspection(),

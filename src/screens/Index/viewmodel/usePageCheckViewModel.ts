@@ -59,7 +59,7 @@ export function usePageCheckViewModel(
       return 'Paused · you’re offline';
     }
     if (check?.pause) {
-      return isPro ? 'Paused · continues by itself' : 'Paused';
+      return isPro ? 'Resumes automatically' : 'Paused';
     }
     return describeTimeLeft(
       isPro
