@@ -379,6 +379,40 @@ paths:
               schema: { $ref: '#/components/schemas/Inspection' }
         default: { $ref: '#/components/responses/Failure' }
 
+  /speed:
+    post:
+      operationId: startSpeedRun
+      summary: Queues a page speed run.
+      description: |
+        While the account has a running run of that URL and strategy, the reply
+        is that run. More than 60 runs of an account in an hour give `rate_limited`.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/SpeedRunRequest' }
+      responses:
+        '202':
+          description: The running run. A `speedRun` live message follows its end.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/SpeedRun' }
+        default: { $ref: '#/components/responses/Failure' }
+
+  /speed/{id}:
+    get:
+      operationId: getSpeedRun
+      summary: Returns one of the account's runs. A run is kept for 7 days.
+      parameters:
+        - { name: id, in: path, required: true, schema: { type: string } }
+      responses:
+        '200':
+          description: The run.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/SpeedRun' }
+        default: { $ref: '#/components/responses/Failure' }
+
   /alerts/settings:
     put:
       operationId: saveAlertSettings
@@ -1294,6 +1328,115 @@ components:
           description: This inspection in Search Console, to request indexing.
         checkedAt: { type: string, format: date-time }
 
+    SpeedRunRequest:
+      type: object
+      required: [url, strategy]
+      properties:
+        url:
+          type: string
+          description: An absolute http or https URL with a public host.
+          x-oapi-codegen-extra-tags: { validate: 'required,max=2048' }
+        strategy: { $ref: '#/components/schemas/SpeedStrategy' }
+
+    SpeedStrategy:
+      type: string
+      enum: [mobile, desktop]
+      x-oapi-codegen-extra-tags: { validate: enum }
+
+    SpeedStatus:
+      type: string
+      enum: [running, done, failed]
+
+    SpeedRun:
+      type: object
+      description: A `done` run has the score, the five lab metrics and `fixes`.
+      required: [id, url, strategy, status, ranAt]
+      properties:
+        id: { type: string }
+        url: { type: string, description: The normalized URL. }
+        strategy: { $ref: '#/components/schemas/SpeedStrategy' }
+        status: { $ref: '#/components/schemas/SpeedStatus' }
+        ranAt: { type: string, format: date-time }
+        failureReason: { $ref: '#/components/schemas/SpeedFailureReason' }
+        finalUrl: { type: string, description: The URL after redirects. }
+        score: { type: integer, description: From 0 to 100. }
+        lcpMs: { type: integer }
+        cls: { type: number, format: double }
+        tbtMs: { type: integer }
+        fcpMs: { type: integer }
+        speedIndexMs: { type: integer }
+        fieldData: { $ref: '#/components/schemas/SpeedFieldData' }
+        fixes:
+          type: array
+          description: At most five, the largest saving first.
+          items: { $ref: '#/components/schemas/SpeedFix' }
+
+    SpeedFailureReason:
+      type: string
+      description: |
+        - `page_unreachable`: Google could not load the page.
+        - `page_error`: the page answered with an error status.
+        - `page_blank`: the page painted no content.
+        - `page_hung`: the page stopped responding.
+        - `not_html`: the URL is not an HTML page.
+        - `no_score`: the page loaded, but a lab metric is missing.
+        - `timeout`: Google did not answer the last attempt in 120 seconds.
+        - `quota_exceeded`: the quota of the server's API key is used up.
+        - `not_configured`: the server's API key is missing or refused.
+        - `google_unavailable`: Google failed or sent an incomplete reply.
+      enum:
+        - page_unreachable
+        - page_error
+        - page_blank
+        - page_hung
+        - not_html
+        - no_score
+        - timeout
+        - quota_exceeded
+        - not_configured
+        - google_unavailable
+
+    SpeedFieldData:
+      type: object
+      description: What Chrome measured for real users in the last 28 days.
+      required: [isSiteWide, vitals]
+      properties:
+        isSiteWide:
+          type: boolean
+          description: The figures are the origin's, because the page has too few visits.
+        vitals:
+          type: array
+          items: { $ref: '#/components/schemas/SpeedVital' }
+
+    SpeedVital:
+      type: object
+      description: The shares are fractions of all visits.
+      required: [metric, value, goodShare, poorShare]
+      properties:
+        metric: { $ref: '#/components/schemas/VitalMetric' }
+        value:
+          type: number
+          format: double
+          description: The 75th percentile.
+        goodShare: { type: number, format: double }
+        poorShare: { type: number, format: double }
+
+    VitalMetric:
+      type: string
+      enum: [lcpMs, inpMs, cls, fcpMs, ttfbMs]
+
+    SpeedFix:
+      type: object
+      description: Has Google's English text, and its estimates of the savings.
+      required: [title, description, savedMs, savedBytes, savedCls]
+      properties:
+        title: { type: string }
+        description: { type: string }
+        guideUrl: { type: string }
+        savedMs: { type: integer }
+        savedBytes: { type: integer }
+        savedCls: { type: number, format: double }
+
     AlertType:
       type: string
       description: |
@@ -1519,6 +1662,9 @@ components:
         accountId:
           type: string
           description: Set for `checkRequested`.
+        speedRunId:
+          type: string
+          description: Set for `speedRun`.
 
     LiveMessageType:
       type: string
@@ -1527,4 +1673,5 @@ components:
           been lost. An `alert` follows if events wait.
         - `alert`: show `events`, then call `POST /alerts/acknowledgements`.
         - `checkRequested`: call `POST /alerts/check` for `accountId`.
-      enum: [ready, alert, checkRequested]
+        - `speedRun`: a run of a linked account has ended; call `GET /speed/{id}`.
+      enum: [ready, alert, checkRequested, speedRun]

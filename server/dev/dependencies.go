@@ -28,6 +28,7 @@ func buildConfig(variables environment) config.Config {
 		PublicURL:          fmt.Sprintf("http://localhost:%d", variables.Port),
 		GoogleClientID:     "rankline-dev",
 		GoogleClientSecret: "rankline-dev-secret",
+		PageSpeedAPIKey:    "rankline-dev-key",
 		MailFrom:           "alerts@rankline.example",
 	}
 }

@@ -13,6 +13,7 @@ import (
 	"rankline/server/internal/postgres"
 	"rankline/server/internal/sitemap"
 	"rankline/server/internal/sitemap/sitemapfile"
+	"rankline/server/internal/speed"
 )
 
 // wireFeatures builds each feature's service, registers its jobs and sets
@@ -54,6 +55,15 @@ func (s *Server) wireFeatures(ctx context.Context, settings config.Config, depen
 	handlers.Sitemaps = &sitemap.Service{Google: googleClient, Reports: reportReader, Coverage: sitemapStore, Evidence: sitemapStore, Logger: s.logger, Now: time.Now}
 	sitemapCounter := &sitemap.Counter{Downloader: sitemapfile.NewDownloader(dependencies.SiteTransport), Store: sitemapStore, Now: time.Now}
 	if err := jobRunner.RegisterSitemapCount(sitemapCounter); err != nil {
+		return err
+	}
+
+	pageSpeed, err := googleClient.NewPageSpeed(ctx, settings.PageSpeedAPIKey)
+	if err != nil {
+		return err
+	}
+	handlers.Speed = &speed.Service{Store: postgres.NewSpeedStore(s.database, jobRunner), Measurer: pageSpeed, Logger: s.logger}
+	if err := jobRunner.RegisterSpeedRuns(handlers.Speed); err != nil {
 		return err
 	}
 

@@ -20,6 +20,7 @@ type Config struct {
 
 	GoogleClientID     string `env:"GOOGLE_CLIENT_ID" validate:"required"`
 	GoogleClientSecret string `env:"GOOGLE_CLIENT_SECRET" validate:"required"`
+	PageSpeedAPIKey    string `env:"PAGESPEED_API_KEY"`
 
 	AppRedirectURL          string   `env:"APP_REDIRECT_URL" validate:"omitempty,url"`
 	AppleTeamID             string   `env:"APPLE_TEAM_ID" validate:"omitempty,len=10"`

@@ -6,6 +6,7 @@ import (
 	"rankline/server/internal/live"
 	"rankline/server/internal/performance"
 	"rankline/server/internal/sitemap"
+	"rankline/server/internal/speed"
 )
 
 // Handlers implements api.StrictServerInterface on the features' services.
@@ -19,6 +20,7 @@ type Handlers struct {
 	Grants     GrantRevoker
 	Properties PropertyLister
 	Sitemaps   *sitemap.Service
+	Speed      *speed.Service
 
 	Performance  *performance.Service
 	ReportReader *performance.Reader

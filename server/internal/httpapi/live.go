@@ -97,7 +97,7 @@ func (h *Handlers) sendUpdate(ctx context.Context, socket *websocket.Conn, updat
 	if update.Type == live.UpdateAlert {
 		return h.sendUnacknowledgedEvents(ctx, socket, update.DeviceID)
 	}
-	message := api.LiveMessage{Type: api.LiveMessageType(update.Type), AccountID: omitZero(update.AccountID)}
+	message := api.LiveMessage{Type: api.LiveMessageType(update.Type), AccountID: omitZero(update.AccountID), SpeedRunID: omitZero(update.SpeedRunID)}
 	if err := sendLiveMessage(socket, message); err != nil || update.Type != live.UpdateReady {
 		return err
 	}

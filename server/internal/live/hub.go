@@ -16,14 +16,16 @@ const (
 	UpdateReady          UpdateType = "ready"
 	UpdateAlert          UpdateType = "alert"
 	UpdateCheckRequested UpdateType = "checkRequested"
+	UpdateSpeedRun       UpdateType = "speedRun"
 )
 
 // Update tells a device that something changed. It carries only ids, because
 // PostgreSQL limits a notification to 8,000 bytes.
 type Update struct {
-	Type      UpdateType `json:"type"`
-	DeviceID  int64      `json:"deviceId"`
-	AccountID string     `json:"accountId,omitempty"`
+	Type       UpdateType `json:"type"`
+	DeviceID   int64      `json:"deviceId"`
+	AccountID  string     `json:"accountId,omitempty"`
+	SpeedRunID string     `json:"speedRunId,omitempty"`
 }
 
 // Hub holds this server's connections. The zero value is ready for use.

@@ -112,6 +112,7 @@ func (s *Server) buildDefaults() (config.Config, app.Dependencies) {
 		PublicURL:          s.URL,
 		GoogleClientID:     googletest.ClientID,
 		GoogleClientSecret: googletest.ClientSecret,
+		PageSpeedAPIKey:    googletest.PageSpeedAPIKey,
 	}
 	dependencies := app.NewDependencies(settings)
 	dependencies.Logger = logging.NewLogger(logFile, slog.LevelInfo)

@@ -72,6 +72,11 @@ func (u URL) Hash() int64 {
 	return int64(binary.BigEndian.Uint64(digest[:]))
 }
 
+// GetHostname returns the ASCII host without its port. An IPv6 address keeps its brackets.
+func (u URL) GetHostname() string {
+	return u.hostname
+}
+
 // GetSearchText returns the form of the URL in which ToSearchText's result is found.
 func (u URL) GetSearchText() string {
 	return strings.ToLower(u.Key)
