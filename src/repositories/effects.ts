@@ -6,6 +6,7 @@ import { appOpened, connectionRestored } from '../store/deviceSlice';
 import { registerAccountEffects } from './accountRepository';
 import { registerCacheEffects } from './cacheRepository';
 import { registerPageCheckEffects } from './pageCheckRepository';
+import { registerPropertyEffects } from './propertyRepository';
 
 /** Fetches the queries of mounted screens again when new data may be available. */
 function registerRefetchEffects(startListening: StartListening): void {
@@ -21,5 +22,6 @@ export function registerEffects(startListening: StartListening): void {
   registerAccountEffects(startListening);
   registerCacheEffects(startListening);
   registerPageCheckEffects(startListening);
+  registerPropertyEffects(startListening);
   registerRefetchEffects(startListening);
 }

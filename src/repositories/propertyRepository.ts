@@ -1,6 +1,8 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import { baseApi } from '../api/baseApi';
 import { zPropertyList } from '../api/generated/zod.gen';
-import type { AppThunk } from '../store/appStore';
+import type { AppThunk, StartListening } from '../store/appStore';
+import { appOpened } from '../store/deviceSlice';
 import { propertiesFetched } from '../store/propertiesSlice';
 import type { AccountArgs } from './cacheRepository';
 import { runQueryThunk } from './queryThunk';
@@ -33,3 +35,20 @@ export const propertyRepository = baseApi.injectEndpoints({
 });
 
 export const { useRefreshPropertiesQuery } = propertyRepository;
+
+/** Keeps permission levels current for a user who never opens the property list. */
+export function registerPropertyEffects(startListening: StartListening): void {
+  startListening({
+    actionCreator: appOpened,
+    async effect(_action, { dispatch, getState }) {
+      const { properties, device } = getState();
+      const staleLists = Object.entries(properties).filter(
+        ([, { fetchedAt }]) =>
+          device.currentTime - fetchedAt >= millisecondsInHour,
+      );
+      await Promise.allSettled(
+        staleLists.map(([accountId]) => dispatch(fetchProperties(accountId))),
+      );
+    },
+  });
+}
