@@ -33,6 +33,7 @@ test('accounts', async ({ app, account, createAccount, page, capture }) => {
 
   await account.revokeTokens();
   await app.reopen();
+  await page.getByRole('tab', { name: 'Index' }).click();
   await openSettings(page);
   await expect(
     page.getByRole('button', { name: /blogger.*Reconnect/ }),

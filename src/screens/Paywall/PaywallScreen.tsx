@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { AppButton } from '../../components/AppButton';
 import { AppLogo } from '../../components/AppLogo';
 import { AppText } from '../../components/AppText';
@@ -15,6 +15,9 @@ import { PlanList } from './components/PlanList';
 import { PurchaseFooter } from './components/PurchaseFooter';
 import { createStyles } from './styles/PaywallScreen.styles';
 import { usePaywallViewModel } from './viewmodel/usePaywallViewModel';
+
+/** Below this height the benefits would push the plans out of view. */
+const MIN_HEIGHT_FOR_BENEFITS_FIRST = 780;
 
 const BENEFITS: Benefit[] = [
   {
@@ -41,6 +44,8 @@ const BENEFITS: Benefit[] = [
 
 export function PaywallScreen(): ReactElement {
   const styles = useThemedStyles(createStyles);
+  const isShortScreen =
+    useWindowDimensions().height < MIN_HEIGHT_FOR_BENEFITS_FIRST;
   const viewModel = usePaywallViewModel();
   const {
     proSummary,
@@ -103,19 +108,18 @@ export function PaywallScreen(): ReactElement {
           ? 'You have\nRankline Pro'
           : 'See everything\nwith Rankline Pro'}
       </AppText>
-      <BenefitList benefits={BENEFITS} />
-      <View style={styles.choice}>
-        {proSummary ? (
-          <SectionCard hasDividers tint="accent">
-            <ListRow
-              leading={<AppLogo />}
-              title={proSummary}
-              subtitle="Your app store manages this purchase."
-            />
-          </SectionCard>
-        ) : (
-          <PlanList viewModel={viewModel} />
-        )}
+      {proSummary && (
+        <SectionCard hasDividers tint="accent">
+          <ListRow
+            leading={<AppLogo />}
+            title={proSummary}
+            subtitle="Your app store manages this purchase."
+          />
+        </SectionCard>
+      )}
+      <View style={[styles.content, isShortScreen && styles.plansFirst]}>
+        <BenefitList benefits={BENEFITS} />
+        {!proSummary && <PlanList viewModel={viewModel} />}
       </View>
     </ScreenLayout>
   );

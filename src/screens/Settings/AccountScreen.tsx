@@ -44,7 +44,7 @@ export function AccountScreen(): ReactElement | null {
         <ListRow
           icon="pencil-outline"
           title="Change sitemaps"
-          subtitle="Only when you submit or delete one"
+          subtitle="To submit or delete one"
           trailing={
             hasWriteAccess(account.scopes) ? (
               ALLOWED_BADGE

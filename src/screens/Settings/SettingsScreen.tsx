@@ -31,7 +31,7 @@ export function SettingsScreen(): ReactElement {
           <ListRow
             leading={<AppLogo />}
             title="Free plan"
-            subtitle="Pro adds every query and alerts"
+            subtitle="See more with Pro"
             action={
               <AppButton
                 isCompact

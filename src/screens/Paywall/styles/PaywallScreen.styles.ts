@@ -4,7 +4,8 @@ import type { AppTheme } from '../../../theme';
 export const createStyles = ({ spacing }: AppTheme) =>
   StyleSheet.create({
     heading: { marginBottom: spacing.xs },
-    choice: { marginTop: 'auto', paddingTop: spacing.xs },
+    content: { flexGrow: 1, justifyContent: 'space-between', gap: spacing.lg },
+    plansFirst: { flexGrow: 0, flexDirection: 'column-reverse' },
     plans: { gap: spacing.sm },
     renewalTerms: { marginTop: spacing.md, textAlign: 'center' },
     links: {

@@ -10,7 +10,7 @@ export const createStyles = ({ colors, radii, spacing, tones }: AppTheme) =>
       alignItems: 'center',
       gap: spacing.md,
       minHeight: PLAN_CARD_HEIGHT,
-      paddingHorizontal: spacing.lg,
+      paddingHorizontal: spacing.md,
       paddingVertical: spacing.sm,
       borderWidth: 1,
       borderColor: colors.border,
