@@ -1,7 +1,9 @@
 import { createApiClient } from './api/apiClient';
 import type { AccountRegistry } from './api/tokenSource';
 import type { AppDependencies } from './platform/AppDependencies';
+import { runBackgroundTask } from './repositories/backgroundRepository';
 import { registerEffects } from './repositories/effects';
+import { liveMessageReceived } from './repositories/liveRepository';
 import { createCredentialStorage } from './storage/credentialStorage';
 import {
   createRecordStorage,
@@ -56,7 +58,7 @@ function createStoreWithContext(
 }
 
 function subscribeToPlatform(
-  { network, billing }: AppDependencies,
+  { network, billing, pushGateway }: AppDependencies,
   store: AppStore,
 ): void {
   network.subscribe(isOnline => {
@@ -66,6 +68,16 @@ function subscribeToPlatform(
   });
   billing.onEntitlementChange(entitlement =>
     store.dispatch(entitlementChanged(entitlement)),
+  );
+  pushGateway.onMessage(message =>
+    store.dispatch(liveMessageReceived(message)),
+  );
+}
+
+/** The system may start the process for one of these, before the state has loaded. */
+function registerSystemHandlers({ dependencies, runTask }: AppRuntime): void {
+  dependencies.backgroundTask.registerHandler(() =>
+    runTask(runBackgroundTask()),
   );
 }
 
@@ -79,7 +91,7 @@ export function createAppRuntime(dependencies: AppDependencies): AppRuntime {
     subscribeToPlatform(dependencies, store),
   );
 
-  return {
+  const runtime: AppRuntime = {
     dependencies,
     store,
     async runTask(task) {
@@ -88,4 +100,6 @@ export function createAppRuntime(dependencies: AppDependencies): AppRuntime {
       return store.dispatch(task).finally(saveState);
     },
   };
+  registerSystemHandlers(runtime);
+  return runtime;
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { AppRegistry } from 'react-native';
 import { App } from '../App';
-import { createAppRuntime } from './appRuntime';
+import { type AppRuntime, createAppRuntime } from './appRuntime';
 import type { AppDependencies } from './platform/AppDependencies';
 
 /** The name that MainActivity.kt and AppDelegate.swift request. */
@@ -9,9 +9,9 @@ const ROOT_COMPONENT_NAME = 'Rankline';
 
 /**
  * Both phone entries call this when the bundle loads, also when the system
- * starts the app without a screen. Handlers for a closed app belong here.
+ * starts the app without a screen.
  */
-export function registerPhoneApp(dependencies: AppDependencies): void {
+export function registerPhoneApp(dependencies: AppDependencies): AppRuntime {
   const runtime = createAppRuntime(dependencies);
 
   function Root(): ReactElement {
@@ -19,4 +19,5 @@ export function registerPhoneApp(dependencies: AppDependencies): void {
   }
 
   AppRegistry.registerComponent(ROOT_COMPONENT_NAME, () => Root);
+  return runtime;
 }

@@ -1,7 +1,15 @@
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import type { Billing } from './Billing';
-import type { Clock, Haptics, NetworkStatus, SplashScreen } from './device';
+import type {
+  BackgroundTask,
+  Clock,
+  Haptics,
+  NetworkStatus,
+  SplashScreen,
+} from './device';
 import type { HomeWidget } from './HomeWidget';
+import type { Notifications } from './Notifications';
+import type { PushGateway } from './PushGateway';
 import type { Sharing } from './Sharing';
 import type { KeyValueStorage, SecureStorage } from './storage';
 import type { SystemBrowser } from './SystemBrowser';
@@ -23,6 +31,9 @@ export interface AppDependencies {
   browser: SystemBrowser;
   network: NetworkStatus;
   billing: Billing;
+  pushGateway: PushGateway;
+  notifications: Notifications;
+  backgroundTask: BackgroundTask;
   haptics: Haptics;
   sharing: Sharing;
   splashScreen: SplashScreen;

@@ -3,6 +3,8 @@ import type { Unsubscribe } from '../types';
 export interface Clock {
   /** Returns the current time in epoch milliseconds. */
   getTime(): number;
+  /** Returns the IANA name of the phone's current time zone. */
+  getTimeZone(): string;
 }
 
 export interface NetworkStatus {
@@ -16,4 +18,12 @@ export interface Haptics {
 
 export interface SplashScreen {
   hide(): void;
+}
+
+export interface BackgroundTask {
+  /**
+   * Has the system run `handler` about every six hours, also while the app is
+   * closed. Must be called as the bundle loads.
+   */
+  registerHandler(handler: () => Promise<void>): void;
 }

@@ -5,6 +5,7 @@ import type { StartListening } from '../store/appStore';
 import { appOpened, connectionRestored } from '../store/deviceSlice';
 import { registerAccountEffects } from './accountRepository';
 import { registerCacheEffects } from './cacheRepository';
+import { registerLiveEffects } from './liveRepository';
 import { registerPageCheckEffects } from './pageCheckRepository';
 import { registerPropertyEffects } from './propertyRepository';
 
@@ -21,6 +22,7 @@ function registerRefetchEffects(startListening: StartListening): void {
 export function registerEffects(startListening: StartListening): void {
   registerAccountEffects(startListening);
   registerCacheEffects(startListening);
+  registerLiveEffects(startListening);
   registerPageCheckEffects(startListening);
   registerPropertyEffects(startListening);
   registerRefetchEffects(startListening);

@@ -13,6 +13,7 @@ export function createFakeClock(startTime = '2027-01-09T17:00:00Z'): FakeClock {
   let time = Date.parse(startTime);
   return {
     getTime: () => time,
+    getTimeZone: () => 'America/New_York',
     advance(milliseconds) {
       time += milliseconds;
     },

@@ -1,8 +1,11 @@
+import { createFakePushGateway } from '../../dev/fakePushGateway';
 import type { AppDependencies } from '../../src/platform/AppDependencies';
 import type { SystemBrowser } from '../../src/platform/SystemBrowser';
+import { createFakeBackgroundTask } from '../fakes/fakeBackgroundTask';
 import { createFakeBilling } from '../fakes/fakeBilling';
 import { createFakeClock, createFakeNetwork } from '../fakes/fakeDevice';
 import { createFakeHomeWidget } from '../fakes/fakeHomeWidget';
+import { createFakeNotifications } from '../fakes/fakeNotifications';
 import { createFakeServer } from '../fakes/fakeServer';
 import { createFakeSharing } from '../fakes/fakeSharing';
 import {
@@ -32,6 +35,9 @@ export function createTestDependencies() {
     browser,
     network,
     billing: createFakeBilling(clock),
+    pushGateway: createFakePushGateway(),
+    notifications: createFakeNotifications(),
+    backgroundTask: createFakeBackgroundTask(),
     haptics: { playSelectionTick: jest.fn() },
     sharing: createFakeSharing(),
     splashScreen: { hide: jest.fn() },

@@ -146,3 +146,69 @@ textarea {
   text-overflow: ellipsis;
   white-space: nowrap;
 }
+
+.notifications {
+  position: fixed;
+  z-index: 99999;
+  inset: 48px 8px auto;
+  display: grid;
+  gap: 8px;
+  color-scheme: light dark;
+}
+.notifications article {
+  display: flex;
+  align-items: start;
+  border-radius: 22px;
+  background: light-dark(#f4f4f6, #2c2c31);
+  box-shadow: 0 8px 28px rgb(0 0 0 / 28%);
+}
+.notifications button {
+  border: 0;
+  background: none;
+  color: light-dark(#111827, #f3f4f6);
+  cursor: pointer;
+}
+.notifications .content {
+  flex: 1;
+  display: grid;
+  grid-template-columns: 38px 1fr;
+  gap: 1px 10px;
+  padding: 13px 0 13px 13px;
+  font: 14px/18px Inter-Regular;
+  text-align: left;
+  white-space: pre-line;
+  overflow-wrap: anywhere;
+}
+.notifications img {
+  grid-row: span 2;
+  align-self: center;
+  width: 38px;
+  border-radius: 9px;
+}
+.notifications strong {
+  font: 14px/18px Inter-SemiBold;
+}
+.notifications .clear {
+  width: 36px;
+  height: 44px;
+  font: 18px Inter-Regular;
+}
+
+.sheet:has(.permission-prompt) {
+  height: fit-content;
+}
+.permission-prompt {
+  display: grid;
+  gap: 12px;
+  padding: 20px 16px 40px;
+  text-align: center;
+}
+.permission-prompt button {
+  height: 48px;
+  border: 0;
+  border-radius: 12px;
+  background: #eef2ff;
+  color: #4f46e5;
+  font: 16px Inter-SemiBold;
+  cursor: pointer;
+}

@@ -1,4 +1,7 @@
 import type { AppDependencies } from '../AppDependencies';
+import { systemClock } from '../systemClock';
+import { createWebSocketGateway } from '../webSocketGateway';
+import { backgroundTask } from './backgroundTask';
 import { openDatabases } from './databases';
 import { haptics } from './haptics';
 import { createHomeWidget } from './homeWidget';
@@ -6,6 +9,7 @@ import { createKeychainStorage } from './keychainStorage';
 import { NativeGradientFill } from './NativeGradientFill';
 import { NativeStaticPage } from './NativeStaticPage';
 import { createNetworkStatus } from './networkStatus';
+import { notifications } from './notifications';
 import { sharing } from './sharing';
 import { splashScreen } from './splashScreen';
 import { createSystemBrowser, type ServerAddresses } from './systemBrowser';
@@ -18,7 +22,7 @@ export function createNativeDependencies(
   return {
     apiBaseUrl: addresses.apiBaseUrl,
     fetch: (url, options) => fetch(url, options),
-    clock: { getTime: () => Date.now() },
+    clock: systemClock,
     locale: new Intl.DateTimeFormat().resolvedOptions().locale,
     secureStorage: createKeychainStorage(installStorage),
     userStorage,
@@ -26,6 +30,9 @@ export function createNativeDependencies(
     browser: createSystemBrowser(addresses),
     network: createNetworkStatus(),
     billing: unavailableBilling,
+    pushGateway: createWebSocketGateway(addresses.apiBaseUrl),
+    notifications,
+    backgroundTask,
     haptics,
     sharing,
     splashScreen,

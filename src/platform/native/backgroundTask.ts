@@ -1,0 +1,35 @@
+import { minutesInHour } from 'date-fns/constants';
+import BackgroundFetch from 'react-native-background-fetch';
+import type { BackgroundTask } from '../device';
+
+const INTERVAL_MINUTES = 6 * minutesInHour;
+
+function finishTask(taskId: string): void {
+  BackgroundFetch.finish(taskId);
+}
+
+export const backgroundTask: BackgroundTask = {
+  registerHandler(handler) {
+    function runTask(taskId: string): Promise<void> {
+      return handler().finally(() => finishTask(taskId));
+    }
+
+    // Android starts this task while the app is closed.
+    BackgroundFetch.registerHeadlessTask(async ({ taskId, timeout }) =>
+      timeout ? finishTask(taskId) : runTask(taskId),
+    );
+    BackgroundFetch.configure(
+      {
+        minimumFetchInterval: INTERVAL_MINUTES,
+        requiredNetworkType: BackgroundFetch.NETWORK_TYPE_ANY,
+        enableHeadless: true,
+        startOnBoot: true,
+        stopOnTerminate: false,
+      },
+      runTask,
+      finishTask,
+    ).catch(() => {
+      // iOS rejects while the user has Background App Refresh turned off.
+    });
+  },
+};

@@ -1,0 +1,11 @@
+import type { AppThunk } from '../store/appStore';
+
+/** The steps run in parallel, because iOS allows the task 30 seconds. */
+const BACKGROUND_STEPS: (() => AppThunk<Promise<unknown>>)[] = [];
+
+/** The work of the system's background task. Never rejects. */
+export function runBackgroundTask(): AppThunk {
+  return async dispatch => {
+    await Promise.allSettled(BACKGROUND_STEPS.map(step => dispatch(step())));
+  };
+}
