@@ -543,6 +543,75 @@ paths:
         '404': { $ref: '#/components/responses/HtmlPage' }
         default: { $ref: '#/components/responses/Failure' }
 
+  /report-links:
+    get:
+      operationId: listReportLinks
+      summary: Lists the account's active report links, newest first.
+      responses:
+        '200':
+          description: The links.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ReportLinkList' }
+        default: { $ref: '#/components/responses/Failure' }
+    post:
+      operationId: createReportLink
+      summary: Publishes a report image at an unguessable address for 7 days.
+      description: An account can have 50 active links.
+      x-timeout-seconds: 60
+      # The image's limit, and 64 KiB for the rest of the form.
+      x-max-body-bytes: 5308416
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema: { $ref: '#/components/schemas/ReportUpload' }
+      responses:
+        '201':
+          description: The new link.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ReportLink' }
+        default: { $ref: '#/components/responses/Failure' }
+
+  /report-links/{id}:
+    delete:
+      operationId: revokeReportLink
+      summary: Deletes the account's link and its image.
+      parameters:
+        - { name: id, in: path, required: true, schema: { type: string } }
+      responses:
+        '204':
+          description: The account no longer has this link.
+        default: { $ref: '#/components/responses/Failure' }
+
+  /reports/{id}:
+    get:
+      operationId: getReportPage
+      summary: Shows a report to anyone who has its link.
+      security: []
+      parameters:
+        - { name: id, in: path, required: true, schema: { type: string } }
+      responses:
+        '200': { $ref: '#/components/responses/HtmlPage' }
+        '404': { $ref: '#/components/responses/HtmlPage' }
+        default: { $ref: '#/components/responses/Failure' }
+
+  /reports/{id}/report.png:
+    get:
+      operationId: getReportImage
+      summary: Returns the image of a report.
+      security: []
+      parameters:
+        - { name: id, in: path, required: true, schema: { type: string } }
+      responses:
+        '200':
+          description: The image, as it was uploaded.
+          content:
+            image/png:
+              schema: { type: string, format: binary }
+        default: { $ref: '#/components/responses/Failure' }
+
   /live:
     get:
       operationId: openLiveConnection
@@ -622,6 +691,7 @@ components:
         - `payload_too_large` (413): the body exceeds the route's limit.
         - `quota_exceeded` (429): Google's quota is used up.
         - `inspection_limit_reached` (429): the property's daily inspections are used up.
+        - `report_link_limit_reached` (429): the account has its maximum of active report links.
         - `rate_limited` (429): this server's rate or load limit was reached.
         - `internal` (500): an unexpected fault, which the server has logged.
         - `google_unavailable` (502): Google failed, timed out or sent an incomplete reply.
@@ -642,6 +712,7 @@ components:
         - payload_too_large
         - quota_exceeded
         - inspection_limit_reached
+        - report_link_limit_reached
         - rate_limited
         - internal
         - google_unavailable
@@ -1643,6 +1714,35 @@ components:
           maxItems: 500
           items: { type: string }
           x-oapi-codegen-extra-tags: { validate: 'required,max=500' }
+
+    ReportUpload:
+      type: object
+      required: [propertyName, periodLabel, image]
+      properties:
+        propertyName: { type: string, description: At most 2048 bytes. }
+        periodLabel: { type: string, description: At most 2048 bytes. }
+        image:
+          type: string
+          format: binary
+          description: A PNG file of at most 5 MiB.
+
+    ReportLink:
+      type: object
+      required: [id, url, propertyName, periodLabel, expiresAt]
+      properties:
+        id: { type: string }
+        url: { type: string }
+        propertyName: { type: string }
+        periodLabel: { type: string }
+        expiresAt: { type: string, format: date-time }
+
+    ReportLinkList:
+      type: object
+      required: [links]
+      properties:
+        links:
+          type: array
+          items: { $ref: '#/components/schemas/ReportLink' }
 
     LiveAuthentication:
       type: object

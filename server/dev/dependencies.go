@@ -8,6 +8,7 @@ import (
 	"net/url"
 	"os"
 	"path/filepath"
+	"strconv"
 	"strings"
 
 	"rankline/server/internal/app"
@@ -30,6 +31,8 @@ func buildConfig(variables environment) config.Config {
 		GoogleClientSecret: "rankline-dev-secret",
 		PageSpeedAPIKey:    "rankline-dev-key",
 		MailFrom:           "alerts@rankline.example",
+		// A server deletes the images that its own database does not list.
+		UploadDirectory: filepath.Join(os.TempDir(), "rankline-uploads", strconv.Itoa(variables.Port)),
 	}
 }
 

@@ -36,6 +36,8 @@ const FAILURE_TEXTS: Record<FailureCode, string> = {
   rate_limited: 'Too many requests at once. Try again in a minute.',
   reconnect_required:
     'Your Google sign-in has expired. Reconnect to get new data.',
+  report_link_limit_reached:
+    'This account has too many active links. Revoke one to share another.',
   scope_required: 'Google needs your permission for this first.',
   sign_in_failed: 'Google couldn’t complete the sign-in. Try again.',
   timeout: 'The connection is too slow right now. Try again.',

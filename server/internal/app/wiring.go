@@ -11,6 +11,7 @@ import (
 	"rankline/server/internal/jobs"
 	"rankline/server/internal/performance"
 	"rankline/server/internal/postgres"
+	"rankline/server/internal/reportlink"
 	"rankline/server/internal/sitemap"
 	"rankline/server/internal/sitemap/sitemapfile"
 	"rankline/server/internal/speed"
@@ -41,6 +42,7 @@ func (s *Server) wireFeatures(ctx context.Context, settings config.Config, depen
 	reportReader := performance.NewReader(googleClient)
 
 	handlers := &httpapi.Handlers{
+		PublicURL:         settings.PublicURL,
 		GetAppRedirectURL: dependencies.GetAppRedirectURL,
 		Verifier:          verifier,
 		SignIn:            &account.SignInService{Authorizer: googleClient, Verifier: verifier, Links: links},
@@ -50,6 +52,12 @@ func (s *Server) wireFeatures(ctx context.Context, settings config.Config, depen
 		Grants:            googleClient,
 		Properties:        googleClient,
 	}
+
+	handlers.ReportLinks, err = reportlink.NewService(postgres.NewReportLinkStore(s.database), settings.UploadDirectory)
+	if err != nil {
+		return err
+	}
+	jobRunner.RegisterReportLinkExpiry(handlers.ReportLinks)
 
 	sitemapStore := postgres.NewSitemapStore(s.database, jobRunner)
 	handlers.Sitemaps = &sitemap.Service{Google: googleClient, Reports: reportReader, Coverage: sitemapStore, Evidence: sitemapStore, Logger: s.logger, Now: time.Now}

@@ -18,6 +18,8 @@ type Config struct {
 	PublicURL      string   `env:"PUBLIC_URL" validate:"required,http_url"`
 	TrustedProxies []string `env:"TRUSTED_PROXIES" validate:"dive,cidr"`
 
+	UploadDirectory string `env:"UPLOAD_DIRECTORY" envDefault:"uploads"`
+
 	GoogleClientID     string `env:"GOOGLE_CLIENT_ID" validate:"required"`
 	GoogleClientSecret string `env:"GOOGLE_CLIENT_SECRET" validate:"required"`
 	PageSpeedAPIKey    string `env:"PAGESPEED_API_KEY"`

@@ -25,6 +25,7 @@ const (
 	CodePayloadTooLarge        Code = "payload_too_large"
 	CodeQuotaExceeded          Code = "quota_exceeded"
 	CodeInspectionLimitReached Code = "inspection_limit_reached"
+	CodeReportLinkLimitReached Code = "report_link_limit_reached"
 	CodeRateLimited            Code = "rate_limited"
 	CodeInternal               Code = "internal"
 	CodeGoogleUnavailable      Code = "google_unavailable"

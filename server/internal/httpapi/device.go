@@ -11,5 +11,9 @@ func (h *Handlers) RenewDeviceLink(ctx context.Context, _ api.RenewDeviceLinkReq
 }
 
 func (h *Handlers) DeleteDeviceLink(ctx context.Context, request api.DeleteDeviceLinkRequestObject) (api.DeleteDeviceLinkResponseObject, error) {
-	return api.DeleteDeviceLink204Response{}, h.Links.DeleteLink(ctx, getDeviceSecret(ctx), request.AccountID)
+	if err := h.Links.DeleteLink(ctx, getDeviceSecret(ctx), request.AccountID); err != nil {
+		return nil, err
+	}
+	// The account's rows cascade from its last link, but its files do not.
+	return api.DeleteDeviceLink204Response{}, h.ReportLinks.DeleteOrphanedImages(ctx, request.AccountID)
 }

@@ -26,6 +26,7 @@ var statusByCode = map[domain.Code]int{
 	domain.CodePayloadTooLarge:        http.StatusRequestEntityTooLarge,
 	domain.CodeQuotaExceeded:          http.StatusTooManyRequests,
 	domain.CodeInspectionLimitReached: http.StatusTooManyRequests,
+	domain.CodeReportLinkLimitReached: http.StatusTooManyRequests,
 	domain.CodeRateLimited:            http.StatusTooManyRequests,
 	domain.CodeInternal:               http.StatusInternalServerError,
 	domain.CodeGoogleUnavailable:      http.StatusBadGateway,

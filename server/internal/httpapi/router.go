@@ -36,6 +36,7 @@ func NewRouter(handlers *Handlers, options Options) (http.Handler, error) {
 		middleware.SetHeader("Cache-Control", "no-store"),
 		middleware.SetHeader("Referrer-Policy", "no-referrer"),
 		middleware.SetHeader("X-Content-Type-Options", "nosniff"),
+		middleware.SetHeader("X-Robots-Tag", "noindex"),
 		resolveClientAddress(options.TrustedProxies),
 		limitByAddress(options.RateLimits.PerAddress),
 		limitLargeRequests,

@@ -28,6 +28,8 @@ type Server struct {
 	URL      string
 	Google   *googletest.Server
 	Database *postgres.Database
+	// UploadDirectory is shared by the replicas.
+	UploadDirectory string
 	// Stop shuts the server down before the test ends.
 	Stop func()
 
@@ -47,6 +49,7 @@ func StartServer(t testing.TB, options ...Option) *Server {
 	t.Helper()
 	databaseURL := postgrestest.CreateDatabase(t)
 	server := &Server{Google: googletest.StartServer(t), Database: postgrestest.OpenDatabase(t, databaseURL), t: t, databaseURL: databaseURL}
+	server.UploadDirectory = t.TempDir()
 	t.Cleanup(func() {
 		server.assertTablesHaveNoCredentials()
 		server.assertRemovalLeavesNothing()
@@ -110,6 +113,7 @@ func (s *Server) buildDefaults() (config.Config, app.Dependencies) {
 	settings := config.Config{
 		DatabaseURL:        s.databaseURL,
 		PublicURL:          s.URL,
+		UploadDirectory:    s.UploadDirectory,
 		GoogleClientID:     googletest.ClientID,
 		GoogleClientSecret: googletest.ClientSecret,
 		PageSpeedAPIKey:    googletest.PageSpeedAPIKey,
