@@ -121,5 +121,5 @@ export function formatRowDetails(
       const value = metrics[metric];
       return value === null ? [] : formatMetricWithUnit(metric, value, locale);
     })
-    .join(' · ');
+    .join('\u00a0· ');
 }

@@ -13,14 +13,19 @@ import { TrendCards } from './components/TrendCards';
 import { UnsupportedMessage } from './components/UnsupportedMessage';
 import { WatchStar } from './components/WatchStar';
 import { useDetailViewModel } from './viewmodel/useDetailViewModel';
+import { useTextWidth } from './viewmodel/useTextWidth';
 
-/** The header may truncate a longer query, so the content repeats it. */
-const MAX_HEADER_LENGTH = 28;
+const HEADER_BUTTONS_WIDTH = 100;
+const AVERAGE_TITLE_CHARACTER_WIDTH = 9.5;
 
 /** The detail of a query, a page, a country or a device. */
 export function DimensionDetailScreen(): ReactElement {
   const viewModel = useDetailViewModel();
   const { title, subject, report, trend, quickWinRequest } = viewModel;
+  const { textWidth } = useTextWidth();
+  const isTitleTruncated =
+    title.length * AVERAGE_TITLE_CHARACTER_WIDTH >
+    textWidth - HEADER_BUTTONS_WIDTH;
   const isQuery = subject.dimension === 'query';
   const header = (
     <DetailHeader
@@ -30,7 +35,7 @@ export function DimensionDetailScreen(): ReactElement {
   );
   const sectionProps = {
     fixedReport: report.fixedReport,
-    isAgeShown: trend.failure === undefined || trend.data === undefined,
+    trend,
   };
 
   if (viewModel.isLocked) {
@@ -45,7 +50,7 @@ export function DimensionDetailScreen(): ReactElement {
   }
   return (
     <ScreenLayout header={header} onRefresh={viewModel.refreshDetail}>
-      {isQuery && title.length > MAX_HEADER_LENGTH && (
+      {isQuery && isTitleTruncated && (
         <AppText selectable size="label" color="secondary">
           {title}
         </AppText>

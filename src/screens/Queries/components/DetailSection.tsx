@@ -9,6 +9,7 @@ import { SectionTitle } from '../../../components/SectionTitle';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import type { FixedReport } from '../../../navigation/types';
 import type { ListRequest } from '../../../services/rowList';
+import type { Resource } from '../../../types';
 import { DIMENSION_LABELS, getPluralNoun } from '../services/dimensions';
 import { countCompetingPages, isNearPageOne } from '../services/pageInsights';
 import { useRowList } from '../viewmodel/useRowList';
@@ -20,8 +21,8 @@ const ROW_COUNT = 5;
 interface DetailSectionProps {
   request: ListRequest;
   fixedReport: FixedReport | undefined;
-  /** False while the screen's own banner already says that data is cached. */
-  isAgeShown: boolean;
+  /** The section does not repeat what the screen already says about this. */
+  trend: Resource<unknown>;
   /** Keeps only the queries that rank just off page one. */
   isQuickWin?: boolean;
 }
@@ -30,9 +31,9 @@ interface DetailSectionProps {
 export function DetailSection({
   request,
   fixedReport,
-  isAgeShown,
+  trend,
   isQuickWin = false,
-}: DetailSectionProps): ReactElement {
+}: DetailSectionProps): ReactElement | null {
   const navigation = useAppNavigation();
   const { resource } = useRowList(request);
   const { dimension, filters, sort } = request;
@@ -47,7 +48,11 @@ export function DetailSection({
   const title = isPagesOfQuery
     ? 'Pages ranking for it'
     : DIMENSION_LABELS[dimension].plural;
+  const isAgeShown = trend.failure === undefined || trend.data === undefined;
 
+  if (resource.failure && !rows && trend.failure && !trend.data) {
+    return null;
+  }
   return (
     <>
       <SectionTitle
@@ -86,6 +91,7 @@ export function DetailSection({
               row={row}
               request={request}
               fixedReport={fixedReport}
+              isNearPageOne={isQuickWin}
             />
           ))}
           {rows.length === 0 && (

@@ -36,6 +36,7 @@ export function DirectionChips({
       <Chip
         key={value}
         icon={icon}
+        isStretched
         label={
           counts ? `${name} ${formatInteger(counts[value], locale)}` : name
         }

@@ -27,7 +27,7 @@ export function KeywordSheet({
     >
       <TextField
         label="Keywords"
-        hint="One a line. Capital letters don’t matter."
+        hint="One per line. Capital letters don’t matter."
         multiline
         autoFocus
         value={form.text}

@@ -32,7 +32,7 @@ const CONTENTS = {
       {
         icon: 'magnify',
         title: 'The words to aim for',
-        description: 'The queries that each page nearly ranks for',
+        description: 'Queries that each page nearly ranks for',
       },
     ],
   },

@@ -8,7 +8,11 @@ import type { ListRequest } from '../../../services/rowList';
 import type { PerformanceRow } from '../../../types';
 import { formatRowKey } from '../services/dimensions';
 import type { ShareScale } from '../services/rowShares';
-import { type RowSummary, summarizeRow } from '../services/rowSummary';
+import {
+  type RowSummary,
+  summarizeQuickWin,
+  summarizeRow,
+} from '../services/rowSummary';
 import { RowFigures } from './RowFigures';
 import { ShareBar } from './ShareBar';
 import { WatchStar } from './WatchStar';
@@ -19,6 +23,8 @@ interface ReportRowProps {
   /** Passed on to the row's detail. */
   fixedReport: FixedReport | undefined;
   shareScale?: ShareScale;
+  /** Leads with the position, as every row of Quick Wins does. */
+  isNearPageOne?: boolean;
 }
 
 function createSpokenLabel(title: string, summary: RowSummary): string {
@@ -38,20 +44,22 @@ export const ReportRow = memo(function ReportRowContent({
   request,
   fixedReport,
   shareScale,
+  isNearPageOne = request.kind === 'quickWins',
 }: ReportRowProps): ReactElement {
   const navigation = useAppNavigation();
   const { locale } = useDependencies();
   const { kind, dimension, filters, siteUrl } = request;
   const expression = row[dimension] ?? '';
   const title = formatRowKey(dimension, expression, siteUrl);
-  const summary = summarizeRow(row, request, locale);
-  const isQuickWin = kind === 'quickWins';
+  const summary = isNearPageOne
+    ? summarizeQuickWin(row, request, locale)
+    : summarizeRow(row, request, locale);
   return (
     <ListRow
       title={title}
       subtitle={summary.details}
       footer={shareScale && <ShareBar row={row} scale={shareScale} />}
-      trailing={<RowFigures summary={summary} isQuickWin={isQuickWin} />}
+      trailing={<RowFigures summary={summary} isQuickWin={isNearPageOne} />}
       action={
         kind === 'all' &&
         dimension === 'query' && <WatchStar query={expression} />
@@ -62,7 +70,7 @@ export const ReportRow = memo(function ReportRowContent({
         navigation.push('DimensionDetail', {
           filters: [...filters, { dimension, operator: 'equals', expression }],
           fixedReport,
-          isQuickWin,
+          isQuickWin: kind === 'quickWins',
         })
       }
     />

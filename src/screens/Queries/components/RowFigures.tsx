@@ -1,14 +1,12 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Badge } from '../../../components/Badge';
 import { ChangeBadge } from '../../../components/ChangeBadge';
 import { useThemedStyles } from '../../../hooks/useThemedStyles';
 import type { RowSummary } from '../services/rowSummary';
 import { createStyles } from '../styles/RowFigures.styles';
-
-/** Below this width, a mover's change moves under its values. */
-const MIN_INLINE_WIDTH = 375;
+import { useTextWidth } from '../viewmodel/useTextWidth';
 
 interface RowFiguresProps {
   summary: RowSummary;
@@ -21,10 +19,9 @@ function MoverFigures({
   change,
 }: RowSummary): ReactElement {
   const styles = useThemedStyles(createStyles);
-  const { width, fontScale } = useWindowDimensions();
-  const isInline = width / fontScale >= MIN_INLINE_WIDTH;
+  const { isNarrow } = useTextWidth();
   return (
-    <View style={isInline ? styles.inline : styles.stacked}>
+    <View style={isNarrow ? styles.stacked : styles.inline}>
       <AppText size="label" color="secondary" isTabular>
         {`${previousText} → `}
         <AppText size="label" weight="semibold" isTabular>

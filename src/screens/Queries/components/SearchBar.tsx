@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { Chip } from '../../../components/Chip';
 import { ChipRow } from '../../../components/ChipRow';
@@ -12,6 +12,7 @@ import { getPluralNoun } from '../services/dimensions';
 import { hasSearchOperators } from '../services/listRequest';
 import { createStyles } from '../styles/SearchBar.styles';
 import type { RowListViewModel } from '../viewmodel/useRowListViewModel';
+import { useTextWidth } from '../viewmodel/useTextWidth';
 
 const OPERATORS: { value: RowSearch['operator']; label: string }[] = [
   { value: 'contains', label: 'Contains' },
@@ -31,14 +32,21 @@ export function SearchBar({
   dimension,
 }: SearchBarProps): ReactElement {
   const styles = useThemedStyles(createStyles);
+  const { isNarrow } = useTextWidth();
+  const [isFocused, setIsFocused] = useState(false);
   const { failure } = resource;
+  const label = `Filter ${dimension ? getPluralNoun(dimension) : 'watchlist'}`;
+  const isFieldExpanded = fixedReport !== undefined || (isNarrow && isFocused);
   return (
     <>
       <View style={styles.row}>
         <SearchField
-          label={`Filter ${dimension ? getPluralNoun(dimension) : 'watchlist'}`}
+          label={label}
+          placeholder={isNarrow && !isFieldExpanded ? 'Filter' : label}
           value={searchState.text}
           onChangeText={searchState.changeText}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
           error={
             failure?.code === 'invalid_expression'
               ? describeFailure(failure)
@@ -46,7 +54,7 @@ export function SearchBar({
           }
           style={styles.field}
         />
-        {!fixedReport && <PeriodButton history={history} />}
+        {!isFieldExpanded && <PeriodButton history={history} />}
       </View>
       {searchState.text !== '' &&
         dimension &&

@@ -40,6 +40,8 @@ export function TrendCard({ trend, metric }: TrendCardProps): ReactElement {
     [compareRange, history, metric, range],
   );
   const change = describeRowChange(totals, metric, trend, locale);
+  const isPositionMove =
+    metric === 'position' && Boolean(totals.comparison?.position);
   const header = (
     <>
       <View style={styles.row}>
@@ -50,7 +52,15 @@ export function TrendCard({ trend, metric }: TrendCardProps): ReactElement {
         <AppText size="heading" weight="bold">
           {formatMetric(metric, totals[metric], locale)}
         </AppText>
-        {change && <ChangeBadge change={change} />}
+        {change && (
+          <ChangeBadge
+            change={
+              isPositionMove
+                ? { ...change, text: `${change.text} places` }
+                : change
+            }
+          />
+        )}
       </View>
     </>
   );

@@ -78,6 +78,35 @@ function summarizeClickMover(row: PerformanceRow, locale: string): RowSummary {
   };
 }
 
+function summarizeRowMetric(
+  row: PerformanceRow,
+  metric: MetricName,
+  request: ListRequest,
+  locale: string,
+): RowSummary {
+  const otherMetrics = getSupportedMetrics(request.searchType).filter(
+    name => name !== metric,
+  );
+  return {
+    metric,
+    valueText: formatMetric(metric, row[metric], locale),
+    change: describeRowChange(row, metric, request, locale),
+    details: formatRowDetails(row, locale, otherMetrics),
+  };
+}
+
+export function summarizeQuickWin(
+  row: PerformanceRow,
+  request: ListRequest,
+  locale: string,
+): RowSummary {
+  return {
+    ...summarizeRowMetric(row, 'position', request, locale),
+    details: formatRowDetails(row, locale, ['impressions', 'ctr']),
+  };
+}
+
+/** Leads with the metric that moved, or by which the list is sorted. */
 export function summarizeRow(
   row: PerformanceRow,
   request: ListRequest,
@@ -86,36 +115,14 @@ export function summarizeRow(
   if (request.kind === 'clickMovers') {
     return summarizeClickMover(row, locale);
   }
-  const metric = request.sort?.metric ?? 'position';
-  const summary = {
-    metric,
-    valueText: formatMetric(metric, row[metric], locale),
-    change: describeRowChange(row, metric, request, locale),
-  };
-  switch (request.kind) {
-    case 'positionMovers':
-      return {
-        ...summary,
-        previousText: formatMetric(
-          metric,
-          row.comparison?.position ?? null,
-          locale,
-        ),
-        details: formatRowDetails(row, locale, ['impressions']),
-      };
-    case 'quickWins':
-      return {
-        ...summary,
-        details: formatRowDetails(row, locale, ['impressions', 'ctr']),
-      };
-    default: {
-      const otherMetrics = getSupportedMetrics(request.searchType).filter(
-        name => name !== metric,
-      );
-      return {
-        ...summary,
-        details: formatRowDetails(row, locale, otherMetrics),
-      };
-    }
+  if (request.kind === 'positionMovers') {
+    const previousPosition = row.comparison?.position ?? null;
+    return {
+      ...summarizeRowMetric(row, 'position', request, locale),
+      previousText: formatMetric('position', previousPosition, locale),
+      details: formatRowDetails(row, locale, ['impressions']),
+    };
   }
+  const metric = request.sort?.metric ?? 'clicks';
+  return summarizeRowMetric(row, metric, request, locale);
 }
