@@ -101,13 +101,13 @@ function formatMetricWithUnit(
   locale: string,
 ): string {
   const text = formatMetric(metric, value, locale);
-  const words = {
-    clicks: [text, value === 1 ? 'click' : 'clicks'],
-    impressions: [text, value === 1 ? 'impression' : 'impressions'],
-    ctr: [text, 'CTR'],
-    position: ['Pos.', text],
+  const texts = {
+    clicks: `${text} ${value === 1 ? 'click' : 'clicks'}`,
+    impressions: `${text} ${value === 1 ? 'impression' : 'impressions'}`,
+    ctr: `${text}\u00a0CTR`,
+    position: `Pos.\u00a0${text}`,
   };
-  return words[metric].join('\u00a0');
+  return texts[metric];
 }
 
 /** "6,120 impressions · 2.3% CTR · Pos. 8.4", without a metric that has no value. */
@@ -121,5 +121,5 @@ export function formatRowDetails(
       const value = metrics[metric];
       return value === null ? [] : formatMetricWithUnit(metric, value, locale);
     })
-    .join('\u00a0· ');
+    .join(' · ');
 }
