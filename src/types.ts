@@ -1,4 +1,8 @@
-import type { ErrorCode, PermissionLevel } from './api/generated/types.gen';
+import type {
+  ErrorCode,
+  PermissionLevel,
+  SpeedRun,
+} from './api/generated/types.gen';
 
 export type * from './api/generated/types.gen';
 
@@ -12,6 +16,17 @@ export interface Property extends PropertyRef {
   /** The name that users see, such as `example.com/blog`. */
   name: string;
   permissionLevel: PermissionLevel;
+}
+
+export interface SpeedRunRef {
+  accountId: string;
+  id: string;
+}
+
+/** A failed run has no `failureReason` if the server no longer had it. */
+export interface StoredSpeedRun extends SpeedRun, SpeedRunRef {
+  /** In epoch milliseconds of the phone's clock, which may differ from the server's. */
+  startedAt: number;
 }
 
 export type PropertySort = 'name' | 'clicks' | 'fall';

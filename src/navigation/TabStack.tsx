@@ -10,6 +10,8 @@ import { ClickChangesScreen } from '../screens/Queries/ClickChangesScreen';
 import { DimensionDetailScreen } from '../screens/Queries/DimensionDetailScreen';
 import { QueriesScreen } from '../screens/Queries/QueriesScreen';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen';
+import { SpeedReportScreen } from '../screens/Tools/SpeedReportScreen';
+import { ToolsScreen } from '../screens/Tools/ToolsScreen';
 import type { TabStackParamList } from './types';
 import { useStackOptions } from './useStackOptions';
 
@@ -17,10 +19,6 @@ const Stack = createNativeStackNavigator<TabStackParamList>();
 
 interface TabStackProps {
   rootRouteName: keyof TabStackParamList;
-}
-
-function BlankScreen(): null {
-  return null;
 }
 
 export function TabStack({ rootRouteName }: TabStackProps): ReactElement {
@@ -35,7 +33,8 @@ export function TabStack({ rootRouteName }: TabStackProps): ReactElement {
       <Stack.Screen name="Sitemap" component={SitemapScreen} />
       <Stack.Screen name="SitemapPages" component={SitemapPagesScreen} />
       <Stack.Screen name="Queries" component={QueriesScreen} />
-      <Stack.Screen name="Tools" component={BlankScreen} />
+      <Stack.Screen name="Tools" component={ToolsScreen} />
+      <Stack.Screen name="SpeedReport" component={SpeedReportScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="Breakdown" component={BreakdownScreen} />
       <Stack.Screen name="DimensionDetail" component={DimensionDetailScreen} />

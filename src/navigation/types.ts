@@ -19,7 +19,9 @@ export type TabStackParamList = {
   Dashboard: undefined;
   Queries: undefined;
   Index: undefined;
+  /** Starts a speed test of `url`. */
   Tools: { url?: string } | undefined;
+  SpeedReport: { runId: string };
   Settings: undefined;
   Breakdown: {
     dimension: DimensionFilter['dimension'];

@@ -7,6 +7,7 @@ import { registerAccountEffects } from './accountRepository';
 import { registerCacheEffects } from './cacheRepository';
 import { registerLiveEffects } from './liveRepository';
 import { registerPageCheckEffects } from './pageCheckRepository';
+import { registerSpeedEffects } from './speedRepository';
 import { registerPropertyEffects } from './propertyRepository';
 
 /** Fetches the queries of mounted screens again when new data may be available. */
@@ -26,4 +27,5 @@ export function registerEffects(startListening: StartListening): void {
   registerPageCheckEffects(startListening);
   registerPropertyEffects(startListening);
   registerRefetchEffects(startListening);
+  registerSpeedEffects(startListening);
 }

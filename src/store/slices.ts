@@ -16,6 +16,7 @@ import { pinnedPropertiesSlice } from './pinnedPropertiesSlice';
 import { propertiesSlice, zStoredPropertyList } from './propertiesSlice';
 import { reportOptionsSlice, zReportOptions } from './reportOptionsSlice';
 import { settingsSlice, zSettings } from './settingsSlice';
+import { speedRunsSlice, zStoredSpeedRun } from './speedRunsSlice';
 import { storageSlice } from './storageSlice';
 import { watchHistorySlice, zWatchHistory } from './watchHistorySlice';
 import { watchlistSlice } from './watchlistSlice';
@@ -34,6 +35,7 @@ export const reduceSlices = combineSlices(
   propertiesSlice,
   reportOptionsSlice,
   settingsSlice,
+  speedRunsSlice,
   storageSlice,
   watchHistorySlice,
   watchlistSlice,
@@ -60,6 +62,7 @@ export const zAccountSlices = z.object({
   pageChecks: z.record(z.string(), zPageCheck),
   pinnedProperties: z.record(z.string(), z.literal(true)),
   properties: z.record(z.string(), zStoredPropertyList),
+  speedRuns: z.record(z.string(), zStoredSpeedRun),
   watchHistory: z.record(z.string(), z.array(zWatchHistory)),
   watchlist: z.record(z.string(), z.array(zWatchItem)),
 });

@@ -13,11 +13,11 @@ import {
 } from '../../../repositories/cacheRepository';
 import type { GoogleAccount } from '../../../services/account';
 import { describePurchaseOutcome } from '../../../services/purchaseOutcome';
+import { formatSize } from '../../../services/sizeFormat';
 import { selectAccounts } from '../../../store/accountsSlice';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { appearanceChosen } from '../../../store/settingsSlice';
 import type { Appearance } from '../../../theme';
-import { formatCacheSize } from '../services/sizeFormat';
 
 interface SettingsViewModel {
   /** Defined while the user has Pro. */
@@ -28,6 +28,10 @@ interface SettingsViewModel {
   chooseAppearance: (appearance: Appearance) => void;
   cacheSize: string | undefined;
   cacheClearing: AsyncAction<[]>;
+}
+
+function formatCacheSize(byteCount: number, locale: string): string {
+  return byteCount === 0 ? 'Empty' : formatSize(byteCount, locale);
 }
 
 export function useSettingsViewModel(): SettingsViewModel {

@@ -1,0 +1,107 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import type { AppButtonProps } from '../../../components/AppButton';
+import { useRecoveryAction } from '../../../components/viewmodel/useRecoveryAction';
+import { useActivePropertyRef } from '../../../hooks/useActiveProperty';
+import {
+  useAppNavigation,
+  useRouteParams,
+} from '../../../hooks/useAppNavigation';
+import { useIsOnline } from '../../../hooks/useIsOnline';
+import type { SpeedStrategy } from '../../../types';
+import { formatRunUrl } from '../services/runText';
+import { describeStartFailure } from '../services/speedFailures';
+import { parseSpeedInput } from '../services/speedInput';
+import { useRunStarter } from './useRunStarter';
+
+export interface SpeedFormViewModel {
+  text: string;
+  changeText: (text: string) => void;
+  /** What is wrong with `text`. */
+  error: string | undefined;
+  /** Why no run can start, whatever the text. */
+  notice: { message: string; action?: AppButtonProps } | undefined;
+  strategy: SpeedStrategy;
+  changeStrategy: (strategy: SpeedStrategy) => void;
+  isOnline: boolean;
+  isStarting: boolean;
+  submit: () => void;
+  /** Fills the field with `url` and starts its run. */
+  testUrl: (url: string) => void;
+}
+
+/** Hands over the route's `url` once, so that the same one can be sent again. */
+function useRouteUrl(onUrl: (url: string) => void): void {
+  const navigation = useAppNavigation();
+  const routeUrl = useRouteParams<'Tools'>()?.url;
+  const handleUrl = useEffectEvent(onUrl);
+  useEffect(() => {
+    if (routeUrl !== undefined) {
+      navigation.setParams({ url: undefined });
+      handleUrl(routeUrl);
+    }
+  }, [navigation, routeUrl]);
+}
+
+/** Calls `onUrlReceived` when another screen sends a URL, whose run then starts. */
+export function useSpeedFormViewModel(
+  onUrlReceived: () => void,
+): SpeedFormViewModel {
+  const { siteUrl } = useActivePropertyRef();
+  const isOnline = useIsOnline();
+  const starter = useRunStarter();
+  const [text, setText] = useState('');
+  const [inputError, setInputError] = useState<string>();
+  const [strategy, changeStrategy] = useState<SpeedStrategy>('mobile');
+  const { failure } = starter;
+  const isUrlRefused = failure?.code === 'invalid_request';
+  const recoveryAction = useRecoveryAction({ failure, refresh: submit });
+
+  function changeText(newText: string): void {
+    setText(newText);
+    setInputError(undefined);
+    starter.clearFailure();
+  }
+
+  async function submit(): Promise<void> {
+    const input = parseSpeedInput(text, siteUrl);
+    if ('error' in input) {
+      setInputError(input.error);
+    } else if (isOnline) {
+      await starter.run({ url: input.url, strategy });
+    }
+  }
+
+  function testUrl(url: string): void {
+    changeText(formatRunUrl(url));
+    if (isOnline) {
+      starter.run({ url, strategy });
+    }
+  }
+
+  function getNotice(): SpeedFormViewModel['notice'] {
+    if (!isOnline) {
+      return { message: describeStartFailure({ code: 'offline' }) };
+    }
+    return failure === undefined || isUrlRefused
+      ? undefined
+      : { message: describeStartFailure(failure), action: recoveryAction };
+  }
+
+  useRouteUrl(url => {
+    onUrlReceived();
+    testUrl(url);
+  });
+
+  return {
+    text,
+    changeText,
+    error: isUrlRefused ? describeStartFailure(failure) : inputError,
+    notice: getNotice(),
+    strategy,
+    changeStrategy,
+    isOnline,
+    isStarting: starter.isPending,
+    submit,
+    testUrl,
+  };
+}
