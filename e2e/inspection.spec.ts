@@ -1,20 +1,21 @@
 import { TEST_SITES } from '../dev/testLogins';
-import { expect, test } from './support/fixtures';
+import { expect } from './support/fixtures';
 import {
   getButton,
   getPathRow,
   INDEXED_PAGE,
   inspectUrl,
   openIndexTab,
+  spendFreeInspections,
+  test,
 } from './support/indexTab';
 
 test('acceptance 4: offline, Inspect is disabled and stored results stay readable', async ({
+  startAtIndex,
   app,
-  account,
   page,
 }) => {
-  await app.signIn(account);
-  await openIndexTab(page);
+  await startAtIndex();
   await expect(getPathRow(page, '/gear/sitemap.xml')).toContainText(
     /\d\+ indexed/,
   );
@@ -35,13 +36,45 @@ test('acceptance 4: offline, Inspect is disabled and stored results stay readabl
   await expect(page.getByText('This page is indexed')).toBeVisible();
 });
 
-test('acceptance 6: an inspection shows the verdict, coverage, crawl time and device', async ({
-  app,
+test('acceptance 5: the 11th free inspection opens the paywall and makes no call', async ({
+  startAtIndex,
   account,
   page,
 }) => {
-  await app.signIn(account, { plan: 'yearly' });
-  await openIndexTab(page);
+  await startAtIndex();
+  await spendFreeInspections(page);
+  await expect(
+    page.getByText('0 of 10 free inspections left today', { exact: true }),
+  ).toBeVisible();
+
+  await inspectUrl(page, INDEXED_PAGE);
+
+  await expect(
+    page.getByRole('heading', { name: /Rankline Pro/ }),
+  ).toBeVisible();
+  expect(await account.getRequests('inspect')).toHaveLength(10);
+});
+
+test('a purchase returns to the inspection that opened the paywall', async ({
+  startAtIndex,
+  page,
+}) => {
+  await startAtIndex();
+  await spendFreeInspections(page);
+  await inspectUrl(page, INDEXED_PAGE);
+
+  await getButton(page, 'Continue').click();
+
+  await expect(
+    page.getByRole('heading', { name: 'This page is indexed' }),
+  ).toBeVisible();
+});
+
+test('acceptance 6: an inspection shows the verdict, coverage, crawl time and device', async ({
+  startAtIndex,
+  page,
+}) => {
+  await startAtIndex({ plan: 'yearly' });
 
   await inspectUrl(page, INDEXED_PAGE);
 
@@ -54,12 +87,11 @@ test('acceptance 6: an inspection shows the verdict, coverage, crawl time and de
 });
 
 test('acceptance 7: a URL of another domain is refused before any call', async ({
-  app,
+  startAtIndex,
   account,
   page,
 }) => {
-  await app.signIn(account);
-  await openIndexTab(page);
+  await startAtIndex();
 
   await inspectUrl(page, 'https://elsewhere.example/page');
 
@@ -70,12 +102,11 @@ test('acceptance 7: a URL of another domain is refused before any call', async (
 });
 
 test('switching to the property that contains the URL inspects it there', async ({
-  app,
+  startAtIndex,
   account,
   page,
 }) => {
-  await app.signIn(account);
-  await openIndexTab(page);
+  await startAtIndex();
   await inspectUrl(page, TEST_SITES.threeWeeksOld);
 
   await getButton(page, 'Switch').click();
@@ -91,13 +122,12 @@ test('switching to the property that contains the URL inspects it there', async 
 });
 
 test('Google’s refusal reads "Daily inspection limit reached"', async ({
-  app,
+  startAtIndex,
   account,
   page,
 }) => {
   await account.setRemainingInspections(TEST_SITES.blog, 0);
-  await app.signIn(account, { plan: 'yearly' });
-  await openIndexTab(page);
+  await startAtIndex({ plan: 'yearly' });
 
   await inspectUrl(page, INDEXED_PAGE);
 

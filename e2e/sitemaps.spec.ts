@@ -1,20 +1,21 @@
 import { TEST_SITES } from '../dev/testLogins';
-import { expect, test } from './support/fixtures';
+import { expect } from './support/fixtures';
 import {
   getButton,
   getPathRow,
   openIndexTab,
   submitSitemap,
   swipeLeft,
+  test,
 } from './support/indexTab';
 
 test('acceptance 8: a submitted sitemap is listed after write consent', async ({
+  startAtIndex,
   app,
   account,
   page,
 }) => {
-  await app.signIn(account);
-  await openIndexTab(page);
+  await startAtIndex();
 
   await submitSitemap(page, 'sitemap.xml');
   await expect(
@@ -32,12 +33,11 @@ test('acceptance 8: a submitted sitemap is listed after write consent', async ({
 });
 
 test('acceptance 9: a sitemap deleted by swipe stays gone after a refresh', async ({
+  startAtIndex,
   app,
-  account,
   page,
 }) => {
-  await app.signIn(account, { access: 'write' });
-  await openIndexTab(page);
+  await startAtIndex({ access: 'write' });
   const row = getPathRow(page, '/gear/sitemap.xml');
 
   await swipeLeft(row);
@@ -58,13 +58,12 @@ test('acceptance 9: a sitemap deleted by swipe stays gone after a refresh', asyn
 });
 
 test('a Restricted user is told to get more rights, and is not asked for consent', async ({
-  app,
+  startAtIndex,
   account,
   page,
 }) => {
   await account.setPermissionLevel(TEST_SITES.blog, 'siteRestrictedUser');
-  await app.signIn(account);
-  await openIndexTab(page);
+  await startAtIndex();
 
   await submitSitemap(page, 'sitemap.xml');
 
@@ -73,6 +72,7 @@ test('a Restricted user is told to get more rights, and is not asked for consent
 });
 
 test('a full check continues after a restart and ends at the true counts', async ({
+  startAtIndex,
   app,
   account,
   page,
@@ -81,8 +81,7 @@ test('a full check continues after a restart and ends at the true counts', async
     TEST_SITES.blog,
     'https://trailnotes.example/sitemap_index.xml',
   );
-  await app.signIn(account, { plan: 'yearly' });
-  await openIndexTab(page);
+  await startAtIndex({ plan: 'yearly' });
   await getPathRow(page, '/sitemap_index.xml').click();
   // Only the first batch reaches the server before the restart.
   await page.route('**/sitemaps/check', route => route.abort());
@@ -91,7 +90,7 @@ test('a full check continues after a restart and ends at the true counts', async
   });
   await getButton(page, /^Check \d+ remaining pages/).click();
   await expect(page.getByText(/^Checked 60 of/)).toBeVisible();
-  await expect(page.getByText(/^Paused/)).toBeVisible();
+  await expect(page.getByText('Resumes automatically')).toBeVisible();
 
   await page.unroute('**/sitemaps/check');
   await app.reopen();
@@ -111,7 +110,7 @@ test('a full check continues after a restart and ends at the true counts', async
 });
 
 test('an inspected page leaves the list of unchecked pages', async ({
-  app,
+  startAtIndex,
   account,
   page,
 }) => {
@@ -124,8 +123,7 @@ test('an inspected page leaves the list of unchecked pages', async ({
       ({ coverageState }) => coverageState === 'Not found (404)',
     )!.url,
   );
-  await app.signIn(account);
-  await openIndexTab(page);
+  await startAtIndex();
   await getPathRow(page, '/gear/sitemap.xml').click();
   await getButton(page, /^Not checked yet: /).click();
   await page.getByRole('textbox', { name: 'Search pages' }).fill(pathname);

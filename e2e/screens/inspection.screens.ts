@@ -1,10 +1,12 @@
 import { TEST_SITES } from '../../dev/testLogins';
-import { expect, test } from '../support/fixtures';
+import { expect } from '../support/fixtures';
 import {
   getButton,
+  getPathRow,
   INDEXED_PAGE,
   inspectUrl,
-  openIndexTab,
+  spendFreeInspections,
+  test,
 } from '../support/indexTab';
 
 const RESULT_NAMES = {
@@ -13,13 +15,12 @@ const RESULT_NAMES = {
   'Server error (5xx)': 'server-error',
 };
 
-test('results', async ({ app, account, page, capture }) => {
+test('results', async ({ startAtIndex, account, page, capture }) => {
   const { pages } = await account.getIndexTruth(
     TEST_SITES.blog,
     'https://trailnotes.example/archive/sitemap.xml.gz',
   );
-  await app.signIn(account);
-  await openIndexTab(page);
+  await startAtIndex();
   for (const [state, name] of Object.entries(RESULT_NAMES)) {
     await inspectUrl(
       page,
@@ -35,9 +36,8 @@ test('results', async ({ app, account, page, capture }) => {
   await capture('recent');
 });
 
-test('refusals', async ({ app, account, page, capture }) => {
-  await app.signIn(account);
-  await openIndexTab(page);
+test('refusals', async ({ startAtIndex, account, page, capture }) => {
+  await startAtIndex();
   await inspectUrl(page, 'slowpour.example/about');
   await capture('outside-property');
 
@@ -55,4 +55,20 @@ test('refusals', async ({ app, account, page, capture }) => {
   await account.setFault('inspect', 'hang');
   await getButton(page, 'Retry').click();
   await capture('loading');
+});
+
+test('free limit', async ({ startAtIndex, app, page, capture }) => {
+  await startAtIndex();
+  await spendFreeInspections(page);
+  await inspectUrl(page, INDEXED_PAGE);
+  await getButton(page, 'Close').click();
+  await capture('free-limit');
+
+  await app.setOffline(true);
+  await capture('offline');
+
+  await getButton(page, 'Back').click();
+  await getPathRow(page, '/drafts/10').click();
+  await getButton(page, 'Inspect again').click();
+  await capture('offline-stored');
 });

@@ -1,18 +1,18 @@
 import { TEST_SITES } from '../../dev/testLogins';
-import { expect, test } from '../support/fixtures';
+import { expect } from '../support/fixtures';
 import {
   getButton,
   getPathRow,
   openIndexTab,
   submitSitemap,
   swipeLeft,
+  test,
 } from '../support/indexTab';
 
-test('list', async ({ app, account, page, capture }) => {
+test('list', async ({ startAtIndex, app, account, page, capture }) => {
   await account.setFault('sitemaps', 'hang');
   await page.route('**/sitemaps/coverage', () => undefined);
-  await app.signIn(account);
-  await openIndexTab(page);
+  await startAtIndex();
   await capture('list-loading');
 
   await account.setFault('sitemaps', 'internalError');
@@ -27,9 +27,8 @@ test('list', async ({ app, account, page, capture }) => {
   await capture('list-counting');
 });
 
-test('writes', async ({ app, account, page, capture }) => {
-  await app.signIn(account, { siteUrl: TEST_SITES.threeWeeksOld });
-  await openIndexTab(page);
+test('writes', async ({ startAtIndex, app, account, page, capture }) => {
+  await startAtIndex({ siteUrl: TEST_SITES.threeWeeksOld });
   await expect(page.getByText('No sitemaps yet')).toBeVisible();
   await capture('list-empty');
 
@@ -57,10 +56,9 @@ test('writes', async ({ app, account, page, capture }) => {
   await capture('list-offline');
 });
 
-test('check', async ({ app, account, page, capture }) => {
+test('check', async ({ startAtIndex, app, account, page, capture }) => {
   await account.setRemainingInspections(TEST_SITES.blog, 100);
-  await app.signIn(account);
-  await openIndexTab(page);
+  await startAtIndex();
   await getPathRow(page, '/sitemap_index.xml').click();
   await expect(getButton(page, /^Check 10 of/)).toBeVisible();
   await capture('detail');
@@ -83,9 +81,8 @@ test('check', async ({ app, account, page, capture }) => {
   await capture('detail-menu');
 });
 
-test('pages', async ({ app, account, page, capture }) => {
-  await app.signIn(account, { plan: 'yearly' });
-  await openIndexTab(page);
+test('pages', async ({ startAtIndex, page, capture }) => {
+  await startAtIndex({ plan: 'yearly' });
   await getPathRow(page, '/gear/sitemap.xml').click();
   await getButton(page, /^Check \d+ remaining/).click();
   await expect(getButton(page, 'Not checked yet: 0')).toBeVisible();

@@ -1,4 +1,19 @@
 import type { Locator, Page } from '@playwright/test';
+import type { AppDriver } from './AppDriver';
+import { expect, test as baseTest } from './fixtures';
+
+type SignInOptions = Parameters<AppDriver['signIn']>[1];
+
+export const test = baseTest.extend<{
+  /** Signs in as `account` and opens the Index tab. */
+  startAtIndex: (options?: SignInOptions) => Promise<void>;
+}>({
+  startAtIndex: ({ app, account, page }, provide) =>
+    provide(async options => {
+      await app.signIn(account, options);
+      await openIndexTab(page);
+    }),
+});
 
 export const INDEXED_PAGE = 'https://trailnotes.example/guides/winter-layering';
 
@@ -18,6 +33,14 @@ export function openIndexTab(page: Page): Promise<void> {
 export async function inspectUrl(page: Page, url: string): Promise<void> {
   await page.getByRole('textbox', { name: 'URL to inspect' }).fill(url);
   await getButton(page, 'Inspect').click();
+}
+
+export async function spendFreeInspections(page: Page): Promise<void> {
+  for (let count = 1; count <= 10; count++) {
+    await inspectUrl(page, `/drafts/${count}`);
+    await expect(page.getByLabel(/^Coverage: /)).toBeVisible();
+    await getButton(page, 'Back').click();
+  }
 }
 
 export async function submitSitemap(page: Page, text: string): Promise<void> {
