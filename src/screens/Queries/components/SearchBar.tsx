@@ -35,14 +35,16 @@ export function SearchBar({
   const { isNarrow } = useTextWidth();
   const [isFocused, setIsFocused] = useState(false);
   const { failure } = resource;
-  const label = `Filter ${dimension ? getPluralNoun(dimension) : 'watchlist'}`;
+  const fieldLabel = `Filter ${
+    dimension ? getPluralNoun(dimension) : 'watchlist'
+  }`;
   const isFieldExpanded = fixedReport !== undefined || (isNarrow && isFocused);
   return (
     <>
       <View style={styles.row}>
         <SearchField
-          label={label}
-          placeholder={isNarrow && !isFieldExpanded ? 'Filter' : label}
+          label={fieldLabel}
+          placeholder={isNarrow && !isFieldExpanded ? 'Filter' : fieldLabel}
           value={searchState.text}
           onChangeText={searchState.changeText}
           onFocus={() => setIsFocused(true)}
