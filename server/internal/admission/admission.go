@@ -6,6 +6,7 @@ package admission
 import (
 	"context"
 	"sync"
+	"sync/atomic"
 	"time"
 
 	"golang.org/x/sync/semaphore"
@@ -22,6 +23,8 @@ type reservation struct {
 	slots  *semaphore.Weighted
 	mutex  sync.Mutex
 	isHeld bool
+	// readCount counts the shared reads that this request is running itself.
+	readCount atomic.Int32
 }
 
 // Limiter hands out a fixed number of slots, in order of arrival.
@@ -59,6 +62,24 @@ func AcquireSlot(ctx context.Context) error {
 	}
 	request.isHeld = true
 	return nil
+}
+
+// TrackRead makes YieldSlot keep the slot of the request of ctx until endRead is called.
+func TrackRead(ctx context.Context) (endRead func()) {
+	request, isTracked := ctx.Value(reservationKey{}).(*reservation)
+	if !isTracked {
+		return func() {}
+	}
+	request.readCount.Add(1)
+	return func() { request.readCount.Add(-1) }
+}
+
+// YieldSlot releases the slot of a request that runs no read itself. Call it
+// before waiting for another request's read, which may be queued for that slot.
+func YieldSlot(ctx context.Context) {
+	if request, isTracked := ctx.Value(reservationKey{}).(*reservation); isTracked && request.readCount.Load() == 0 {
+		request.releaseSlot()
+	}
 }
 
 func (r *reservation) releaseSlot() {

@@ -10,6 +10,7 @@ import (
 
 	"github.com/stretchr/testify/require"
 
+	"rankline/server/internal/admission"
 	"rankline/server/internal/domain"
 )
 
@@ -25,8 +26,9 @@ type fakeSource struct {
 	previous            []domain.Row
 	firstIncompleteDate domain.Date
 	// latency is for tests on the virtual clock of package synctest.
-	latency       time.Duration
-	errByStartRow map[int]error
+	latency             time.Duration
+	extraCurrentLatency time.Duration
+	errByStartRow       map[int]error
 
 	mutex sync.Mutex
 	calls []domain.ReportQuery
@@ -36,14 +38,18 @@ func (s *fakeSource) QuerySearchAnalytics(ctx context.Context, _ string, query d
 	s.mutex.Lock()
 	s.calls = append(s.calls, query)
 	s.mutex.Unlock()
+	rows, latency := s.previous, s.latency
+	if query.Period == thisWeek {
+		rows, latency = s.current, s.latency+s.extraCurrentLatency
+	}
 	select {
-	case <-time.After(s.latency):
+	case <-time.After(latency):
 	case <-ctx.Done():
 		return domain.ReportPage{}, ctx.Err()
 	}
-	rows := s.previous
-	if query.Period == thisWeek {
-		rows = s.current
+	// The Google adapter does this for a large reply.
+	if err := admission.AcquireSlot(ctx); err != nil {
+		return domain.ReportPage{}, err
 	}
 	rows, _ = slicePage(rows, Request{Offset: startRow, RowLimit: rowLimit})
 	return domain.ReportPage{Rows: slices.Clone(rows), FirstIncompleteDate: s.firstIncompleteDate}, s.errByStartRow[startRow]

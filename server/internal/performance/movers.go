@@ -68,9 +68,7 @@ func (s *Service) FindMovers(ctx context.Context, caller domain.Caller, request 
 	}
 	rows, measureChange := periods.current.rows, changeMeasure(measurePositionChange)
 	if metric == MetricClicks {
-		// Many rows change in clicks, so rows in order save sortMovers most of its work.
-		rows = slices.Concat(periods.current.getSortedRows(), listLostRows(periods))
-		measureChange = newClickMeasure(request.Query.Period, *request.ComparePeriod)
+		rows, measureChange = listRowsWithClicks(periods), newClickMeasure(request.Query.Period, *request.ComparePeriod)
 	}
 	if rows, err = searchRows(ctx, rows, matchKey); err != nil {
 		return Movers{}, err
@@ -105,23 +103,19 @@ func newClickMeasure(period, comparePeriod domain.Period) changeMeasure {
 	}
 }
 
-// listLostRows returns a zero row for each key that had clicks and is now absent.
-// If the current period is truncated, no key is known to be absent from it.
-func listLostRows(periods periodRows) []domain.Row {
-	if periods.current.isTruncated {
-		return nil
-	}
-	var lostRows []domain.Row
-	for _, row := range periods.comparison.rows {
-		if row.Clicks == 0 {
+// listRowsWithClicks returns the current row of each key that has clicks in either
+// period. An absent key gets a zero row, unless the current period is truncated.
+func listRowsWithClicks(periods periodRows) []domain.Row {
+	rows := slices.DeleteFunc(slices.Clone(periods.current.rows), func(row domain.Row) bool { return row.Clicks == 0 })
+	for _, previous := range periods.comparison.rows {
+		if previous.Clicks == 0 {
 			continue
 		}
-		if _, isCurrent := periods.current.indexByKey[row.Key]; !isCurrent {
-			lostRows = append(lostRows, domain.Row{Key: row.Key})
+		if current := periods.current.findMetrics(previous.Key); current != nil && current.Clicks == 0 {
+			rows = append(rows, domain.Row{Key: previous.Key, Metrics: *current})
 		}
 	}
-	slices.SortFunc(lostRows, compareByClicks)
-	return lostRows
+	return rows
 }
 
 func splitMovers(rows []domain.Row, comparison *rowSet, measureChange changeMeasure) (risers, fallers []Mover) {
@@ -141,9 +135,9 @@ func splitMovers(rows []domain.Row, comparison *rowSet, measureChange changeMeas
 }
 
 func sortMovers(movers []Mover, sort Sort) []Mover {
-	slices.SortFunc(movers, func(a, b Mover) int { return compareByClicks(a.Row.Row, b.Row.Row) })
+	getKey := func(mover Mover) float64 { return sort.getSortKey(mover.Metrics) }
 	if sort == (Sort{}) {
-		return sortByKey(movers, func(mover Mover) float64 { return -math.Abs(mover.Change) })
+		getKey = func(mover Mover) float64 { return -math.Abs(mover.Change) }
 	}
-	return sortByKey(movers, func(mover Mover) float64 { return sort.getSortKey(mover.Metrics) })
+	return sortByKey(movers, getKey, func(a, b int) int { return compareByClicks(movers[a].Row.Row, movers[b].Row.Row) })
 }

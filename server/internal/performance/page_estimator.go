@@ -35,15 +35,13 @@ func newPageEstimator() *pageEstimator {
 	})}
 }
 
-// estimatePageCount returns maxPageCount for a list of unknown size. A large
-// property needs those pages, and a small one pays for empty replies only once.
+// estimatePageCount returns 1 for a list of unknown size, since most lists fit on
+// one page and an empty page also costs quota. The size of a property's query
+// list is usually known from the Dashboard's top queries.
 func (e *pageEstimator) estimatePageCount(query domain.ReportQuery) int {
-	if !isUnboundedList(query) {
-		return 1
-	}
 	size, isKnown := e.sizes.GetIfPresent(buildSizeKey(query))
-	if !isKnown {
-		return maxPageCount
+	if !isKnown || !isUnboundedList(query) {
+		return 1
 	}
 	lengthRatio := max(1, float64(query.Period.CountDays())/float64(size.dayCount))
 	expectedRowCount := int(float64(size.rowCount) * lengthRatio * growthAllowance)
@@ -54,11 +52,11 @@ func (e *pageEstimator) recordReport(query domain.ReportQuery, report Report) {
 	if !isUnboundedList(query) {
 		return
 	}
+	size := reportSize{rowCount: len(report.Rows), dayCount: query.Period.CountDays()}
 	if report.IsTruncated {
-		e.sizes.Invalidate(buildSizeKey(query))
-		return
+		size.rowCount = maxRowCount
 	}
-	e.sizes.Set(buildSizeKey(query), reportSize{rowCount: len(report.Rows), dayCount: query.Period.CountDays()})
+	e.sizes.Set(buildSizeKey(query), size)
 }
 
 // isUnboundedList reports whether query lists all of a property's queries or pages.

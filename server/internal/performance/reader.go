@@ -33,7 +33,7 @@ type Report struct {
 
 	firstIncompleteDate domain.Date
 	// indexByKey is valid while Rows is in Google's order.
-	indexByKey map[domain.RowKey]int
+	indexByKey map[string]int
 }
 
 // Reader reads whole reports from Google, without a cache.
@@ -120,12 +120,13 @@ func joinPages(pages []domain.ReportPage) Report {
 		Rows:                make([]domain.Row, 0, rowCount),
 		IsTruncated:         !isLastPage(pages[len(pages)-1]),
 		firstIncompleteDate: pages[0].FirstIncompleteDate,
-		indexByKey:          make(map[domain.RowKey]int, rowCount),
+		indexByKey:          make(map[string]int, rowCount),
 	}
 	for _, page := range pages {
 		for _, row := range page.Rows {
-			if _, isRepeated := report.indexByKey[row.Key]; !isRepeated {
-				report.indexByKey[row.Key] = len(report.Rows)
+			key := joinKey(row.Key)
+			if _, isRepeated := report.indexByKey[key]; !isRepeated {
+				report.indexByKey[key] = len(report.Rows)
 				report.Rows = append(report.Rows, row)
 			}
 		}

@@ -7,6 +7,7 @@ import (
 
 	"github.com/maypok86/otter/v2"
 
+	"rankline/server/internal/admission"
 	"rankline/server/internal/domain"
 )
 
@@ -81,7 +82,9 @@ func (c *rowCache) discardRows(caller domain.Caller, query domain.ReportQuery) {
 }
 
 func (c *rowCache) loadRows(ctx context.Context, key cacheKey, caller domain.Caller, query domain.ReportQuery) (*rowSet, error) {
+	admission.YieldSlot(ctx)
 	return c.sets.Get(ctx, key, otter.LoaderFunc[cacheKey, *rowSet](func(ctx context.Context, key cacheKey) (*rowSet, error) {
+		defer admission.TrackRead(ctx)()
 		expectedPageCount, pageLimit := 1, 1
 		if !key.isFirstPage {
 			expectedPageCount, pageLimit = c.estimator.estimatePageCount(query), maxPageCount

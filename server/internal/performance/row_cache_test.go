@@ -10,6 +10,7 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"rankline/server/internal/admission"
 	"rankline/server/internal/domain"
 )
 
@@ -26,9 +27,10 @@ func runOnVirtualClock(t *testing.T, source *fakeSource, test func(t *testing.T,
 	})
 }
 
-func TestTheFirstComparedPageOfALargePropertyTakesOneRoundTrip(t *testing.T) {
+func TestAComparisonOfAPropertyKnownToBeLargeTakesOneRoundTrip(t *testing.T) {
 	source := &fakeSource{current: buildRows(60_000), previous: buildRows(60_000)}
 	runOnVirtualClock(t, source, func(t *testing.T, service *Service) {
+		getPage(t, service, buildRequest())
 		startTime := time.Now()
 
 		getPage(t, service, buildComparedRequest())
@@ -58,6 +60,24 @@ func TestASharedReadSurvivesTheCancellationOfItsFirstRequest(t *testing.T) {
 		synctest.Wait()
 
 		assert.Len(t, getPage(t, service, buildRequest()).Rows, 3)
+	})
+}
+
+func TestARequestHoldsNoSlotWhileItWaitsForASharedRead(t *testing.T) {
+	source := &fakeSource{current: buildRows(3), previous: buildRows(3), extraCurrentLatency: roundTrip}
+	runOnVirtualClock(t, source, func(t *testing.T, service *Service) {
+		limiter := admission.NewLimiter(1)
+		var requests sync.WaitGroup
+		for _, request := range []Request{buildRequest(), buildComparedRequest()} {
+			requests.Go(func() {
+				ctx, release := limiter.TrackRequest(t.Context())
+				defer release()
+				_, err := service.GetReport(ctx, ana, request)
+				assert.NoError(t, err)
+			})
+			synctest.Wait()
+		}
+		requests.Wait()
 	})
 }
 
@@ -119,12 +139,10 @@ func TestAReadWithAFailedPageIsNotCached(t *testing.T) {
 	assert.Equal(t, 30_000, getPage(t, service, buildSortedRequest()).Totals.RowCount)
 }
 
-func TestAPropertyKnownToBeSmallCostsOneCallAPeriod(t *testing.T) {
+func TestASmallPropertyCostsOneCallAPeriod(t *testing.T) {
 	source := &fakeSource{current: buildRows(300), previous: buildRows(300)}
-	service := source.newService()
-	getPage(t, service, buildRequest())
 
-	getPage(t, service, buildComparedRequest())
+	getPage(t, source.newService(), buildComparedRequest())
 
 	assert.Len(t, source.calls, 2)
 }

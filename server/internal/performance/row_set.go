@@ -10,16 +10,16 @@ import (
 
 // rowOverheadBytes covers a row in both orders and its index entry, without the
 // key's text.
-const rowOverheadBytes = 190
+const rowOverheadBytes = 165
 
 // rowSet is a cached report. Requests share it, so it never changes.
 type rowSet struct {
 	// rows is in Google's order.
 	rows        []domain.Row
-	indexByKey  map[domain.RowKey]int
+	indexByKey  map[string]int
 	isTruncated bool
 	// getSortedRows sorts by compareByClicks on first use. Comparisons, movers
-	// by position and quick wins do without it.
+	// and quick wins do without it.
 	getSortedRows func() []domain.Row
 }
 
@@ -36,6 +36,14 @@ func newRowSet(report Report) *rowSet {
 	}
 }
 
+// joinKey returns key as one string, for which Go's maps are fastest.
+func joinKey(key domain.RowKey) string {
+	if key[1] == "" {
+		return key[0]
+	}
+	return key[0] + "\x00" + key[1]
+}
+
 // compareByClicks is the default order: clicks, then impressions, then the key.
 func compareByClicks(a, b domain.Row) int {
 	if order := cmp.Or(b.Clicks-a.Clicks, b.Impressions-a.Impressions); order != 0 {
@@ -47,7 +55,7 @@ func compareByClicks(a, b domain.Row) int {
 // findMetrics returns zeros for an absent key, or nil if the key may be among
 // the rows that were not read.
 func (s *rowSet) findMetrics(key domain.RowKey) *domain.Metrics {
-	if index, isFound := s.indexByKey[key]; isFound {
+	if index, isFound := s.indexByKey[joinKey(key)]; isFound {
 		return &s.rows[index].Metrics
 	}
 	if s.isTruncated {

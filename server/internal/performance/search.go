@@ -13,8 +13,11 @@ import (
 	"rankline/server/internal/domain"
 )
 
-// searchTimeout bounds the processor time that one expression can take.
-const searchTimeout = 5 * time.Second
+const (
+	// searchTimeout bounds the processor time that one expression can take.
+	searchTimeout   = 5 * time.Second
+	searchChunkSize = 1000
+)
 
 // Search keeps the rows whose key matches Expression, in any letter case.
 // Operator is OperatorContains, OperatorNotContains or OperatorIncludingRegex.
@@ -85,9 +88,10 @@ func searchRows(ctx context.Context, rows []domain.Row, matchKey keyMatcher) ([]
 	}
 	ctx, cancel := context.WithTimeout(ctx, searchTimeout)
 	defer cancel()
-	chunks := slices.Collect(slices.Chunk(rows, len(rows)/runtime.GOMAXPROCS(0)+1))
+	chunks := slices.Collect(slices.Chunk(rows, searchChunkSize))
 	matches := make([][]domain.Row, len(chunks))
 	var group errgroup.Group
+	group.SetLimit(runtime.GOMAXPROCS(0))
 	for index, chunk := range chunks {
 		group.Go(func() error {
 			for _, row := range chunk {

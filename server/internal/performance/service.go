@@ -1,8 +1,10 @@
 package performance
 
 import (
+	"cmp"
 	"context"
 	"slices"
+	"sync"
 
 	"golang.org/x/sync/errgroup"
 
@@ -106,17 +108,21 @@ type periodRows struct {
 // because a top row can have any rank in it.
 func (s *Service) loadPeriods(ctx context.Context, caller domain.Caller, request Request, neededRowCount int) (periodRows, error) {
 	var periods periodRows
+	// After one period has arrived, the other may depend on another request's read.
+	yieldSlotOnce := sync.OnceFunc(func() { admission.YieldSlot(ctx) })
 	group, groupContext := errgroup.WithContext(ctx)
 	group.Go(func() (err error) {
+		defer yieldSlotOnce()
 		periods.current, periods.isPartial, err = s.cache.getTopRows(groupContext, caller, request.Query, neededRowCount)
 		return err
 	})
-	if request.ComparePeriod != nil {
-		group.Go(func() (err error) {
+	group.Go(func() (err error) {
+		defer yieldSlotOnce()
+		if request.ComparePeriod != nil {
 			periods.comparison, err = s.cache.getAllRows(groupContext, caller, request.buildComparisonQuery())
-			return err
-		})
-	}
+		}
+		return err
+	})
 	if err := group.Wait(); err != nil {
 		return periodRows{}, err
 	}
@@ -128,7 +134,7 @@ func (s *Service) loadPeriods(ctx context.Context, caller domain.Caller, request
 
 func buildPage(rows []domain.Row, periods periodRows, request Request) Page {
 	if !request.Sort.isDefaultOrder() {
-		rows = sortByKey(rows, func(row domain.Row) float64 { return request.Sort.getSortKey(row.Metrics) })
+		rows = sortByKey(rows, func(row domain.Row) float64 { return request.Sort.getSortKey(row.Metrics) }, cmp.Compare[int])
 	}
 	pageRows, hasMore := slicePage(rows, request)
 	page := Page{Rows: attachComparisons(pageRows, periods.comparison), HasMore: hasMore}

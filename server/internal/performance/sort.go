@@ -50,10 +50,10 @@ func (s Sort) getSortKey(metrics domain.Metrics) float64 {
 	}
 }
 
-// sortByKey returns a copy of items in ascending order of getKey, keeping the
-// order of ties. Sorting precomputed keys is several times faster than a stable
-// sort that moves whole rows.
-func sortByKey[T any](items []T, getKey func(T) float64) []T {
+// sortByKey returns a copy of items in ascending order of getKey. compareTie gets
+// the indexes of two items with equal keys. Sorting precomputed keys is several
+// times faster than a sort that moves whole rows.
+func sortByKey[T any](items []T, getKey func(T) float64, compareTie func(a, b int) int) []T {
 	type entry struct {
 		key   float64
 		index int
@@ -62,7 +62,12 @@ func sortByKey[T any](items []T, getKey func(T) float64) []T {
 	for index, item := range items {
 		entries[index] = entry{key: getKey(item), index: index}
 	}
-	slices.SortFunc(entries, func(a, b entry) int { return cmp.Or(cmp.Compare(a.key, b.key), a.index-b.index) })
+	slices.SortFunc(entries, func(a, b entry) int {
+		if a.key == b.key {
+			return compareTie(a.index, b.index)
+		}
+		return cmp.Compare(a.key, b.key)
+	})
 	sorted := make([]T, len(items))
 	for index, entry := range entries {
 		sorted[index] = items[entry.index]
