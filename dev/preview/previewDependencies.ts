@@ -7,6 +7,10 @@ import {
   type FakeBackgroundTask,
 } from '../../test/fakes/fakeBackgroundTask';
 import {
+  createFakeDeepLinks,
+  type FakeDeepLinks,
+} from '../../test/fakes/fakeDeepLinks';
+import {
   createFakeHomeWidget,
   type FakeHomeWidget,
 } from '../../test/fakes/fakeHomeWidget';
@@ -26,12 +30,14 @@ import {
 } from './standIns/notifications';
 import { createPreviewSharing } from './standIns/sharing';
 import { StaticPage } from './standIns/StaticPage';
+import { viewCapture } from './standIns/viewCapture';
 
 /** Narrows the dependencies that the control panel and tests operate. */
 export interface PreviewDependencies extends AppDependencies {
   backgroundTask: FakeBackgroundTask;
   billing: PreviewBilling;
   browser: PreviewBrowser;
+  deepLinks: FakeDeepLinks;
   homeWidget: FakeHomeWidget;
   network: PreviewNetwork;
   notifications: PreviewNotifications;
@@ -60,6 +66,10 @@ export function createPreviewDependencies({
     haptics: { playSelectionTick() {} },
     homeWidget: createFakeHomeWidget(),
     sharing: createPreviewSharing(),
+    viewCapture,
+    deepLinks: createFakeDeepLinks(
+      new URLSearchParams(window.location.search).get('launchUrl'),
+    ),
     splashScreen: { hide() {} },
     views: { GradientFill, StaticPage },
     // With `card`, a covered screen is hidden and its list loses its offset.

@@ -10,12 +10,15 @@ import { PaywallScreen } from '../screens/Paywall/PaywallScreen';
 import { PrivacyScreen } from '../screens/Privacy/PrivacyScreen';
 import { PropertyPickerScreen } from '../screens/PropertyPicker/PropertyPickerScreen';
 import { AccountScreen } from '../screens/Settings/AccountScreen';
+import { ReportLinksScreen } from '../screens/Sharing/ReportLinksScreen';
+import { ShareReportScreen } from '../screens/Sharing/ShareReportScreen';
 import { VerificationGuideScreen } from '../screens/VerificationGuide/VerificationGuideScreen';
 import { WelcomeScreen } from '../screens/Welcome/WelcomeScreen';
 import { MainTabs } from './MainTabs';
 import type { RootStackParamList } from './types';
 import { useNavigationTheme } from './useNavigationTheme';
 import { useStackOptions } from './useStackOptions';
+import { useDeepLinks } from './viewmodel/useDeepLinks';
 import { useRootViewModel } from './viewmodel/useRootViewModel';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
@@ -27,6 +30,7 @@ export function RootNavigator(): ReactElement {
   const screenOptions = useStackOptions();
   const theme = useNavigationTheme();
   useAppLifecycle();
+  useDeepLinks();
 
   return (
     <ActivePropertyContext value={activeProperty}>
@@ -61,6 +65,18 @@ export function RootNavigator(): ReactElement {
                 options={{ animation: 'slide_from_bottom' }}
               />
               <Stack.Screen name="Privacy" component={PrivacyScreen} />
+              {activeProperty && (
+                <>
+                  <Stack.Screen
+                    name="ShareReport"
+                    component={ShareReportScreen}
+                  />
+                  <Stack.Screen
+                    name="ReportLinks"
+                    component={ReportLinksScreen}
+                  />
+                </>
+              )}
             </Stack.Group>
           </Stack.Navigator>
           <StorageNotice />

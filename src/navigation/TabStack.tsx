@@ -12,6 +12,7 @@ import { QueriesScreen } from '../screens/Queries/QueriesScreen';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen';
 import { SpeedReportScreen } from '../screens/Tools/SpeedReportScreen';
 import { ToolsScreen } from '../screens/Tools/ToolsScreen';
+import { WidgetScreen } from '../screens/Widget/WidgetScreen';
 import type { TabStackParamList } from './types';
 import { useStackOptions } from './useStackOptions';
 
@@ -39,6 +40,7 @@ export function TabStack({ rootRouteName }: TabStackProps): ReactElement {
       <Stack.Screen name="Breakdown" component={BreakdownScreen} />
       <Stack.Screen name="DimensionDetail" component={DimensionDetailScreen} />
       <Stack.Screen name="ClickChanges" component={ClickChangesScreen} />
+      <Stack.Screen name="Widget" component={WidgetScreen} />
     </Stack.Navigator>
   );
 }

@@ -23,6 +23,7 @@ export type TabStackParamList = {
   Tools: { url?: string } | undefined;
   SpeedReport: { runId: string };
   Settings: undefined;
+  Widget: undefined;
   Breakdown: {
     dimension: DimensionFilter['dimension'];
     filters: DimensionFilter[];
@@ -66,6 +67,8 @@ export type RootStackParamList = {
   PropertyPicker: undefined;
   VerificationGuide: { propertyName: string } | undefined;
   Account: { accountId: string };
+  ShareReport: undefined;
+  ReportLinks: undefined;
   Paywall: undefined;
   Privacy: undefined;
 };

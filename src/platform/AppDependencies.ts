@@ -1,5 +1,6 @@
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import type { Billing } from './Billing';
+import type { DeepLinks } from './DeepLinks';
 import type {
   BackgroundTask,
   Clock,
@@ -13,6 +14,7 @@ import type { PushGateway } from './PushGateway';
 import type { Sharing } from './Sharing';
 import type { KeyValueStorage, SecureStorage } from './storage';
 import type { SystemBrowser } from './SystemBrowser';
+import type { ViewCapture } from './ViewCapture';
 import type { PlatformViews } from './views';
 
 /** Everything that the app needs from outside. Each entry point builds one. */
@@ -36,8 +38,10 @@ export interface AppDependencies {
   backgroundTask: BackgroundTask;
   haptics: Haptics;
   sharing: Sharing;
+  viewCapture: ViewCapture;
   splashScreen: SplashScreen;
   homeWidget: HomeWidget;
+  deepLinks: DeepLinks;
   views: PlatformViews;
   /** How a stack navigator presents a pushed screen. */
   screenPresentation: NativeStackNavigationOptions['presentation'];

@@ -1,7 +1,8 @@
 import type { AppThunk } from '../store/appStore';
+import { refreshWidget } from './widgetRepository';
 
 /** The steps run in parallel, because iOS allows the task 30 seconds. */
-const BACKGROUND_STEPS: (() => AppThunk<Promise<unknown>>)[] = [];
+const BACKGROUND_STEPS: (() => AppThunk<Promise<unknown>>)[] = [refreshWidget];
 
 /** The work of the system's background task. Never rejects. */
 export function runBackgroundTask(): AppThunk {

@@ -9,6 +9,7 @@ import { registerLiveEffects } from './liveRepository';
 import { registerPageCheckEffects } from './pageCheckRepository';
 import { registerSpeedEffects } from './speedRepository';
 import { registerPropertyEffects } from './propertyRepository';
+import { registerWidgetEffects } from './widgetRepository';
 
 /** Fetches the queries of mounted screens again when new data may be available. */
 function registerRefetchEffects(startListening: StartListening): void {
@@ -28,4 +29,5 @@ export function registerEffects(startListening: StartListening): void {
   registerPropertyEffects(startListening);
   registerRefetchEffects(startListening);
   registerSpeedEffects(startListening);
+  registerWidgetEffects(startListening);
 }

@@ -10,8 +10,8 @@ export interface ChangeLabel {
   tone: 'positive' | 'negative' | 'neutral';
 }
 
-function roundToTenth(value: number): number {
-  return Math.round(value * 10) / 10;
+function roundDecimal(value: number, fractionDigits: number): number {
+  return Math.round(value * 10 ** fractionDigits) / 10 ** fractionDigits;
 }
 
 export function createArrowLabel(isRise: boolean, amount: string): ChangeLabel {
@@ -23,17 +23,18 @@ export function createArrowLabel(isRise: boolean, amount: string): ChangeLabel {
 export function describeChange(
   { metric, ratio }: MetricChange,
   locale: string,
+  fractionDigits = 1,
 ): ChangeLabel {
   if (ratio === 'new') {
     return { text: 'new', spokenText: 'new', tone: 'positive' };
   }
-  const percent = roundToTenth(Math.abs(ratio) * 100);
+  const percent = roundDecimal(Math.abs(ratio) * 100, fractionDigits);
   if (percent === 0) {
     return { text: '0%', spokenText: 'no change', tone: 'neutral' };
   }
   const amount =
     percent < 100
-      ? `${formatDecimal(percent, locale, 1)}%`
+      ? `${formatDecimal(percent, locale, fractionDigits)}%`
       : `${formatInteger(percent, locale)}%`;
   if (metric !== 'position') {
     return createArrowLabel(ratio > 0, amount);
@@ -49,7 +50,7 @@ export function describePositionMove(
   previous: number,
   locale: string,
 ): ChangeLabel {
-  const distance = roundToTenth(Math.abs(current - previous));
+  const distance = roundDecimal(Math.abs(current - previous), 1);
   const amount = formatDecimal(distance, locale, 1);
   if (distance === 0) {
     return { text: amount, spokenText: 'no change', tone: 'neutral' };

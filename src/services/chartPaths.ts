@@ -62,24 +62,31 @@ export function getMarkedPoints(points: PlottedPoint[]): PlottedPoint[] {
   );
 }
 
+export function createSparklineScale(
+  values: (number | null)[],
+  outputRange: [number, number],
+): (value: number) => number {
+  const numbers = values.filter(value => value !== null);
+  const min = Math.min(...numbers);
+  const max = Math.max(...numbers);
+  const padding = Math.max(max * MIN_SPARKLINE_SPAN - (max - min), 0) / 2;
+  return scaleLinear([min - padding, max + padding], outputRange);
+}
+
 /** Fits `values` between their own minimum and maximum. */
 export function createSparklinePath(
   values: (number | null)[],
   { width, height }: { width: number; height: number },
   isInverted: boolean,
 ): string {
-  const numbers = values.filter(value => value !== null);
-  const min = Math.min(...numbers);
-  const max = Math.max(...numbers);
-  const padding = Math.max(max * MIN_SPARKLINE_SPAN - (max - min), 0) / 2;
   const top = SPARKLINE_INSET;
   const bottom = height - SPARKLINE_INSET;
   const scaleX = scaleLinear(
     [0, values.length - 1],
     [SPARKLINE_INSET, width - SPARKLINE_INSET],
   );
-  const scaleY = scaleLinear(
-    [min - padding, max + padding],
+  const scaleY = createSparklineScale(
+    values,
     isInverted ? [top, bottom] : [bottom, top],
   );
   return createLinePath(

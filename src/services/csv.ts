@@ -2,12 +2,14 @@ import { unparse } from 'papaparse';
 
 /** Without it, Excel reads the file in the system's legacy encoding. */
 const BYTE_ORDER_MARK = '\ufeff';
-const UNSAFE_NAME_CHARACTERS = /[\s"%*/:<>?\\|]+/g;
-/** Leaves room for a title within the 255 bytes of a file name. */
-const MAX_PREFIX_LENGTH = 40;
 
 /** Null and undefined leave the cell empty. */
 export type CsvCell = string | number | null | undefined;
+
+export interface CsvColumn<Row> {
+  header: string;
+  getCell: (row: Row) => CsvCell;
+}
 
 export interface CsvTable {
   headers: string[];
@@ -22,8 +24,12 @@ export function formatCsv({ headers, rows }: CsvTable): string {
   );
 }
 
-/** `example.com/blog` and `top queries` give `example.com-blog-top-queries.csv`. */
-export function createCsvFileName(propertyName: string, title: string): string {
-  const prefix = [...propertyName].slice(0, MAX_PREFIX_LENGTH).join('');
-  return `${prefix}-${title}.csv`.replace(UNSAFE_NAME_CHARACTERS, '-');
+export function createCsvTable<Row>(
+  rows: Row[],
+  columns: CsvColumn<Row>[],
+): CsvTable {
+  return {
+    headers: columns.map(column => column.header),
+    rows: rows.map(row => columns.map(column => column.getCell(row))),
+  };
 }

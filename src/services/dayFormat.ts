@@ -54,13 +54,14 @@ export function isYearImplied(day: Day, today: Day): boolean {
   return day >= shiftByMonths(today, -IMPLIED_YEAR_MONTHS);
 }
 
-/** "Oct 8 – Nov 4", with the year once the period begins long before `today`. */
+/** "Oct 8 – Nov 4", with the year unless the period begins shortly before `today`. */
 export function formatPeriod(
   { startDate, endDate }: ReportPeriod,
   locale: string,
-  today: Day,
+  today?: Day,
 ): string {
-  const endStyle = isYearImplied(startDate, today) ? 'short' : 'medium';
+  const endStyle =
+    today && isYearImplied(startDate, today) ? 'short' : 'medium';
   const endText = formatDay(endDate, locale, endStyle);
   if (startDate === endDate) {
     return endText;

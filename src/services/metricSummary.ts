@@ -1,11 +1,16 @@
 import type { MetricName, ReportPeriod } from '../types';
+import { getGroupings, type Grouping } from './buckets';
 import { type ChangeLabel, describeChange } from './changeFormat';
-import { getSparklineValues } from './chartSeries';
+import {
+  buildChartSeries,
+  type ChartSeries,
+  getSparklineValues,
+} from './chartSeries';
 import { aggregatePeriod, type DailyHistory } from './dailyHistory';
 import { getEarlierDay, getLaterDay } from './days';
 import { formatMetric } from './metricFormat';
 import { computePeriodChange } from './metrics';
-import { getTrailingPeriod } from './periods';
+import { countDays, getTrailingPeriod } from './periods';
 
 const SINGLE_DAY_CONTEXT_DAYS = 14;
 
@@ -48,4 +53,22 @@ export function summarizeMetric(
     change: change ? describeChange(change, locale) : null,
     sparklineValues: getSparklineValues(history, metric, trendPeriod),
   };
+}
+
+/** Uses the default grouping unless `preferredGrouping` suits the period. */
+export function buildTrendSeries(
+  history: DailyHistory,
+  metric: MetricName,
+  { range, compareRange }: { range: ReportPeriod; compareRange?: ReportPeriod },
+  preferredGrouping?: Grouping,
+): ChartSeries {
+  const trendPeriod = getTrendPeriod(history, range);
+  return buildChartSeries(history, {
+    metric,
+    range: trendPeriod,
+    compareRange: countDays(range) > 1 ? compareRange : undefined,
+    grouping: getGroupings(trendPeriod).find(
+      grouping => grouping === preferredGrouping,
+    ),
+  });
 }

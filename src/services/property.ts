@@ -1,4 +1,5 @@
 import type { URL } from 'whatwg-url-minimum';
+import type { Property } from '../types';
 import { cleanUrlText, formatPageAddress, parsePageUrl } from './pageUrl';
 
 export type PropertyKind = 'domain' | 'urlPrefix' | 'profile';
@@ -10,6 +11,16 @@ export function getPropertyKind(siteUrl: string): PropertyKind {
     return 'domain';
   }
   return /^https?:/.test(cleanUrlText(siteUrl)) ? 'urlPrefix' : 'profile';
+}
+
+/** Google refuses the reports of unverified properties and of creator profiles. */
+export function isReportExpected({
+  permissionLevel,
+  siteUrl,
+}: Property): boolean {
+  return (
+    permissionLevel !== 'unverified' && getPropertyKind(siteUrl) !== 'profile'
+  );
 }
 
 /** Returns the home page, or null for a property that is not a website. */

@@ -10,6 +10,7 @@ export const zSettings = z.object({
   activeProperty: zPropertyRef.nullable(),
   appearance: z.enum(['system', 'light', 'dark']),
   propertySort: z.enum(['name', 'clicks', 'fall']).default('name'),
+  widgetProperty: zPropertyRef.nullable().default(null),
 });
 
 type Settings = z.infer<typeof zSettings>;
@@ -18,6 +19,7 @@ const initialState: Settings = {
   activeProperty: null,
   appearance: 'system',
   propertySort: 'name',
+  widgetProperty: null,
 };
 
 export const settingsSlice = createSlice({
@@ -33,6 +35,12 @@ export const settingsSlice = createSlice({
     propertySortChosen(settings, { payload }: PayloadAction<PropertySort>) {
       settings.propertySort = payload;
     },
+    widgetPropertyChosen(
+      settings,
+      { payload: { accountId, siteUrl } }: PayloadAction<PropertyRef>,
+    ) {
+      settings.widgetProperty = { accountId, siteUrl };
+    },
     appearanceChosen(settings, { payload }: PayloadAction<Appearance>) {
       settings.appearance = payload;
     },
@@ -42,9 +50,16 @@ export const settingsSlice = createSlice({
       if (settings.activeProperty?.accountId === accountId) {
         settings.activeProperty = null;
       }
+      if (settings.widgetProperty?.accountId === accountId) {
+        settings.widgetProperty = null;
+      }
     });
   },
 });
 
-export const { propertyActivated, propertySortChosen, appearanceChosen } =
-  settingsSlice.actions;
+export const {
+  propertyActivated,
+  propertySortChosen,
+  widgetPropertyChosen,
+  appearanceChosen,
+} = settingsSlice.actions;

@@ -1,4 +1,5 @@
-import { createCsvFileName, formatCsv } from '../../src/services/csv';
+import { formatCsv } from '../../src/services/csv';
+import { createFileName } from '../../src/services/fileName';
 
 test('starts with a byte order mark and the headers', () => {
   const csv = formatCsv({ headers: ['Query', 'Clicks'], rows: [['地図', 3]] });
@@ -21,7 +22,7 @@ test.each([
 });
 
 test('a file name has no path separator or space', () => {
-  expect(createCsvFileName('https://example.com/blog', 'quick wins')).toBe(
+  expect(createFileName('https://example.com/blog', 'quick wins.csv')).toBe(
     'https-example.com-blog-quick-wins.csv',
   );
 });

@@ -3,6 +3,7 @@ import type { AppDependencies } from '../../src/platform/AppDependencies';
 import type { SystemBrowser } from '../../src/platform/SystemBrowser';
 import { createFakeBackgroundTask } from '../fakes/fakeBackgroundTask';
 import { createFakeBilling } from '../fakes/fakeBilling';
+import { createFakeDeepLinks } from '../fakes/fakeDeepLinks';
 import { createFakeClock, createFakeNetwork } from '../fakes/fakeDevice';
 import { createFakeHomeWidget } from '../fakes/fakeHomeWidget';
 import { createFakeNotifications } from '../fakes/fakeNotifications';
@@ -12,6 +13,7 @@ import {
   createFakeKeyValueStorage,
   createFakeSecureStorage,
 } from '../fakes/fakeStorage';
+import { createFakeViewCapture } from '../fakes/fakeViewCapture';
 
 /** A phone and its server. A second runtime on the same object is a restart. */
 export function createTestDependencies() {
@@ -40,8 +42,10 @@ export function createTestDependencies() {
     backgroundTask: createFakeBackgroundTask(),
     haptics: { playSelectionTick: jest.fn() },
     sharing: createFakeSharing(),
+    viewCapture: createFakeViewCapture(),
     splashScreen: { hide: jest.fn() },
     homeWidget: createFakeHomeWidget(),
+    deepLinks: createFakeDeepLinks(),
     views: { GradientFill: () => null, StaticPage: jest.fn(() => null) },
     screenPresentation: 'card',
   } satisfies AppDependencies;

@@ -3,6 +3,7 @@ import { GoogleSection } from './GoogleSection';
 import { NetworkSection } from './NetworkSection';
 import { PlanSection } from './PlanSection';
 import type { SectionProps } from './SectionProps';
+import { WidgetSection } from './WidgetSection';
 
 export function ControlPanel({ preview }: SectionProps): ReactElement {
   return (
@@ -10,6 +11,7 @@ export function ControlPanel({ preview }: SectionProps): ReactElement {
       <PlanSection preview={preview} />
       <NetworkSection preview={preview} />
       <GoogleSection preview={preview} />
+      <WidgetSection preview={preview} />
     </>
   );
 }

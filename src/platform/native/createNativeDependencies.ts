@@ -3,6 +3,7 @@ import { systemClock } from '../systemClock';
 import { createWebSocketGateway } from '../webSocketGateway';
 import { backgroundTask } from './backgroundTask';
 import { openDatabases } from './databases';
+import { deepLinks } from './deepLinks';
 import { haptics } from './haptics';
 import { createHomeWidget } from './homeWidget';
 import { createKeychainStorage } from './keychainStorage';
@@ -14,6 +15,7 @@ import { sharing } from './sharing';
 import { splashScreen } from './splashScreen';
 import { createSystemBrowser, type ServerAddresses } from './systemBrowser';
 import { unavailableBilling } from './unavailableBilling';
+import { viewCapture } from './viewCapture';
 
 export function createNativeDependencies(
   addresses: ServerAddresses,
@@ -35,8 +37,10 @@ export function createNativeDependencies(
     backgroundTask,
     haptics,
     sharing,
+    viewCapture,
     splashScreen,
     homeWidget: createHomeWidget(installStorage),
+    deepLinks,
     views: { GradientFill: NativeGradientFill, StaticPage: NativeStaticPage },
     screenPresentation: 'card',
   };

@@ -14,6 +14,7 @@ import { NoTrafficMessage } from './components/NoTrafficMessage';
 import { PerformanceSection } from './components/PerformanceSection';
 import { PeriodStepper } from './components/PeriodStepper';
 import { ReportControls } from './components/ReportControls';
+import { ShareButton } from './components/ShareButton';
 import { SilenceBanner } from './components/SilenceBanner';
 import { TopQueries } from './components/TopQueries';
 import { UnfinishedDays } from './components/UnfinishedDays';
@@ -54,7 +55,7 @@ export function DashboardScreen(): ReactElement {
 
   return (
     <ScreenLayout
-      header={<PropertyHeader />}
+      header={<PropertyHeader actions={<ShareButton />} />}
       onRefresh={viewModel.refreshReport}
     >
       {viewModel.isUnsupported ? (

@@ -54,6 +54,12 @@ export function SettingsScreen(): ReactElement {
       </SectionCard>
       <SectionTitle title="App" />
       <SectionCard hasDividers>
+        <ListRow
+          icon="widgets-outline"
+          title="Widget"
+          value={viewModel.widgetPropertyName ?? 'No property'}
+          onPress={() => navigate('Widget')}
+        />
         <AppearanceRow
           appearance={viewModel.appearance}
           onChoose={viewModel.chooseAppearance}

@@ -5,18 +5,15 @@ import {
   useSearchType,
 } from '../../../hooks/useReportOptions';
 import { useToday } from '../../../hooks/useToday';
-import { getGroupings, type Grouping } from '../../../services/buckets';
-import {
-  buildChartSeries,
-  type ChartSeries,
-} from '../../../services/chartSeries';
+import type { Grouping } from '../../../services/buckets';
+import type { ChartSeries } from '../../../services/chartSeries';
 import {
   type DailyHistory,
   getAvailablePeriod,
 } from '../../../services/dailyHistory';
 import { formatPeriod } from '../../../services/dayFormat';
 import {
-  getTrendPeriod,
+  buildTrendSeries,
   type MetricSummary,
   summarizeMetric,
 } from '../../../services/metricSummary';
@@ -49,7 +46,7 @@ export function usePerformanceViewModel(
   const [choice, choosePeriod] = usePeriodChoice();
   const [chosenMetric, chooseMetric] = useState<MetricName>('clicks');
   const [chosenGrouping, chooseGrouping] = useState<Grouping>();
-  const { range, compareRange } = periods;
+  const { range } = periods;
   const metric = getSupportedMetrics(searchType).includes(chosenMetric)
     ? chosenMetric
     : 'clicks';
@@ -62,17 +59,10 @@ export function usePerformanceViewModel(
     [history, locale, periods, searchType],
   );
 
-  const series = useMemo(() => {
-    const trendPeriod = getTrendPeriod(history, range);
-    return buildChartSeries(history, {
-      metric,
-      range: trendPeriod,
-      compareRange: countDays(range) > 1 ? compareRange : undefined,
-      grouping: getGroupings(trendPeriod).find(
-        grouping => grouping === chosenGrouping,
-      ),
-    });
-  }, [chosenGrouping, compareRange, history, metric, range]);
+  const series = useMemo(
+    () => buildTrendSeries(history, metric, periods, chosenGrouping),
+    [chosenGrouping, history, metric, periods],
+  );
 
   const available = getAvailablePeriod(history);
   const { isComparing } = choice;

@@ -9,7 +9,11 @@ import { useThemedStyles } from '../../../hooks/useThemedStyles';
 import { describeFailure } from '../../../services/failure';
 import { createStyles } from '../styles/PickerList.styles';
 
-export function PickerFooter(): ReactElement {
+interface PickerFooterProps {
+  onExport: (() => void) | undefined;
+}
+
+export function PickerFooter({ onExport }: PickerFooterProps): ReactElement {
   const styles = useThemedStyles(createStyles);
   const navigation = useAppNavigation();
   const signIn = useSignIn();
@@ -34,6 +38,13 @@ export function PickerFooter(): ReactElement {
           title="Verify a new property"
           onPress={() => navigation.navigate('VerificationGuide')}
         />
+        {onExport && (
+          <ListRow
+            icon="export-variant"
+            title="Export as CSV"
+            onPress={onExport}
+          />
+        )}
       </SectionCard>
     </View>
   );

@@ -90,7 +90,7 @@ export function PickerList({ viewModel }: PickerListProps): ReactElement {
           message="Check the spelling, or add the account that has this site."
         />
       }
-      ListFooterComponent={PickerFooter}
+      ListFooterComponent={<PickerFooter onExport={viewModel.exportCsv} />}
     />
   );
 }

@@ -7,7 +7,7 @@ import { Skeleton } from '../../../components/Skeleton';
 import { Sparkline } from '../../../components/Sparkline';
 import { useAppTheme } from '../../../hooks/useAppTheme';
 import { useThemedStyles } from '../../../hooks/useThemedStyles';
-import { isReportExpected } from '../services/clickSummary';
+import { isReportExpected } from '../../../services/property';
 import type { PropertyOverview } from '../services/pickerItems';
 import { createStyles } from '../styles/PropertyFigures.styles';
 

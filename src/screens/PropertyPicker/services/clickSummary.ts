@@ -12,24 +12,13 @@ import {
   type PeriodChoice,
   resolvePeriods,
 } from '../../../services/periodChoice';
-import { getPropertyKind } from '../../../services/property';
-import type { Property, ReportPeriod } from '../../../types';
+import type { ReportPeriod } from '../../../types';
 
 export interface ClickSummary extends MetricSummary {
   range: ReportPeriod;
   clicks: number;
   /** Infinity for "new"; undefined when the periods cannot be compared. */
   changeRatio: number | undefined;
-}
-
-/** Google refuses the reports of unverified properties and of creator profiles. */
-export function isReportExpected({
-  permissionLevel,
-  siteUrl,
-}: Property): boolean {
-  return (
-    permissionLevel !== 'unverified' && getPropertyKind(siteUrl) !== 'profile'
-  );
 }
 
 /** Includes the change whether or not `choice.isComparing` is set. */

@@ -3,10 +3,10 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { refreshHistory } from '../../../repositories/historyRepository';
 import { createPropertyKey } from '../../../services/account';
+import { isReportExpected } from '../../../services/property';
 import { historyInvalidated } from '../../../store/historySlice';
 import { useAppDispatch } from '../../../store/hooks';
 import type { Failure, Property, SearchType } from '../../../types';
-import { isReportExpected } from '../services/clickSummary';
 
 const MAX_CONCURRENT_REQUESTS = 4;
 

@@ -1,5 +1,9 @@
 import { useMemo, useState } from 'react';
-import { usePeriodChoice } from '../../../hooks/useReportOptions';
+import { useCsvSharing } from '../../../hooks/useCsvSharing';
+import {
+  usePeriodChoice,
+  useSearchType,
+} from '../../../hooks/useReportOptions';
 import type { DailyHistory } from '../../../services/dailyHistory';
 import type { Day } from '../../../services/days';
 import { resolvePeriod } from '../../../services/periodChoice';
@@ -12,6 +16,7 @@ import {
   type PickerItem,
   sortOverviews,
 } from '../services/pickerItems';
+import { createPropertyTable } from '../services/propertyTable';
 import { type PropertyActions, usePropertyActions } from './usePropertyActions';
 import { usePropertyListRefresh } from './usePropertyListRefresh';
 import { usePropertyOverviews } from './usePropertyOverviews';
@@ -31,6 +36,8 @@ export interface PropertyPickerViewModel {
   setIsEditingPins: (isEditingPins: boolean) => void;
   propertyActions: PropertyActions;
   setVisibleKeys: (keys: string[]) => void;
+  /** Undefined while the list shows no property. */
+  exportCsv: (() => void) | undefined;
   refresh: () => Promise<void>;
 }
 
@@ -39,6 +46,8 @@ export function usePropertyPickerViewModel(): PropertyPickerViewModel {
   const accounts = useAppSelector(selectAccounts);
   const sort = useAppSelector(state => state.settings.propertySort);
   const [choice] = usePeriodChoice();
+  const [searchType] = useSearchType();
+  const csvSharing = useCsvSharing();
   const [searchText, setSearchText] = useState('');
   const [isEditingPins, setIsEditingPins] = useState(false);
   const { overviews, referenceHistory, queue } = usePropertyOverviews();
@@ -49,6 +58,14 @@ export function usePropertyPickerViewModel(): PropertyPickerViewModel {
       createPickerItems(accounts, sortOverviews(overviews, sort), searchText),
     [accounts, overviews, searchText, sort],
   );
+
+  function exportCsv(): void {
+    csvSharing.run({
+      subject: 'properties',
+      title: searchType,
+      loadTable: () => createPropertyTable(items),
+    });
+  }
 
   return {
     items,
@@ -65,6 +82,9 @@ export function usePropertyPickerViewModel(): PropertyPickerViewModel {
     setIsEditingPins,
     propertyActions,
     setVisibleKeys: queue.setVisibleKeys,
+    exportCsv: items.some(item => item.type === 'property')
+      ? exportCsv
+      : undefined,
     async refresh() {
       await refreshPropertyLists();
       queue.invalidateHistories();

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { AppButton } from '../../../components/AppButton';
+import { FailureBanner } from '../../../components/FailureBanner';
 import { FreshnessBanner } from '../../../components/FreshnessBanner';
 import { ListRow } from '../../../components/ListRow';
 import { ListSkeleton } from '../../../components/ListSkeleton';
@@ -13,7 +14,6 @@ import type { Resource } from '../../../types';
 import { DIMENSION_LABELS, getPluralNoun } from '../services/dimensions';
 import { countCompetingPages, isNearPageOne } from '../services/pageInsights';
 import { useRowList } from '../viewmodel/useRowList';
-import { FailureBanner } from './FailureBanner';
 import { ReportRow } from './ReportRow';
 
 const ROW_COUNT = 5;

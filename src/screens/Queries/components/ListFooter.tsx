@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppButton } from '../../../components/AppButton';
 import { AppText } from '../../../components/AppText';
+import { FailureBanner } from '../../../components/FailureBanner';
 import { UpgradeRow } from '../../../components/UpgradeRow';
 import { useDependencies } from '../../../hooks/useDependencies';
 import { useThemedStyles } from '../../../hooks/useThemedStyles';
@@ -9,7 +10,6 @@ import { useToday } from '../../../hooks/useToday';
 import { describeHiddenClicks, isLimitedByPlan } from '../services/listNotes';
 import { createStyles } from '../styles/RowListView.styles';
 import type { RowListViewModel } from '../viewmodel/useRowListViewModel';
-import { FailureBanner } from './FailureBanner';
 
 interface ListFooterProps {
   viewModel: RowListViewModel;

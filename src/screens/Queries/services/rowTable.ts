@@ -1,4 +1,12 @@
-import type { CsvCell, CsvTable } from '../../../services/csv';
+import {
+  createCsvTable,
+  type CsvColumn,
+  type CsvTable,
+} from '../../../services/csv';
+import {
+  createMetricColumns,
+  roundCell,
+} from '../../../services/metricColumns';
 import {
   isMoverList,
   type ListRequest,
@@ -6,53 +14,30 @@ import {
   type MoverDirection,
 } from '../../../services/rowList';
 import type { ReportScope } from '../../../services/reportScope';
-import { getSupportedMetrics } from '../../../services/searchTypes';
-import type { MetricName, Metrics, PerformanceRow } from '../../../types';
+import type { PerformanceRow } from '../../../types';
 import { DIMENSION_LABELS, formatRowKey, getPluralNoun } from './dimensions';
 import type { WatchedQuery } from './trendSummary';
 
-interface Column {
-  header: string;
-  getCell: (row: PerformanceRow) => CsvCell;
-}
-
-const METRIC_HEADERS: Record<MetricName, string> = {
-  clicks: 'Clicks',
-  impressions: 'Impressions',
-  ctr: 'CTR (%)',
-  position: 'Position',
-};
-
-function roundCell(value: number | null | undefined, factor = 1): CsvCell {
-  return value && Math.round(value * factor * 100) / 100;
-}
-
-function createMetricColumns(
-  { searchType }: ReportScope,
-  getMetrics: (row: PerformanceRow) => Metrics | undefined,
-  headerSuffix = '',
-): Column[] {
-  return getSupportedMetrics(searchType).map(metric => ({
-    header: METRIC_HEADERS[metric] + headerSuffix,
-    getCell: row =>
-      roundCell(getMetrics(row)?.[metric], metric === 'ctr' ? 100 : 1),
-  }));
-}
+type Column = CsvColumn<PerformanceRow>;
 
 function createColumns(request: ListSubject & ReportScope): Column[] {
-  const { kind, dimension, siteUrl, compareRange } = request;
+  const { kind, dimension, siteUrl, searchType, compareRange } = request;
   const columns: Column[] = [
     {
       header: DIMENSION_LABELS[dimension].singular,
       getCell: row =>
         row.page ?? formatRowKey(dimension, row[dimension] ?? '', siteUrl),
     },
-    ...createMetricColumns(request, row => row),
+    ...createMetricColumns<PerformanceRow>(searchType, row => row),
   ];
   if (compareRange) {
     const suffix = ` ${compareRange.startDate} to ${compareRange.endDate}`;
     columns.push(
-      ...createMetricColumns(request, row => row.comparison, suffix),
+      ...createMetricColumns<PerformanceRow>(
+        searchType,
+        row => row.comparison,
+        suffix,
+      ),
     );
   }
   if (kind === 'positionMovers') {
@@ -75,11 +60,7 @@ export function createRowTable(
   rows: PerformanceRow[],
   request: ListSubject & ReportScope,
 ): CsvTable {
-  const columns = createColumns(request);
-  return {
-    headers: columns.map(column => column.header),
-    rows: rows.map(row => columns.map(column => column.getCell(row))),
-  };
+  return createCsvTable(rows, createColumns(request));
 }
 
 /** A query whose history has not loaded has empty cells, not zeros. */
@@ -96,13 +77,6 @@ export function createWatchlistTable(
         : [query],
     ),
   };
-}
-
-export function createTableTitle(
-  listName: string,
-  { searchType, range }: ReportScope,
-): string {
-  return `${searchType} ${listName} ${range.startDate} to ${range.endDate}`;
 }
 
 export function getListName(

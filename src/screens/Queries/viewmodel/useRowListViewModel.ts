@@ -4,6 +4,7 @@ import { useIsPro } from '../../../hooks/useIsPro';
 import type { FixedReport } from '../../../navigation/types';
 import { fetchAllPages } from '../../../repositories/rowListRepository';
 import type { DailyHistory } from '../../../services/dailyHistory';
+import { createExportTitle } from '../../../services/fileName';
 import {
   isMoverList,
   joinPages,
@@ -15,11 +16,7 @@ import {
 import { useAppDispatch } from '../../../store/hooks';
 import type { DimensionFilter, RowSort } from '../../../types';
 import { createListRequest, isListSupported } from '../services/listRequest';
-import {
-  createRowTable,
-  createTableTitle,
-  getListName,
-} from '../services/rowTable';
+import { createRowTable, getListName } from '../services/rowTable';
 import type { ListReport } from './useListReport';
 import { type PagedRowList, useRowList } from './useRowList';
 import { type RowSearchState, useRowSearch } from './useRowSearch';
@@ -58,7 +55,7 @@ function useCsvSource(
     return undefined;
   }
   return {
-    title: createTableTitle(getListName(request, direction), request),
+    title: createExportTitle(getListName(request, direction), request),
     async loadTable() {
       if (!list.hasMore) {
         return createRowTable(list.rows, request);

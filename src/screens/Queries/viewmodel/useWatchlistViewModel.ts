@@ -4,13 +4,14 @@ import { useActivePropertyRef } from '../../../hooks/useActiveProperty';
 import type { CsvSource } from '../../../hooks/useCsvSharing';
 import { useResource } from '../../../hooks/useResource';
 import { useUpdateWatchHistoriesQuery } from '../../../repositories/watchlistRepository';
+import { createExportTitle } from '../../../services/fileName';
 import { getSupportedDimensions } from '../../../services/searchTypes';
 import { normalizeQuery } from '../../../services/watchlist';
 import { useAppSelector } from '../../../store/hooks';
 import { selectWatchHistories } from '../../../store/watchHistorySlice';
 import { selectWatchItems } from '../../../store/watchlistSlice';
 import type { Resource } from '../../../types';
-import { createTableTitle, createWatchlistTable } from '../services/rowTable';
+import { createWatchlistTable } from '../services/rowTable';
 import { summarizeTrend, type WatchedQuery } from '../services/trendSummary';
 import type { ListReport } from './useListReport';
 
@@ -88,7 +89,7 @@ export function useWatchlistViewModel({
     csvSource:
       scope && matches.length > 0
         ? {
-            title: createTableTitle('watchlist', scope),
+            title: createExportTitle('watchlist', scope),
             loadTable: () => createWatchlistTable(matches, scope),
           }
         : undefined,

@@ -11,6 +11,7 @@ import {
   clearCache,
   useGetCacheSizeQuery,
 } from '../../../repositories/cacheRepository';
+import { selectWidgetProperty } from '../../../repositories/widgetRepository';
 import type { GoogleAccount } from '../../../services/account';
 import { describePurchaseOutcome } from '../../../services/purchaseOutcome';
 import { formatSize } from '../../../services/sizeFormat';
@@ -24,6 +25,7 @@ interface SettingsViewModel {
   proSummary: string | undefined;
   restore: AsyncAction<[]>;
   accounts: GoogleAccount[];
+  widgetPropertyName: string | undefined;
   appearance: Appearance;
   chooseAppearance: (appearance: Appearance) => void;
   cacheSize: string | undefined;
@@ -58,6 +60,7 @@ export function useSettingsViewModel(): SettingsViewModel {
     proSummary: useProSummary(),
     restore,
     accounts: useAppSelector(selectAccounts),
+    widgetPropertyName: useAppSelector(selectWidgetProperty)?.name,
     appearance: useAppSelector(state => state.settings.appearance),
     chooseAppearance: appearance => dispatch(appearanceChosen(appearance)),
     cacheSize:

@@ -1,0 +1,41 @@
+import { TEST_SITES } from '../../dev/testLogins';
+import { expect, test } from '../support/fixtures';
+import {
+  chooseWidgetProperty,
+  openWidgetScreen,
+  pressButton,
+} from '../support/sharing';
+
+test('widget', async ({ app, account, createAccount, page, capture }) => {
+  const figures = page.getByRole('img', { name: /^Small widget.*Clicks/ });
+  await app.signIn(account);
+  await app.signIn(await createAccount('agency'), {
+    siteUrl: TEST_SITES.lowTraffic,
+  });
+  await openWidgetScreen(page);
+  await expect(figures).toBeVisible();
+  await capture('widget');
+  await page.getByText('Choose a size').scrollIntoViewIfNeeded();
+  await capture('widget-steps');
+
+  await pressButton(page, 'Back');
+  await pressButton(page, /blogger@example.com/);
+  await pressButton(page, /^Remove account/);
+  await page
+    .getByRole('alertdialog')
+    .getByRole('button', { name: /^Remove/ })
+    .click();
+  await page.getByRole('alertdialog').waitFor({ state: 'detached' });
+  await openWidgetScreen(page);
+  await capture('no-property');
+  await pressButton(page, /^Choose a property/);
+  await capture('property-sheet');
+  await page.getByRole('radio', { name: 'worldatlas.example' }).click();
+  await expect(figures).toBeVisible();
+  await capture('extreme');
+
+  await app.setOffline(true);
+  await chooseWidgetProperty(page, 'bikefix.example/blog');
+  await expect(page.getByText('Couldn’t load the figures')).toBeVisible();
+  await capture('offline');
+});
