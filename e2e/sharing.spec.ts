@@ -1,6 +1,7 @@
 import { getPastDay } from './support/dashboard';
 import { expect, test } from './support/fixtures';
-import { createLink, pressButton, receiveFile } from './support/sharing';
+import { pressButton } from './support/pressButton';
+import { createLink, receiveFile } from './support/sharing';
 
 const PNG_WIDTH_OFFSET = 16;
 

@@ -1,9 +1,6 @@
 import type { Page } from '@playwright/test';
 import { expect, test } from '../support/fixtures';
-
-async function pressButton(page: Page, name: string | RegExp) {
-  await page.getByRole('button', { name, exact: true }).click();
-}
+import { pressButton } from '../support/pressButton';
 
 async function openSettings(page: Page) {
   await page.getByRole('tab', { name: 'Settings' }).click();

@@ -3,7 +3,8 @@ import { TEST_SITES } from '../../dev/testLogins';
 import { SCREENSHOT_DIRECTORY } from '../support/capture';
 import { chooseOption } from '../support/dashboard';
 import { expect, test } from '../support/fixtures';
-import { createLink, pressButton, receiveFile } from '../support/sharing';
+import { pressButton } from '../support/pressButton';
+import { createLink, receiveFile } from '../support/sharing';
 
 test('report and links', async ({ app, account, page, capture }) => {
   await app.signIn(account);
@@ -58,9 +59,11 @@ test('report states', async ({ app, createAccount, page, capture }) => {
   await pressButton(page, 'Share report');
   await expect(page.getByText('Nothing to share yet')).toBeVisible();
   await capture('report-empty');
+});
 
+test('loading', async ({ app, account, page, capture }) => {
   await account.setFault('searchAnalytics', 'hang');
-  await app.openProperty(account, TEST_SITES.lowTraffic);
+  await app.signIn(account);
   await pressButton(page, 'Share report');
   await capture('report-loading');
 });

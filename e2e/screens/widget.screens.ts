@@ -1,10 +1,8 @@
 import { TEST_SITES } from '../../dev/testLogins';
+import { SCREENSHOT_DIRECTORY } from '../support/capture';
 import { expect, test } from '../support/fixtures';
-import {
-  chooseWidgetProperty,
-  openWidgetScreen,
-  pressButton,
-} from '../support/sharing';
+import { pressButton } from '../support/pressButton';
+import { chooseWidgetProperty, openWidgetScreen } from '../support/sharing';
 
 test('widget', async ({ app, account, createAccount, page, capture }) => {
   const figures = page.getByRole('img', { name: /^Small widget.*Clicks/ });
@@ -15,6 +13,7 @@ test('widget', async ({ app, account, createAccount, page, capture }) => {
   await openWidgetScreen(page);
   await expect(figures).toBeVisible();
   await capture('widget');
+  await page.setViewportSize({ width: 320, height: 640 });
   await page.getByText('Choose a size').scrollIntoViewIfNeeded();
   await capture('widget-steps');
 
@@ -38,4 +37,14 @@ test('widget', async ({ app, account, createAccount, page, capture }) => {
   await chooseWidgetProperty(page, 'bikefix.example/blog');
   await expect(page.getByText('Couldn’t load the figures')).toBeVisible();
   await capture('offline');
+});
+
+test('control panel', async ({ app, account, page }) => {
+  await app.signIn(account);
+  await page.setViewportSize({ width: 1000, height: 900 });
+  await page.goto('/');
+  await page
+    .getByRole('img', { name: /^Medium widget.*Clicks/ })
+    .scrollIntoViewIfNeeded();
+  await page.screenshot({ path: `${SCREENSHOT_DIRECTORY}/widget/panel.png` });
 });

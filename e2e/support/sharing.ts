@@ -1,10 +1,7 @@
 import type { Page } from '@playwright/test';
 import type { Base64File } from '../../src/platform/Sharing';
 import type { AppDriver } from './AppDriver';
-
-export async function pressButton(page: Page, name: string | RegExp) {
-  await page.getByRole('button', { name, exact: true }).click();
-}
+import { pressButton } from './pressButton';
 
 async function closeShareSheet(page: Page) {
   await page

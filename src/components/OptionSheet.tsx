@@ -11,6 +11,8 @@ export interface SheetOption<Value> {
   label: string;
   description?: string;
   icon?: IconName;
+  /** Shown in place of `icon`. */
+  leading?: ReactElement;
   isDestructive?: boolean;
   isDisabled?: boolean;
 }
@@ -46,6 +48,7 @@ export function OptionSheet<Value>({
             titleColor={option.isDestructive ? 'negative' : 'primary'}
             subtitle={option.description}
             icon={option.icon}
+            leading={option.leading}
             iconTone={option.isDestructive ? 'negative' : 'accent'}
             trailing={
               option.value === value && (

@@ -40,7 +40,10 @@ export function PropertySelect({
       <OptionSheet<Property | null>
         isVisible={isSheetVisible}
         title="Property"
-        options={options}
+        options={options.map(option => ({
+          ...option,
+          leading: <Avatar name={option.label} />,
+        }))}
         value={value ?? null}
         onSelect={property => property && onChange(property)}
         onClose={() => setIsSheetVisible(false)}

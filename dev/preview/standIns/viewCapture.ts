@@ -23,10 +23,15 @@ export const viewCapture: ViewCapture = {
     const canvas = await html2canvas(view, {
       scale: PHONE_PIXEL_RATIO,
       logging: false,
-      onclone: (_document, clone) =>
+      onclone(_document, clone) {
         clone
           .querySelectorAll('svg:has(text)')
-          .forEach(svg => svg.insertAdjacentHTML('afterbegin', fontStyle)),
+          .forEach(svg => svg.insertAdjacentHTML('afterbegin', fontStyle));
+        // A canvas has no tabular figures, so the layout must not assume them.
+        clone
+          .querySelectorAll('div')
+          .forEach(div => div.style.setProperty('font-variant', 'normal'));
+      },
     });
     return createBlobImage(canvas.toDataURL().replace(/^data:.*,/, ''));
   },

@@ -24,7 +24,7 @@ export function ReportLinksScreen(): ReactElement {
         <StatusMessage
           icon="link-variant"
           title="No active links"
-          message={`A report that ${accountEmail} shares as a link is listed here for 7 days.`}
+          message={`Links that you share from ${accountEmail} are listed here until they expire.`}
           action={{ label: 'Share a report', onPress: goBack }}
         />
       );

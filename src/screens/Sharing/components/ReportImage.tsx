@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { AppLogo } from '../../../components/AppLogo';
 import { AppText } from '../../../components/AppText';
 import { ChangeBadge } from '../../../components/ChangeBadge';
@@ -13,6 +13,8 @@ import { createStyles } from '../styles/ReportImage.styles';
 import { QueryTable } from './QueryTable';
 
 const CHART_HEIGHT = 132;
+/** In a narrower window, a change does not fit beside its value. */
+const INLINE_CHANGE_MIN_WIDTH = 360;
 
 interface ReportImageProps {
   report: Report;
@@ -24,6 +26,8 @@ export function ReportImage({
   topQueries,
 }: ReportImageProps): ReactElement {
   const styles = useThemedStyles(createStyles);
+  const { width, fontScale } = useWindowDimensions();
+  const isChangeInline = width >= INLINE_CHANGE_MIN_WIDTH * fontScale;
   const { series, searchType } = report;
   const chartHeader = (
     <View style={styles.spreadRow}>
@@ -31,7 +35,7 @@ export function ReportImage({
         Clicks by {series.grouping}
       </AppText>
       {series.comparison && (
-        <AppText size="caption" color="secondary">
+        <AppText aria-hidden size="caption" color="secondary">
           - - - Comparison
         </AppText>
       )}
@@ -59,7 +63,7 @@ export function ReportImage({
         {report.summaries.map(({ metric, valueText, change }) => (
           <View key={metric} style={styles.metric}>
             <MetricLabel metric={metric} />
-            <View style={styles.row}>
+            <View style={isChangeInline && styles.row}>
               <AppText size="heading" weight="bold">
                 {valueText}
               </AppText>

@@ -19,7 +19,7 @@ export function createStyles(theme: AppTheme, layout: WidgetLayout) {
     height: layout.height - 2 * sizes.padding,
   };
 
-  function createBadgeStyle(tone: Tone): TextWidgetStyle {
+  function createBadgeStyle(tone: Tone) {
     return {
       marginLeft: spacing.xs,
       paddingHorizontal: spacing.xs,
