@@ -14,14 +14,17 @@ interface RowFiguresProps {
 }
 
 function MoverFigures({
+  metric,
   previousText,
   valueText,
   change,
 }: RowSummary): ReactElement {
   const styles = useThemedStyles(createStyles);
   const { isNarrow } = useTextWidth();
+  // Three click counts in a line would leave the title too little width.
+  const isStacked = isNarrow || metric === 'clicks';
   return (
-    <View style={isNarrow ? styles.stacked : styles.inline}>
+    <View style={isStacked ? styles.stacked : styles.inline}>
       <AppText size="label" color="secondary" isTabular>
         {`${previousText} → `}
         <AppText size="label" weight="semibold" isTabular>
