@@ -1,7 +1,9 @@
 import { type ReactElement, useState } from 'react';
-import Swipeable, {
-  type SwipeableMethods,
-} from 'react-native-gesture-handler/ReanimatedSwipeable';
+import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import Animated, {
+  type SharedValue,
+  useAnimatedStyle,
+} from 'react-native-reanimated';
 import { AppIcon } from '../../../components/AppIcon';
 import { AppPressable } from '../../../components/AppPressable';
 import { AppText } from '../../../components/AppText';
@@ -12,6 +14,34 @@ import { createStyles } from '../styles/SitemapRow.styles';
 import { SitemapSummary } from './SitemapSummary';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: 'Delete sitemap' }];
+
+interface DeleteButtonProps {
+  rowOffset: SharedValue<number>;
+  isRevealed: boolean;
+  onPress: () => void;
+}
+
+function DeleteButton({
+  rowOffset,
+  isRevealed,
+  onPress,
+}: DeleteButtonProps): ReactElement {
+  const styles = useThemedStyles(createStyles);
+  // Under a closed row, its colour would show at the card's rounded corners.
+  const visibility = useAnimatedStyle(() => ({
+    opacity: rowOffset.get() < 0 ? 1 : 0,
+  }));
+  return (
+    <Animated.View aria-hidden={!isRevealed} style={visibility}>
+      <AppPressable onPress={onPress} style={styles.deleteButton}>
+        <AppIcon name="trash-can-outline" color="onPrimary" />
+        <AppText size="caption" weight="semibold" color="onPrimary">
+          Delete
+        </AppText>
+      </AppPressable>
+    </Animated.View>
+  );
+}
 
 interface SitemapRowProps {
   sitemap: Sitemap;
@@ -27,32 +57,21 @@ export function SitemapRow({
   const navigation = useAppNavigation();
   const [isSwiped, setIsSwiped] = useState(false);
 
-  function renderDeleteButton(swipeable: SwipeableMethods): ReactElement {
-    return (
-      <AppPressable
-        aria-hidden={!isSwiped}
-        onPress={() => {
-          swipeable.close();
-          onDelete();
-        }}
-        style={styles.deleteButton}
-      >
-        <AppIcon name="trash-can-outline" color="onPrimary" />
-        <AppText size="caption" weight="semibold" color="onPrimary">
-          Delete
-        </AppText>
-      </AppPressable>
-    );
-  }
-
   return (
     <Swipeable
       overshootRight={false}
-      onSwipeableOpenStartDrag={() => setIsSwiped(true)}
-      onSwipeableClose={() => setIsSwiped(false)}
-      renderRightActions={(_progress, _translation, swipeable) =>
-        renderDeleteButton(swipeable)
-      }
+      onSwipeableWillOpen={() => setIsSwiped(true)}
+      onSwipeableWillClose={() => setIsSwiped(false)}
+      renderRightActions={(_progress, rowOffset, swipeable) => (
+        <DeleteButton
+          rowOffset={rowOffset}
+          isRevealed={isSwiped}
+          onPress={() => {
+            swipeable.close();
+            onDelete();
+          }}
+        />
+      )}
     >
       <AppPressable
         feedback="highlight"

@@ -20,6 +20,7 @@ export const createStyles = ({ cardPadding, colors, spacing }: AppTheme) =>
     },
     note: { marginTop: -spacing.xs },
     deleteButton: {
+      flexGrow: 1,
       minWidth: 88,
       alignItems: 'center',
       justifyContent: 'center',
