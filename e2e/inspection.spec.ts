@@ -1,7 +1,7 @@
 import { TEST_SITES } from '../dev/testLogins';
+import { getButton } from './support/controls';
 import { expect } from './support/fixtures';
 import {
-  getButton,
   getPathRow,
   INDEXED_PAGE,
   inspectUrl,

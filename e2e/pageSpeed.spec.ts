@@ -1,10 +1,6 @@
+import { getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
-import {
-  getButton,
-  INDEXED_PAGE,
-  inspectUrl,
-  openIndexTab,
-} from './support/indexTab';
+import { INDEXED_PAGE, inspectUrl, openIndexTab } from './support/indexTab';
 import {
   createUniqueUrl,
   getScoredRows,

@@ -1,12 +1,11 @@
 import { TEST_SITES } from '../dev/testLogins';
+import { getButton, getHeading } from './support/controls';
 import { expect, test } from './support/fixtures';
-import { getButton } from './support/indexTab';
 import {
   addKeywords,
   chooseSegment,
   exportList,
   getChart,
-  getHeading,
   getRow,
   getRows,
   openQueriesTab,

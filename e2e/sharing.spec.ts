@@ -1,6 +1,6 @@
+import { pressButton } from './support/controls';
 import { getPastDay } from './support/dashboard';
 import { expect, test } from './support/fixtures';
-import { pressButton } from './support/pressButton';
 import { createLink, receiveFile } from './support/sharing';
 
 const PNG_WIDTH_OFFSET = 16;

@@ -1,6 +1,6 @@
 import { TEST_SITES } from '../../dev/testLogins';
+import { getButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
-import { getButton } from '../support/indexTab';
 import {
   chooseSegment,
   getChart,

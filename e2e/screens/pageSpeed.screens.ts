@@ -1,5 +1,5 @@
+import { getButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
-import { getButton } from '../support/indexTab';
 import {
   createUniqueUrl,
   getScoredRows,

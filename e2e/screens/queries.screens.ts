@@ -1,10 +1,9 @@
 import { TEST_SITES } from '../../dev/testLogins';
+import { getButton, getHeading } from '../support/controls';
 import { test } from '../support/fixtures';
-import { getButton } from '../support/indexTab';
 import {
   chooseInSheet,
   chooseSegment,
-  getHeading,
   getRows,
   openQueriesTab,
   scrollScreen,

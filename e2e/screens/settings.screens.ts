@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
+import { pressButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
-import { pressButton } from '../support/pressButton';
 
 async function openSettings(page: Page) {
   await page.getByRole('tab', { name: 'Settings' }).click();

@@ -1,9 +1,9 @@
 import { writeFile } from 'node:fs/promises';
 import { TEST_SITES } from '../../dev/testLogins';
 import { SCREENSHOT_DIRECTORY } from '../support/capture';
+import { pressButton } from '../support/controls';
 import { chooseOption } from '../support/dashboard';
 import { expect, test } from '../support/fixtures';
-import { pressButton } from '../support/pressButton';
 import { createLink, receiveFile } from '../support/sharing';
 
 test('report and links', async ({ app, account, page, capture }) => {

@@ -1,7 +1,7 @@
 import { TEST_SITES } from '../../dev/testLogins';
 import { SCREENSHOT_DIRECTORY } from '../support/capture';
+import { pressButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
-import { pressButton } from '../support/pressButton';
 import { chooseWidgetProperty, openWidgetScreen } from '../support/sharing';
 
 test('widget', async ({ app, account, createAccount, page, capture }) => {

@@ -1,5 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 import type { AppDriver } from './AppDriver';
+import { getButton } from './controls';
 import { expect, test as baseTest } from './fixtures';
 
 type SignInOptions = Parameters<AppDriver['signIn']>[1];
@@ -16,10 +17,6 @@ export const test = baseTest.extend<{
 });
 
 export const INDEXED_PAGE = 'https://trailnotes.example/guides/winter-layering';
-
-export function getButton(page: Page, name: string | RegExp): Locator {
-  return page.getByRole('button', { name, exact: true });
-}
 
 /** Finds the row of a sitemap or a page, whose name starts with its `path`. */
 export function getPathRow(page: Page, path: string): Locator {

@@ -1,7 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 import { parse } from 'papaparse';
 import type { AppDriver } from './AppDriver';
-import { getButton } from './indexTab';
+import { getButton } from './controls';
 
 export async function openQueriesTab(page: Page, segment = 'All') {
   await page.getByRole('tab', { name: 'Queries' }).click();
@@ -30,10 +30,6 @@ export function getRows(page: Page): Locator {
 
 export function getRow(page: Page, title: string): Locator {
   return getRows(page).filter({ has: page.getByText(title, { exact: true }) });
-}
-
-export function getHeading(page: Page, name: string | RegExp): Locator {
-  return page.getByRole('heading', { name, exact: true });
 }
 
 export function getChart(page: Page, metricLabel: string): Locator {

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import type { Base64File } from '../../src/platform/Sharing';
 import type { AppDriver } from './AppDriver';
-import { pressButton } from './pressButton';
+import { pressButton } from './controls';
 
 async function closeShareSheet(page: Page) {
   await page

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Locator, Page } from '@playwright/test';
-import { getButton } from './indexTab';
+import { getButton } from './controls';
 
 /** PageSpeed calls carry no account, so a test with faults needs its own URL. */
 export function createUniqueUrl(): string {

@@ -3,6 +3,7 @@ import { DashboardScreen } from '../../../src/screens/Dashboard/DashboardScreen'
 import { entitlementChanged } from '../../../src/store/billingSlice';
 import { createErrorResponse } from '../../fakes/fakeServer';
 import { createDeferred } from '../../support/deferred';
+import { pressControl } from '../../support/interactions';
 import { renderScreen } from '../../support/render';
 import { createRows } from '../../support/testHistory';
 import {
@@ -11,7 +12,7 @@ import {
   setPerformanceHandlers,
 } from '../../support/testPerformance';
 import { startRuntime, waitForStorage } from '../../support/testRuntime';
-import { findCard, pressControl, renderDashboard } from './renderDashboard';
+import { findCard, renderDashboard } from './renderDashboard';
 
 describe('figures', () => {
   test('7 days end at the latest final day', async () => {

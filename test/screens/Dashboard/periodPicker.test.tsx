@@ -1,5 +1,6 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
-import { findCard, pressControl, renderDashboard } from './renderDashboard';
+import { pressControl } from '../../support/interactions';
+import { findCard, renderDashboard } from './renderDashboard';
 
 async function typeDates(textsByLabel: Record<string, string>) {
   for (const [label, text] of Object.entries(textsByLabel)) {

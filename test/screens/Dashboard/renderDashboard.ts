@@ -1,4 +1,4 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { DashboardScreen } from '../../../src/screens/Dashboard/DashboardScreen';
 import { renderScreen } from '../../support/render';
 import { setPerformanceHandlers } from '../../support/testPerformance';
@@ -10,13 +10,6 @@ export async function renderDashboard(
   const runtime = await startSignedInRuntime();
   setPerformanceHandlers(runtime, handlers);
   return { runtime, ...(await renderScreen(runtime, DashboardScreen)) };
-}
-
-export async function pressControl(
-  role: 'button' | 'radio' | 'switch',
-  name: string | RegExp,
-) {
-  await fireEventAsync.press(await screen.findByRole(role, { name }));
 }
 
 export function findCard(name: string | RegExp) {

@@ -1,14 +1,18 @@
-import { act, screen } from '@testing-library/react-native';
-import { RefreshControl } from 'react-native';
+import { screen } from '@testing-library/react-native';
 import { IndexScreen } from '../../../src/screens/Index/IndexScreen';
 import { createErrorResponse } from '../../fakes/fakeServer';
+import {
+  pressButton,
+  pullToRefresh,
+  typeText,
+} from '../../support/interactions';
 import { renderScreen } from '../../support/render';
 import {
   createCoverage,
   PAGE_URL,
   UNKNOWN_COUNTS,
 } from '../../support/testSitemaps';
-import { pressButton, startIndexRuntime, typeText } from './indexRuntime';
+import { startIndexRuntime } from './indexRuntime';
 
 async function renderWithCoverage(getCoverage: () => unknown) {
   const { runtime, server } = await startIndexRuntime();
@@ -72,7 +76,7 @@ describe('a sitemap row', () => {
     const server = await renderWithCoverage(() => createCoverage());
     await screen.findByText('100+ indexed');
 
-    await act(() => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
+    await pullToRefresh();
 
     expect(
       server

@@ -5,10 +5,11 @@ import {
 } from '../../../src/repositories/inspectionRepository';
 import { InspectionScreen } from '../../../src/screens/Index/InspectionScreen';
 import { createErrorResponse } from '../../fakes/fakeServer';
+import { pressButton } from '../../support/interactions';
 import { renderScreen } from '../../support/render';
 import { TEST_PROPERTY } from '../../support/testRuntime';
 import { createInspection, PAGE_URL } from '../../support/testSitemaps';
-import { pressButton, startIndexRuntime } from './indexRuntime';
+import { startIndexRuntime } from './indexRuntime';
 
 const url = PAGE_URL;
 const INDEXED_TITLE = 'This page is indexed';

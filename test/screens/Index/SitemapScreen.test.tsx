@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { SitemapPagesScreen } from '../../../src/screens/Index/SitemapPagesScreen';
 import { SitemapScreen } from '../../../src/screens/Index/SitemapScreen';
+import { pressButton } from '../../support/interactions';
 import { renderScreen } from '../../support/render';
 import {
   createCoverage,
@@ -8,7 +9,7 @@ import {
   SITEMAP_URL,
   UNKNOWN_COUNTS,
 } from '../../support/testSitemaps';
-import { pressButton, startIndexRuntime } from './indexRuntime';
+import { startIndexRuntime } from './indexRuntime';
 
 const path = SITEMAP_URL;
 

@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { IndexScreen } from '../../../src/screens/Index/IndexScreen';
 import { SitemapPagesScreen } from '../../../src/screens/Index/SitemapPagesScreen';
 import type { Base64File, SharedFile } from '../../../src/platform/Sharing';
+import { pressButton } from '../../support/interactions';
 import { renderScreen } from '../../support/render';
 import {
   createCoverage,
@@ -9,7 +10,7 @@ import {
   SITEMAP_URL,
   UNKNOWN_COUNTS,
 } from '../../support/testSitemaps';
-import { pressButton, startIndexRuntime } from './indexRuntime';
+import { startIndexRuntime } from './indexRuntime';
 
 async function exportRows({ files }: { files: SharedFile[] }) {
   await pressButton('Export as CSV');

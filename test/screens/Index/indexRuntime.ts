@@ -1,4 +1,3 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
 import { setPerformanceHandlers } from '../../support/testPerformance';
 import { startSignedInRuntime } from '../../support/testRuntime';
 import { setSitemapHandlers } from '../../support/testSitemaps';
@@ -10,12 +9,4 @@ export async function startIndexRuntime(
   setSitemapHandlers(runtime);
   setPerformanceHandlers(runtime);
   return { runtime, ...runtime.dependencies };
-}
-
-export async function pressButton(name: string | RegExp) {
-  await fireEventAsync.press(await screen.findByRole('button', { name }));
-}
-
-export async function typeText(label: string, text: string) {
-  await fireEventAsync.changeText(await screen.findByLabelText(label), text);
 }

@@ -4,10 +4,11 @@ import { SitemapScreen } from '../../../src/screens/Index/SitemapScreen';
 import { READ_SCOPE, WRITE_SCOPE } from '../../../src/services/account';
 import type { PermissionLevel } from '../../../src/types';
 import { createErrorResponse } from '../../fakes/fakeServer';
+import { pressButton, typeText } from '../../support/interactions';
 import { renderScreen } from '../../support/render';
 import { createSignInGrant, TEST_PROPERTY } from '../../support/testRuntime';
 import { createSitemap, SITEMAP_URL } from '../../support/testSitemaps';
-import { pressButton, startIndexRuntime, typeText } from './indexRuntime';
+import { startIndexRuntime } from './indexRuntime';
 
 const { siteUrl } = TEST_PROPERTY;
 const CONSENT_TITLE = 'Allow changes to sitemaps?';

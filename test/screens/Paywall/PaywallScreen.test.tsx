@@ -4,6 +4,7 @@ import { purchasePlan } from '../../../src/repositories/billingRepository';
 import { PaywallScreen } from '../../../src/screens/Paywall/PaywallScreen';
 import { selectIsPro } from '../../../src/store/selectors';
 import type { StoreBehavior } from '../../fakes/fakeBilling';
+import { pressButton } from '../../support/interactions';
 import { renderScreen } from '../../support/render';
 import { startRuntime, startSignedInRuntime } from '../../support/testRuntime';
 
@@ -11,10 +12,6 @@ async function renderPaywall(behavior: StoreBehavior = 'grant') {
   const runtime = await startSignedInRuntime();
   runtime.dependencies.billing.setBehavior(behavior);
   return { ...runtime, ...(await renderScreen(runtime, PaywallScreen)) };
-}
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 it('states the renewal terms of the selected plan at the store’s price', async () => {

@@ -1,13 +1,10 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 import { PropertyPickerScreen } from '../../../src/screens/PropertyPicker/PropertyPickerScreen';
 import { selectActiveProperty } from '../../../src/store/selectors';
+import { pressButton } from '../../support/interactions';
 import { renderScreen } from '../../support/render';
 import { startRuntime, waitForStorage } from '../../support/testRuntime';
-import {
-  getPropertyNames,
-  pressButton,
-  startPickerRuntime,
-} from './pickerSupport';
+import { getPropertyNames, startPickerRuntime } from './pickerSupport';
 
 test('a row has the kind, permission level, clicks and change', async () => {
   await renderScreen(await startPickerRuntime(), PropertyPickerScreen);

@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { decode } from 'js-base64';
 import { PropertyPickerScreen } from '../../../src/screens/PropertyPicker/PropertyPickerScreen';
+import { pressButton } from '../../support/interactions';
 import { renderScreen } from '../../support/render';
-import { pressButton, startPickerRuntime } from './pickerSupport';
+import { startPickerRuntime } from './pickerSupport';
 
 test('exports the listed properties, with empty cells for one without figures', async () => {
   const runtime = await startPickerRuntime([

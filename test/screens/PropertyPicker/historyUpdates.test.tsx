@@ -7,12 +7,9 @@ import {
 import { RefreshControl } from 'react-native';
 import { PropertyPickerScreen } from '../../../src/screens/PropertyPicker/PropertyPickerScreen';
 import { createErrorResponse } from '../../fakes/fakeServer';
+import { pressButton } from '../../support/interactions';
 import { renderScreen } from '../../support/render';
-import {
-  createDailyReport,
-  pressButton,
-  startPickerRuntime,
-} from './pickerSupport';
+import { createDailyReport, startPickerRuntime } from './pickerSupport';
 
 const ROUTE = 'POST /performance';
 const MINUTE_MS = 60_000;

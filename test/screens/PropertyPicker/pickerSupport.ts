@@ -1,4 +1,4 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { shiftByDays } from '../../../src/services/days';
 import type { PropertyEntry } from '../../../src/types';
 import { startSignedInRuntime } from '../../support/testRuntime';
@@ -51,8 +51,4 @@ export function getPropertyNames() {
   return screen
     .queryAllByText(/^[\w.]+\.test$/)
     .map(text => text.props.children);
-}
-
-export async function pressButton(name: string | RegExp) {
-  await fireEventAsync.press(await screen.findByRole('button', { name }));
 }

@@ -1,15 +1,18 @@
-import { act, screen } from '@testing-library/react-native';
-import { RefreshControl } from 'react-native';
+import { screen } from '@testing-library/react-native';
 import { QueriesScreen } from '../../../src/screens/Queries/QueriesScreen';
 import { createErrorResponse } from '../../fakes/fakeServer';
+import {
+  pressButton,
+  pressControl,
+  pullToRefresh,
+  typeText,
+} from '../../support/interactions';
 import { renderScreen } from '../../support/render';
 import { createRows } from '../../support/testHistory';
 import {
   createReport,
   setPerformanceHandlers,
 } from '../../support/testPerformance';
-import { pressControl } from '../Dashboard/renderDashboard';
-import { typeText } from '../Index/indexRuntime';
 import {
   createListPage,
   createListRow,
@@ -27,10 +30,6 @@ async function renderQueries(
   const { openedRoutes } = await renderScreen(runtime, QueriesScreen);
   await screen.findByText('tents');
   return { runtime, openedRoutes };
-}
-
-function pullToRefresh() {
-  return act(() => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
 }
 
 describe('free tier', () => {
@@ -58,7 +57,7 @@ describe('free tier', () => {
   test('the star opens the paywall', async () => {
     const { openedRoutes } = await renderQueries({ isPro: false });
 
-    await pressControl('button', 'Watch tents');
+    await pressButton('Watch tents');
 
     expect(openedRoutes).toEqual([{ name: 'Paywall' }]);
   });
@@ -100,7 +99,7 @@ test('sorting asks the server and shows the sorted metric', async () => {
       createListPage([sort?.metric === 'position' ? STOVES : TENTS]),
   });
 
-  await pressControl('button', 'Sort: Most clicks');
+  await pressButton('Sort: Most clicks');
   await pressControl('radio', 'Best position');
 
   expect(
@@ -178,7 +177,7 @@ test('a quota error keeps the cached rows, with a note', async () => {
 test('Discover has no query list', async () => {
   const { runtime } = await renderQueries();
 
-  await pressControl('button', 'Search type: Web');
+  await pressButton('Search type: Web');
   await pressControl('radio', /Discover/);
 
   expect(

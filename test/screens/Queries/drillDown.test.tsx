@@ -3,10 +3,10 @@ import { decode } from 'js-base64';
 import { BreakdownScreen } from '../../../src/screens/Queries/BreakdownScreen';
 import { DimensionDetailScreen } from '../../../src/screens/Queries/DimensionDetailScreen';
 import type { PerformanceRow } from '../../../src/types';
+import { pressButton } from '../../support/interactions';
 import { renderScreen } from '../../support/render';
 import { createRow } from '../../support/testHistory';
 import { createReport } from '../../support/testPerformance';
-import { pressControl } from '../Dashboard/renderDashboard';
 import {
   createFilter,
   createListPage,
@@ -62,7 +62,7 @@ describe('breakdown', () => {
       filters: [QUERY_FILTER],
     });
 
-    await pressControl('button', /^\/café/);
+    await pressButton(/^\/café/);
 
     expect(openedRoutes).toMatchObject([
       {
@@ -79,7 +79,7 @@ describe('breakdown', () => {
     });
     await screen.findByText('Mobile');
 
-    await pressControl('button', 'Export as CSV');
+    await pressButton('Export as CSV');
 
     const [file] = runtime.dependencies.sharing.files as { base64: string }[];
     expect(decode(file!.base64)).toContain('Mobile,4,80,5,4.1');
@@ -142,7 +142,7 @@ describe('page detail', () => {
       filters: [PAGE_FILTER],
     });
 
-    await pressControl('button', label);
+    await pressButton(label);
 
     expect(openedRoutes).toMatchObject([expectedRoute]);
   });
@@ -152,7 +152,7 @@ describe('page detail', () => {
       filters: [PAGE_FILTER],
     });
 
-    await pressControl('button', 'Open');
+    await pressButton('Open');
 
     expect(runtime.dependencies.browser.openUrl).toHaveBeenCalledWith(PAGE_URL);
   });

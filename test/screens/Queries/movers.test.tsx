@@ -6,9 +6,9 @@ import {
   type PeriodChoice,
 } from '../../../src/services/periodChoice';
 import { periodChosen } from '../../../src/store/reportOptionsSlice';
+import { pressButton, pressControl } from '../../support/interactions';
 import { renderScreen } from '../../support/render';
 import { createPeriod } from '../../support/testHistory';
-import { pressControl } from '../Dashboard/renderDashboard';
 import {
   createFilter,
   createListRow,
@@ -127,7 +127,7 @@ describe('click changes', () => {
   test("a row's detail keeps the given periods", async () => {
     const { openedRoutes } = await renderClickChanges();
 
-    await pressControl('button', /^\/old/);
+    await pressButton(/^\/old/);
 
     expect(openedRoutes).toMatchObject([
       {

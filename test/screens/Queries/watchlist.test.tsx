@@ -6,6 +6,11 @@ import {
   watchHistoriesUpdated,
 } from '../../../src/store/watchHistorySlice';
 import { createErrorResponse } from '../../fakes/fakeServer';
+import {
+  pressButton,
+  pressControl,
+  typeText,
+} from '../../support/interactions';
 import { renderScreen } from '../../support/render';
 import { createRows, createTestHistory } from '../../support/testHistory';
 import {
@@ -14,8 +19,6 @@ import {
   type TestRuntime,
   waitForStorage,
 } from '../../support/testRuntime';
-import { pressControl } from '../Dashboard/renderDashboard';
-import { typeText } from '../Index/indexRuntime';
 import { getListRequests, startQueriesRuntime } from './queriesRuntime';
 
 const PATH = '/performance/query-histories';
@@ -46,9 +49,9 @@ async function renderWatchlist(runtime: TestRuntime) {
 }
 
 async function addKeywords(text: string) {
-  await pressControl('button', 'Add keywords');
+  await pressButton('Add keywords');
   await typeText('Keywords', text);
-  await pressControl('button', 'Add to watchlist');
+  await pressButton('Add to watchlist');
 }
 
 test('a watched query shows its position and change', async () => {
@@ -97,10 +100,10 @@ test('too many keywords are refused, and the text stays', async () => {
 test('Undo restores an unpinned query with its history', async () => {
   await renderWatchlist(await startWatching(['tents']));
   await screen.findByText('4.0');
-  await pressControl('button', 'Stop watching tents');
+  await pressButton('Stop watching tents');
   await screen.findByText('Nothing watched yet');
 
-  await pressControl('button', 'Undo');
+  await pressButton('Undo');
 
   expect(await screen.findByText('4.0')).toBeOnTheScreen();
 });

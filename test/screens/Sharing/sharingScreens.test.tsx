@@ -4,10 +4,10 @@ import { ShareReportScreen } from '../../../src/screens/Sharing/ShareReportScree
 import type { ReportLink } from '../../../src/types';
 import { createErrorResponse } from '../../fakes/fakeServer';
 import { PNG_SIGNATURE_BASE64 } from '../../fakes/fakeViewCapture';
+import { pressButton } from '../../support/interactions';
 import { renderScreen } from '../../support/render';
 import { setPerformanceHandlers } from '../../support/testPerformance';
 import { startSignedInRuntime } from '../../support/testRuntime';
-import { pressButton } from '../Index/indexRuntime';
 
 const LINK: ReportLink = {
   id: 'A1',

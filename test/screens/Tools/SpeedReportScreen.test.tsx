@@ -2,10 +2,10 @@ import { screen } from '@testing-library/react-native';
 import { SpeedReportScreen } from '../../../src/screens/Tools/SpeedReportScreen';
 import { speedRunAdded } from '../../../src/store/speedRunsSlice';
 import type { StoredSpeedRun } from '../../../src/types';
+import { pressButton } from '../../support/interactions';
 import { renderScreen } from '../../support/render';
 import { startSignedInRuntime } from '../../support/testRuntime';
 import { DONE_RUN, RUNNING_RUN } from '../../support/testSpeedRuns';
-import { pressButton } from '../Index/indexRuntime';
 
 async function renderReport(overrides: Partial<StoredSpeedRun> = {}) {
   const runtime = await startSignedInRuntime();

@@ -2,10 +2,10 @@ import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { ToolsScreen } from '../../../src/screens/Tools/ToolsScreen';
 import { speedRunAdded } from '../../../src/store/speedRunsSlice';
 import { createErrorResponse } from '../../fakes/fakeServer';
+import { pressButton, typeText } from '../../support/interactions';
 import { renderScreen } from '../../support/render';
 import { startSignedInRuntime } from '../../support/testRuntime';
 import { DONE_RUN, RUNNING_RUN } from '../../support/testSpeedRuns';
-import { pressButton, typeText } from '../Index/indexRuntime';
 
 const SCORE_LABEL = 'Performance score 84 of 100';
 

@@ -1,5 +1,0 @@
-import type { Page } from '@playwright/test';
-
-export async function pressButton(page: Page, name: string | RegExp) {
-  await page.getByRole('button', { name, exact: true }).click();
-}
