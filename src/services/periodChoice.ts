@@ -71,8 +71,9 @@ function getSteppedPeriod(
 }
 
 /**
- * Returns the chosen dates without the days that `history` knows nothing about.
- * A period that has no known day is returned unchanged.
+ * Returns the chosen dates without the days that `history` knows nothing about,
+ * and for a preset without unfinished days. A period of which no day would
+ * remain is returned unchanged.
  */
 export function resolvePeriod(
   choice: RangeChoice,
@@ -80,10 +81,12 @@ export function resolvePeriod(
 ): ReportPeriod {
   const period = getSteppedPeriod(choice, history);
   const startDate = getLaterDay(period.startDate, history.knownSince);
-  const endDate =
-    period.endDate > getAvailablePeriod(history).endDate
+  const lastAllowedDate =
+    typeof choice.base === 'string'
       ? history.latestFinalDate
-      : period.endDate;
+      : getAvailablePeriod(history).endDate;
+  const endDate =
+    period.endDate > lastAllowedDate ? history.latestFinalDate : period.endDate;
   return startDate <= endDate ? { startDate, endDate } : period;
 }
 

@@ -56,6 +56,15 @@ describe('presets', () => {
     expect(range).toEqual(createPeriod('2027-01-01', '2027-01-07'));
   });
 
+  test('this month omits its last days while they are unfinished', () => {
+    const { range } = resolveChoice(
+      { base: 'thisMonth' },
+      createTestHistory(createRows('2025-09-09', '2026-12-31'), '2026-12-29'),
+    );
+
+    expect(range).toEqual(createPeriod('2026-12-01', '2026-12-29'));
+  });
+
   test('last month is the month that ends on the latest final day', () => {
     const { range } = resolveChoice(
       { base: 'lastMonth' },
@@ -79,6 +88,7 @@ describe('stepping', () => {
   test.each([
     ['7 days by their length', 'last7Days', -1, '2026-12-24', '2026-12-30'],
     ['a single day by a day', 'latestDay', -2, '2027-01-04', '2027-01-04'],
+    ['to an unfinished day', 'latestDay', 1, '2027-01-07', '2027-01-07'],
     ['a month by a month', 'lastMonth', -1, '2026-11-01', '2026-11-30'],
     [
       'this month to a whole month',
