@@ -30,15 +30,25 @@ export type DayStyle = keyof typeof DAY_STYLES;
 /** A day within this many months is unambiguous without its year. */
 const IMPLIED_YEAR_MONTHS = 9;
 
+const FALLBACK_LOCALE = 'en-GB';
+
+function createDayFormat(locale: string, style: DayStyle): Intl.DateTimeFormat {
+  return new Intl.DateTimeFormat(locale, {
+    ...DAY_STYLES[style],
+    calendar: 'gregory',
+    numberingSystem: 'latn',
+    timeZone: 'UTC',
+  });
+}
+
+/** False where Hermes ignores `calendar` or `numberingSystem`, as on iOS for th-TH and ar-EG. */
+const isLocaleSupported = weakMapMemoize((locale: string) =>
+  createDayFormat(locale, 'medium').format(0).includes('1970'),
+);
+
 // Constructing an Intl.DateTimeFormat is slow on Hermes.
-const getDayFormat = weakMapMemoize(
-  (locale: string, style: DayStyle) =>
-    new Intl.DateTimeFormat(locale, {
-      ...DAY_STYLES[style],
-      calendar: 'gregory',
-      numberingSystem: 'latn',
-      timeZone: 'UTC',
-    }),
+const getDayFormat = weakMapMemoize((locale: string, style: DayStyle) =>
+  createDayFormat(isLocaleSupported(locale) ? locale : FALLBACK_LOCALE, style),
 );
 
 export function formatDay(

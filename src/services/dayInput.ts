@@ -19,7 +19,24 @@ const ISO_ORDER: PartName[] = ['year', 'month', 'day'];
 const SAMPLE_DAY = '2033-11-22';
 const SAMPLE_PARTS = { year: '33', month: '11', day: '22' };
 const LEADING_YEAR = /^\d{4}/;
+const COMPACT_ISO_DATE = /^(20\d\d)(\d\d)(\d\d)$/;
 const MIN_MONTH_PREFIX_LENGTH = 3;
+const MAX_TWO_DIGIT_NUMBER = 99;
+const DIRECTION_MARKS = /[\u061c\u200e\u200f]/g;
+/** The digit 0 in Arabic, Persian, Devanagari, Bengali, Thai and Burmese. */
+const ZERO_CHAR_CODES = [0x660, 0x6f0, 0x966, 0x9e6, 0xe50, 0x1040];
+
+/** Returns any other character unchanged. */
+function toAsciiDigit(character: string): string {
+  const offsets = ZERO_CHAR_CODES.map(zero => character.charCodeAt(0) - zero);
+  const digit = offsets.find(offset => offset >= 0 && offset <= 9);
+  return digit === undefined ? character : String(digit);
+}
+
+function normalizeText(text: string): string {
+  const plainText = text.normalize('NFKC').replace(DIRECTION_MARKS, '').trim();
+  return [...plainText].map(toAsciiDigit).join('');
+}
 
 function getNumberOrder(text: string, locale: string): PartName[] {
   if (LEADING_YEAR.test(text)) {
@@ -75,7 +92,7 @@ function assignParts(numbers: string[], order: PartName[]): DateParts {
 
 function readParts(text: string, locale: string): DateParts {
   const numbers =
-    /^(\d{4})(\d\d)(\d\d)$/.exec(text)?.slice(1) ?? text.match(/\d+/g) ?? [];
+    COMPACT_ISO_DATE.exec(text)?.slice(1) ?? text.match(/\d+/g) ?? [];
   const month =
     numbers.length < ISO_ORDER.length
       ? findNamedMonth(text, locale) ?? findNamedMonth(text, 'en')
@@ -110,15 +127,19 @@ export function parseTypedDay(
   locale: string,
   today: Day,
 ): DayResult {
-  const text = typedText.normalize('NFKC').trim();
+  const text = normalizeText(typedText);
   const parts = readParts(text, locale);
   const { month, day } = parts;
-  if (month === undefined || day === undefined) {
-    const example = formatDay(today, locale, 'numeric');
-    return { error: `Type a date like ${example} or ${today}.` };
+  if (
+    month === undefined ||
+    day === undefined ||
+    Math.max(month, day) > MAX_TWO_DIGIT_NUMBER
+  ) {
+    const examples = new Set([formatDay(today, locale, 'numeric'), today]);
+    return { error: `Type a date like ${[...examples].join(' or ')}.` };
   }
   const typedYear = parts.year ?? inferYear(month, day, today);
-  const year = typedYear < 100 ? 2000 + typedYear : typedYear;
+  const year = typedYear > MAX_TWO_DIGIT_NUMBER ? typedYear : 2000 + typedYear;
   if (String(year).length !== 4) {
     return { error: 'The year needs four digits.' };
   }
