@@ -62,7 +62,7 @@ export function TopQueries({
           {data.rows.length === 0 && (
             <ListRow
               title="No queries in this period"
-              subtitle="Google hides rare queries. Try a longer period."
+              subtitle="Google hides rare queries and keeps the others for 16 months. Try a longer or later period."
             />
           )}
         </SectionCard>
