@@ -50,7 +50,7 @@ export function createTokenSource({
 
   async function refreshAccessToken(
     accountId: string,
-    { refreshToken }: Tokens,
+    { accessToken, refreshToken }: Tokens,
   ): Promise<string> {
     const body = await sendHttpRequest(dependencies, {
       method: 'POST',
@@ -58,7 +58,12 @@ export function createTokenSource({
       body: { refreshToken },
     });
     const grant = validateResponse(body, zTokenGrant);
+    const storedTokens = await credentials.readTokens(accountId);
     requireAccount(accounts, accountId);
+    // A consent that finished meanwhile stored tokens that may have more scopes.
+    if (storedTokens !== null && storedTokens.accessToken !== accessToken) {
+      return storedTokens.accessToken;
+    }
     await credentials.writeTokens(accountId, {
       accessToken: grant.accessToken,
       refreshToken: grant.refreshToken ?? refreshToken,

@@ -1,11 +1,13 @@
 import { millisecondsInHour } from 'date-fns/constants';
 import { zPropertyList } from '../../src/api/generated/zod.gen';
-import { READ_SCOPE } from '../../src/services/account';
+import { connectAccount } from '../../src/repositories/signInRepository';
+import { READ_SCOPE, WRITE_SCOPE } from '../../src/services/account';
 import { selectAccounts } from '../../src/store/accountsSlice';
 import { createErrorResponse } from '../fakes/fakeServer';
 import { createDeferred } from '../support/deferred';
 import {
   addTestAccount,
+  createSignInGrant,
   startRuntime,
   startSignedInRuntime,
   type TestRuntime,
@@ -71,6 +73,24 @@ it('shares one refresh between concurrent requests', async () => {
   ]);
 
   expect(server.getRequests('POST /auth/refresh')).toHaveLength(1);
+});
+
+it('keeps a write consent that finished during a refresh', async () => {
+  const { runtime, server, expireToken } = await startClient();
+  server.setHandler('POST /auth/exchange', () =>
+    createSignInGrant({ accessToken: 'access-3', scopes: [WRITE_SCOPE] }),
+  );
+  server.setHandler('POST /auth/refresh', async () => {
+    await runtime.store.dispatch(connectAccount({ needsWriteAccess: true }));
+    return { accessToken: 'access-2', expiresIn: 3600, scopes: [READ_SCOPE] };
+  });
+  expireToken();
+
+  await requestProperties(runtime);
+
+  expect(selectAccounts(runtime.store.getState())[0].scopes).toEqual([
+    WRITE_SCOPE,
+  ]);
 });
 
 it('repeats a request with a new token when the server rejects the old one', async () => {
