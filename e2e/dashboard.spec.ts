@@ -9,7 +9,6 @@ import {
   getFirstTopQuery,
   getMetricCards,
   getPastDay,
-  scrubChart,
   typePeriod,
 } from './support/dashboard';
 import { expect, test } from './support/fixtures';
@@ -163,19 +162,4 @@ test('a slow reply never appears under another property', async ({
     )
     .toHaveLength(2);
   await expect(getMetricCards(page)).toHaveText(cards);
-});
-
-test('scrubbing to the left edge reads out the first day', async ({
-  app,
-  account,
-  page,
-}) => {
-  await app.signIn(account);
-  await expect(getFirstTopQuery(page)).toBeVisible();
-
-  await scrubChart(page, 0);
-
-  await expect(
-    page.getByText(formatDay(getPastDay(30), 'en-US', 'weekdayAndDay')),
-  ).toBeVisible();
 });

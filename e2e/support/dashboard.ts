@@ -23,6 +23,10 @@ export function getDatesButton(page: Page) {
   return page.getByRole('button', { name: /^Date range/ });
 }
 
+export function getChart(page: Page) {
+  return page.getByRole('img', { name: / by (day|week|month), / });
+}
+
 export function getFirstTopQuery(page: Page) {
   return page.getByRole('button', { name: /impressions? ·/ }).first();
 }
@@ -49,8 +53,7 @@ export async function typePeriod(
 
 /** Drags from the chart's middle to `fraction` of its width, and keeps pressing. */
 export async function scrubChart(page: Page, fraction: number) {
-  const chart = page.getByRole('img', { name: / by (day|week|month), / });
-  const { x, y, width, height } = (await chart.boundingBox())!;
+  const { x, y, width, height } = (await getChart(page).boundingBox())!;
   await page.mouse.move(x + width / 2, y + height / 2);
   await page.mouse.down();
   await page.mouse.move(x + width * fraction, y + height / 2, { steps: 8 });

@@ -1,6 +1,7 @@
 import { type ReactElement, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import { useDebouncedCallback } from 'use-debounce';
 import { useAppTheme } from '../hooks/useAppTheme';
 import { useDependencies } from '../hooks/useDependencies';
 import { useThemedStyles } from '../hooks/useThemedStyles';
@@ -12,6 +13,8 @@ import { createStyles } from './styles/ChartScrubber.styles';
 /** A drag scrubs if it moves this far sideways before it scrolls. */
 const SCRUB_DISTANCE = 6;
 const SCROLL_DISTANCE = 10;
+/** A scroll that starts within this time shows no cursor. */
+const HOLD_DELAY_MS = 150;
 
 interface ChartScrubberProps {
   series: ChartSeries;
@@ -35,19 +38,25 @@ export function ChartScrubber({
     setIndex(latestIndex.current);
   }
 
+  const scheduleCursor = useDebouncedCallback(moveCursor, HOLD_DELAY_MS);
+
   const gesture = usePanGesture({
     testID: 'chart-scrub',
     disableReanimated: true,
     activeOffsetX: [-SCRUB_DISTANCE, SCRUB_DISTANCE],
     failOffsetY: [-SCROLL_DISTANCE, SCROLL_DISTANCE],
-    onBegin: ({ x }) => moveCursor(x),
+    onBegin: ({ x }) => scheduleCursor(x),
+    onActivate: () => scheduleCursor.flush(),
     onUpdate: ({ x }) => {
       if (layout.findIndex(x) !== latestIndex.current) {
         haptics.playSelectionTick();
         moveCursor(x);
       }
     },
-    onFinalize: () => setIndex(null),
+    onFinalize: () => {
+      scheduleCursor.cancel();
+      setIndex(null);
+    },
   });
 
   const point = index === null ? undefined : layout.points[index];

@@ -4,7 +4,11 @@ import Svg from 'react-native-svg';
 import { TrendChart } from '../../src/components/TrendChart';
 import { buildChartSeries } from '../../src/services/chartSeries';
 import { renderScreen } from '../support/render';
-import { createPeriod, createRows, createTestHistory } from '../support/testHistory';
+import {
+  createPeriod,
+  createRows,
+  createTestHistory,
+} from '../support/testHistory';
 import { startRuntime } from '../support/testRuntime';
 
 const RIGHT_EDGE = 1000;
@@ -70,6 +74,41 @@ test('lifting the finger hides the readout', async () => {
   act(() => gesture.end());
 
   expect(readout).not.toBeOnTheScreen();
+});
+
+describe('a touch that has not moved sideways', () => {
+  async function touchChart() {
+    await renderScreen(await startRuntime(), SampleChart);
+    const gesture = createGestureController('chart-scrub');
+    jest.useFakeTimers();
+    act(() => gesture.begin({ x: 0 }));
+    return gesture;
+  }
+
+  afterEach(() => jest.useRealTimers());
+
+  test('shows no readout at first', async () => {
+    await touchChart();
+
+    expect(screen.queryByText('Thu, Dec 31')).toBeNull();
+  });
+
+  test('shows the readout once it is held', async () => {
+    await touchChart();
+
+    act(() => jest.advanceTimersByTime(150));
+
+    expect(screen.getByText('Thu, Dec 31')).toBeVisible();
+  });
+
+  test('shows no readout after it became a scroll', async () => {
+    const gesture = await touchChart();
+
+    act(() => gesture.fail());
+    act(() => jest.advanceTimersByTime(150));
+
+    expect(screen.queryByText('Thu, Dec 31')).toBeNull();
+  });
 });
 
 test('screen readers get the chart as a sentence', async () => {
