@@ -1,5 +1,7 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 import { PropertyPickerScreen } from '../../../src/screens/PropertyPicker/PropertyPickerScreen';
+import { DEFAULT_PERIOD_CHOICE } from '../../../src/services/periodChoice';
+import { periodChosen } from '../../../src/store/reportOptionsSlice';
 import { selectActiveProperty } from '../../../src/store/selectors';
 import { pressButton } from '../../support/interactions';
 import { renderScreen } from '../../support/render';
@@ -12,6 +14,23 @@ test('a row has the kind, permission level, clicks and change', async () => {
   expect(
     await screen.findByRole('button', {
       name: 'aspen.test, Domain · Owner, 336 clicks, up 20.0%',
+    }),
+  ).toBeOnTheScreen();
+});
+
+test.each([
+  ['after', '2027-01-07'],
+  ['before', '2025-01-07'],
+])('a row has no clicks for a day %s its history', async (_relation, day) => {
+  const runtime = await startPickerRuntime();
+  const base = { startDate: day, endDate: day };
+  runtime.store.dispatch(periodChosen({ ...DEFAULT_PERIOD_CHOICE, base }));
+
+  await renderScreen(runtime, PropertyPickerScreen);
+
+  expect(
+    await screen.findByRole('button', {
+      name: 'aspen.test, Domain · Owner, No data for these dates',
     }),
   ).toBeOnTheScreen();
 });

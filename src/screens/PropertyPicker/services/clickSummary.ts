@@ -2,7 +2,9 @@ import { weakMapMemoize } from '@reduxjs/toolkit';
 import {
   aggregatePeriod,
   type DailyHistory,
+  getAvailablePeriod,
 } from '../../../services/dailyHistory';
+import { formatMetric } from '../../../services/metricFormat';
 import { computePeriodChange } from '../../../services/metrics';
 import {
   type MetricSummary,
@@ -12,11 +14,13 @@ import {
   type PeriodChoice,
   resolvePeriods,
 } from '../../../services/periodChoice';
+import { hasOverlap } from '../../../services/periods';
 import type { ReportPeriod } from '../../../types';
 
 export interface ClickSummary extends MetricSummary {
   range: ReportPeriod;
-  clicks: number;
+  /** Undefined when the history knows no day of `range`. */
+  clicks: number | undefined;
   /** Infinity for "new"; undefined when the periods cannot be compared. */
   changeRatio: number | undefined;
 }
@@ -32,6 +36,18 @@ export const summarizeClicks = weakMapMemoize(
       { ...choice, isComparing: true },
       history,
     );
+    const { endDate } = getAvailablePeriod(history);
+    if (!hasOverlap(range, { startDate: history.knownSince, endDate })) {
+      return {
+        metric: 'clicks',
+        valueText: formatMetric('clicks', null, locale),
+        change: null,
+        sparklineValues: [],
+        range,
+        clicks: undefined,
+        changeRatio: undefined,
+      };
+    }
     const change =
       compareRange &&
       computePeriodChange(history, 'clicks', range, compareRange);

@@ -40,7 +40,7 @@ function getSortValue(
 ): number | undefined {
   switch (sort) {
     case 'clicks':
-      return summary && -summary.clicks;
+      return summary?.clicks === undefined ? undefined : -summary.clicks;
     case 'fall':
       return summary?.changeRatio;
     case 'name':

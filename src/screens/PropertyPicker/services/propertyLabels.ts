@@ -39,6 +39,9 @@ function describeStatus(
   locale: string,
 ): string | undefined {
   const { summary } = overview;
+  if (summary && summary.clicks === undefined) {
+    return 'No data for these dates';
+  }
   if (summary && summary.range.endDate !== periodEndDate) {
     return `Data through ${formatDay(summary.range.endDate, locale)}`;
   }
@@ -62,7 +65,7 @@ export function describeOverview(
   const spokenParts = [
     property.name,
     ...lines,
-    summary &&
+    summary?.clicks !== undefined &&
       `${summary.valueText} ${summary.clicks === 1 ? 'click' : 'clicks'}`,
     summary?.change?.spokenText,
   ];
