@@ -9,7 +9,10 @@ import (
 	"rankline/server/internal/domain"
 )
 
-const maxCachedTokenCount = 100_000
+const (
+	maxCachedTokenCount = 100_000
+	tokenCheckTimeout   = 10 * time.Second
+)
 
 // TokenChecker asks Google about an access token. CheckAccessToken fails with
 // domain.CodeUnauthenticated unless the token is valid and was issued to us.
@@ -46,6 +49,9 @@ func NewTokenVerifier(checker TokenChecker) *TokenVerifier {
 // Concurrent calls with one token share one check.
 func (v *TokenVerifier) VerifyCaller(ctx context.Context, accessToken, accountID string) (domain.Caller, error) {
 	checkToken := func(ctx context.Context, _ string) (verifiedToken, error) {
+		// Other requests may wait for this check, so it outlives the one that started it.
+		ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), tokenCheckTimeout)
+		defer cancel()
 		identity, expiresIn, err := v.checker.CheckAccessToken(ctx, accessToken)
 		return verifiedToken{identity: identity, expiresIn: expiresIn}, err
 	}

@@ -16,10 +16,10 @@ import (
 // countingChecker accepts every token for an hour, after a second of virtual time.
 type countingChecker struct{ checkCount atomic.Int32 }
 
-func (c *countingChecker) CheckAccessToken(context.Context, string) (domain.Identity, time.Duration, error) {
+func (c *countingChecker) CheckAccessToken(ctx context.Context, _ string) (domain.Identity, time.Duration, error) {
 	c.checkCount.Add(1)
 	<-time.After(time.Second)
-	return domain.Identity{AccountID: "ana"}, time.Hour, nil
+	return domain.Identity{AccountID: "ana"}, time.Hour, ctx.Err()
 }
 
 // countChecks verifies one token after each of delays, on a virtual clock.
@@ -51,4 +51,19 @@ func TestATokenIsRememberedUntilItExpires(t *testing.T) {
 
 func TestAnExpiredTokenIsCheckedAgain(t *testing.T) {
 	assert.Equal(t, 2, countChecks(t, 0, 61*time.Minute))
+}
+
+func TestACanceledRequestDoesNotFailOneThatSharesItsTokenCheck(t *testing.T) {
+	synctest.Test(t, func(t *testing.T) {
+		verifier := NewTokenVerifier(&countingChecker{})
+		defer verifier.tokens.StopAllGoroutines()
+		firstContext, cancelFirst := context.WithCancel(t.Context())
+		go func() { _, _ = verifier.VerifyCaller(firstContext, "token", "ana") }()
+		synctest.Wait()
+		cancelFirst()
+
+		_, err := verifier.VerifyCaller(t.Context(), "token", "ana")
+
+		assert.NoError(t, err)
+	})
 }
