@@ -4,6 +4,7 @@ import { useAppTheme } from '../hooks/useAppTheme';
 import { useThemedStyles } from '../hooks/useThemedStyles';
 import { AppText, COMPACT_FONT_SCALE_LIMIT } from './AppText';
 import { createStyles } from './styles/DateField.styles';
+import { createInputStyles } from './styles/input.styles';
 
 const MAX_TEXT_LENGTH = 40;
 
@@ -30,16 +31,17 @@ export function DateField({
   onBlur,
 }: DateFieldProps): ReactElement {
   const styles = useThemedStyles(createStyles);
-  const { colors, isDark } = useAppTheme();
+  const inputStyles = useThemedStyles(createInputStyles);
+  const { colors, isDark, tones } = useAppTheme();
   // In a sheet, `value` follows a keystroke one commit late and would move the cursor.
   const [typedText, setTypedText] = useState<string | null>(null);
   return (
     <View style={styles.container}>
       <View
         style={[
-          styles.box,
-          isActive && styles.active,
-          error !== undefined && styles.invalid,
+          inputStyles.field,
+          isActive && inputStyles.focused,
+          error !== undefined && inputStyles.invalid,
         ]}
       >
         <AppText
@@ -56,6 +58,7 @@ export function DateField({
           value={typedText ?? value}
           placeholder={placeholder}
           placeholderTextColor={colors.textSecondary}
+          cursorColor={tones.accent.text}
           onChangeText={text => {
             setTypedText(text);
             onChangeText(text);
@@ -72,7 +75,7 @@ export function DateField({
           keyboardAppearance={isDark ? 'dark' : 'light'}
           maxLength={MAX_TEXT_LENGTH}
           maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
-          style={styles.input}
+          style={[inputStyles.text, styles.input]}
         />
       </View>
       {error !== undefined && (

@@ -11,6 +11,7 @@ import { useThemedStyles } from '../hooks/useThemedStyles';
 import { AppIcon, type IconName } from './AppIcon';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { createInputStyles } from './styles/input.styles';
 import { createStyles } from './styles/TextField.styles';
 
 type FieldMode = 'text' | 'url' | 'search';
@@ -67,6 +68,7 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactElement {
   const styles = useThemedStyles(createStyles);
+  const inputStyles = useThemedStyles(createInputStyles);
   const { colors, isDark, tones } = useAppTheme();
   const [text, setText] = useLocalText(value);
   const [isFocused, setIsFocused] = useState(false);
@@ -86,10 +88,10 @@ export function TextField({
       )}
       <View
         style={[
-          styles.field,
+          inputStyles.field,
           mode === 'search' && styles.searchField,
-          isFocused && styles.focused,
-          Boolean(error) && styles.invalid,
+          isFocused && inputStyles.focused,
+          Boolean(error) && inputStyles.invalid,
         ]}
       >
         <View
@@ -114,6 +116,7 @@ export function TextField({
             placeholderTextColor={colors.textSecondary}
             cursorColor={tones.accent.text}
             style={[
+              inputStyles.text,
               styles.input,
               mode === 'search' && styles.searchInput,
               inputProps.multiline && styles.multilineInput,

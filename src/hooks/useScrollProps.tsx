@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext } from 'react';
-import { RefreshControl, type ScrollViewProps } from 'react-native';
+import { Platform, RefreshControl, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppTheme } from './useAppTheme';
 import { useAsyncAction } from './useAsyncAction';
@@ -32,7 +32,8 @@ export function useScrollProps(
       paddingTop: spacing.md,
       paddingBottom: spacing.lg + bottomInset,
     },
-    keyboardDismissMode: 'interactive',
+    // Android treats `interactive` as `none`.
+    keyboardDismissMode: Platform.OS === 'android' ? 'on-drag' : 'interactive',
     keyboardShouldPersistTaps: 'handled',
     refreshControl: onRefresh && (
       <RefreshControl

@@ -2,25 +2,15 @@ import { StyleSheet } from 'react-native';
 import type { AppTheme } from '../../theme';
 
 export const createStyles = ({
-  colors,
   fonts,
   radii,
   spacing,
   textSizes,
-  tones,
   touchTargetSize,
 }: AppTheme) =>
   StyleSheet.create({
     container: { gap: 6 },
-    field: {
-      borderWidth: 1,
-      borderColor: colors.border,
-      borderRadius: radii.card,
-      backgroundColor: colors.surface,
-    },
     searchField: { borderRadius: radii.chip },
-    focused: { borderColor: tones.accent.text },
-    invalid: { borderColor: tones.negative.text },
     content: {
       flexDirection: 'row',
       alignItems: 'center',
@@ -35,12 +25,7 @@ export const createStyles = ({
       minWidth: 0,
       minHeight: touchTargetSize,
       padding: 0,
-      color: colors.text,
       fontFamily: fonts.regular,
-      fontSize: textSizes.item.fontSize,
-      // The border of `field` shows the focus.
-      outlineStyle: 'solid',
-      outlineWidth: 0,
     },
     searchInput: { fontSize: textSizes.label.fontSize },
     multilineInput: {
