@@ -33,6 +33,9 @@ test('groupings', async ({ app, account, page, capture }) => {
   await chooseOption(page, 'Weekly');
   await page.getByRole('dialog').waitFor({ state: 'detached' });
   await capture('weekly');
+  await scrubChart(page, 1);
+  await capture('weekly-scrubbing');
+  await page.mouse.up();
   await getDatesButton(page).click();
   await chooseOption(page, 'All time');
   await applyPeriod(page);

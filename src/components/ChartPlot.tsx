@@ -113,7 +113,8 @@ export const ChartPlot = memo(function ChartPlotView({
   const { colors, metricColors } = useAppTheme();
   const gradientId = useId();
   const color = metricColors[metric];
-  const { width, height, plot, points, comparisonPoints } = layout;
+  const { width, height, plot, points, comparisonPoints, highlightedPoint } =
+    layout;
   return (
     <Svg width={width} height={height}>
       <Defs>
@@ -145,6 +146,14 @@ export const ChartPlot = memo(function ChartPlotView({
           strokeDasharray="0.1 4"
         />
       </G>
+      {highlightedPoint && highlightedPoint.y !== null && (
+        <Circle
+          cx={highlightedPoint.x}
+          cy={highlightedPoint.y}
+          r={5}
+          fill={color}
+        />
+      )}
       <ChartMarkers points={points} color={color} />
     </Svg>
   );

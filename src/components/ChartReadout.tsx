@@ -27,36 +27,30 @@ export function ChartReadout({
   const { dateText, valueText, note, comparisonText } = point;
   return (
     <View style={styles.readout}>
-      <View style={styles.row}>
-        <AppText
-          size="label"
-          weight="semibold"
-          numberOfLines={1}
-          style={styles.shrinking}
-        >
+      <View style={styles.dates}>
+        <AppText size="label" weight="semibold">
           {dateText}
         </AppText>
+        {note && (
+          <AppText size="caption" color="warning">
+            {note}
+          </AppText>
+        )}
+      </View>
+      <View
+        style={series.grouping === 'day' ? styles.valueRow : styles.valueColumn}
+      >
         <MetricLabel metric={series.metric}>
           <AppText size="item" weight="bold" isTabular>
             {valueText}
           </AppText>
         </MetricLabel>
-      </View>
-      {(note || comparisonText) && (
-        <View style={styles.row}>
-          <AppText size="caption" color="warning">
-            {note}
-          </AppText>
-          <AppText
-            size="caption"
-            color="secondary"
-            numberOfLines={1}
-            style={styles.shrinking}
-          >
+        {comparisonText && (
+          <AppText size="caption" color="secondary" style={styles.comparison}>
             {comparisonText}
           </AppText>
-        </View>
-      )}
+        )}
+      </View>
     </View>
   );
 }

@@ -33,7 +33,7 @@ export function DateField({
   const styles = useThemedStyles(createStyles);
   const inputStyles = useThemedStyles(createInputStyles);
   const { colors, isDark, tones } = useAppTheme();
-  // In a sheet, `value` follows a keystroke one commit late and would move the cursor.
+  // `value` reformats the text, so it is not shown until the field loses the focus.
   const [typedText, setTypedText] = useState<string | null>(null);
   return (
     <View style={styles.container}>

@@ -4,6 +4,7 @@ import { SEARCH_TYPE_LABELS, SEARCH_TYPES } from '../services/searchTypes';
 import type { SearchType } from '../types';
 import type { IconName } from './AppIcon';
 import { Chip } from './Chip';
+import { MenuButton } from './MenuButton';
 import { OptionSheet } from './OptionSheet';
 
 const OPTION_DETAILS: Record<
@@ -26,19 +27,29 @@ const OPTIONS = SEARCH_TYPES.map(value => ({
   ...OPTION_DETAILS[value],
 }));
 
+interface SearchTypeButtonProps {
+  variant?: 'chip' | 'menu';
+}
+
 /** Shows and changes the search type of the Dashboard and all lists. */
-export function SearchTypeButton(): ReactElement {
+export function SearchTypeButton({
+  variant = 'chip',
+}: SearchTypeButtonProps): ReactElement {
   const [searchType, chooseSearchType] = useSearchType();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const label = SEARCH_TYPE_LABELS[searchType];
+  const buttonProps = {
+    label,
+    accessibilityLabel: `Search type: ${label}`,
+    onPress: () => setIsSheetVisible(true),
+  };
   return (
     <>
-      <Chip
-        label={label}
-        accessibilityLabel={`Search type: ${label}`}
-        trailingIcon="chevron-down"
-        onPress={() => setIsSheetVisible(true)}
-      />
+      {variant === 'chip' ? (
+        <Chip {...buttonProps} trailingIcon="chevron-down" />
+      ) : (
+        <MenuButton {...buttonProps} />
+      )}
       <OptionSheet
         isVisible={isSheetVisible}
         title="Search type"

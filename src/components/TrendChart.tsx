@@ -8,6 +8,7 @@ import { layOutChart } from '../services/chartLayout';
 import type { ChartSeries } from '../services/chartSeries';
 import {
   describeProvisionalPoints,
+  describeSingleDay,
   summarizeChart,
 } from '../services/chartText';
 import { AppText } from './AppText';
@@ -43,7 +44,9 @@ export function TrendChart({
     () => layOutChart(series, { width, height }, locale),
     [height, locale, series, width],
   );
-  const legend = describeProvisionalPoints(series);
+  const provisionalLegend = describeProvisionalPoints(series);
+  const legend = provisionalLegend ?? describeSingleDay(series, locale);
+  const backgroundColor = provisionalLegend ? undefined : borderColor;
 
   function updateWidth({ nativeEvent }: LayoutChangeEvent): void {
     // A hidden screen reports a width of 0.
@@ -67,7 +70,9 @@ export function TrendChart({
       </View>
       {legend && (
         <View style={styles.legend}>
-          <View style={[styles.legendMarker, { borderColor }]} />
+          <View
+            style={[styles.legendMarker, { backgroundColor, borderColor }]}
+          />
           <AppText size="caption" color="secondary" style={styles.legendText}>
             {legend}
           </AppText>

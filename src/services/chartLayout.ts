@@ -31,6 +31,8 @@ export interface ChartLayout {
   dateLabels: AxisLabel[];
   points: PlottedPoint[];
   comparisonPoints: PlottedPoint[];
+  /** The point of a chosen single day. */
+  highlightedPoint: PlottedPoint | undefined;
   /** Returns the index of the point nearest to `x`. */
   findIndex: (x: number) => number;
 }
@@ -130,14 +132,16 @@ export function layOutChart(
     y: point.plottedValue === null ? null : scaleY(point.plottedValue),
     isProvisional: point.isPartial || point.isUnfinished,
   });
+  const points = current.points.map(plotPoint);
   return {
     width,
     height,
     plot: { left, right, top, bottom },
     valueLabels,
     dateLabels,
-    points: current.points.map(plotPoint),
+    points,
     comparisonPoints: comparisonPoints.map(plotPoint),
+    highlightedPoint: series.isSingleDay ? points.at(-1) : undefined,
     findIndex: x => Math.round(scaleX.invert(x)),
   };
 }

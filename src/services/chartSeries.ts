@@ -37,6 +37,8 @@ export interface ChartSeries {
   current: ChartLine;
   /** Its points align by index with those of `current`, and may be fewer. */
   comparison: ChartLine | undefined;
+  /** The user chose only the last point's day; the other points are context. */
+  isSingleDay?: boolean;
 }
 
 interface ChartSeriesOptions {

@@ -4,7 +4,12 @@ import {
   type ChartSeries,
   getPointPeriod,
 } from './chartSeries';
-import { formatDay, formatPeriod, isYearImplied } from './dayFormat';
+import {
+  type DayStyle,
+  formatDay,
+  formatPeriod,
+  isYearImplied,
+} from './dayFormat';
 import type { Day } from './days';
 import { formatMetric, METRIC_LABELS } from './metricFormat';
 import { isCountMetric } from './metrics';
@@ -21,12 +26,12 @@ export interface PointDescription {
 function formatPointDates(
   line: ChartLine,
   point: ChartPoint,
-  locale: string,
-  today: Day,
+  dayStyle: DayStyle,
+  { locale, today }: { locale: string; today: Day },
 ): string {
   const period = getPointPeriod(line, point);
   if (point.dayCount === 1 && isYearImplied(period.startDate, today)) {
-    return formatDay(period.startDate, locale, 'weekdayAndDay');
+    return formatDay(period.startDate, locale, dayStyle);
   }
   return isWholeMonths(period)
     ? formatDay(period.startDate, locale, 'monthAndYear')
@@ -49,6 +54,7 @@ export function describePoint(
   locale: string,
   today: Day,
 ): PointDescription | undefined {
+  const context = { locale, today };
   const point = current.points[index];
   const comparisonPoint = comparison?.points[index];
   const formatValue = ({ value }: ChartPoint): string =>
@@ -58,16 +64,26 @@ export function describePoint(
     [
       `vs ${formatValue(comparisonPoint)}`,
       comparisonPoint.dayCount === 1 ? 'on' : 'in',
-      formatPointDates(comparison, comparisonPoint, locale, today),
+      formatPointDates(comparison, comparisonPoint, 'short', context),
     ].join(' ');
   return (
     point && {
-      dateText: formatPointDates(current, point, locale, today),
+      dateText: formatPointDates(current, point, 'weekdayAndDay', context),
       valueText: formatValue(point),
       note: getPointNote(point),
       comparisonText,
     }
   );
+}
+
+/** Explains the marker on the chart of a single day. */
+export function describeSingleDay(
+  { current, isSingleDay }: ChartSeries,
+  locale: string,
+): string | undefined {
+  return isSingleDay
+    ? `${formatDay(current.period.endDate, locale)}, with the days before it`
+    : undefined;
 }
 
 /** Explains the dotted part of the line, if it has one. */

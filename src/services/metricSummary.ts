@@ -62,12 +62,18 @@ export function buildTrendSeries(
   { range, compareRange }: { range: ReportPeriod; compareRange?: ReportPeriod },
   preferredGrouping?: Grouping,
 ): ChartSeries {
-  const trendPeriod = getTrendPeriod(history, range);
+  if (countDays(range) === 1) {
+    const trendPeriod = getTrendPeriod(history, range);
+    return {
+      ...buildChartSeries(history, { metric, range: trendPeriod }),
+      isSingleDay: true,
+    };
+  }
   return buildChartSeries(history, {
     metric,
-    range: trendPeriod,
-    compareRange: countDays(range) > 1 ? compareRange : undefined,
-    grouping: getGroupings(trendPeriod).find(
+    range,
+    compareRange,
+    grouping: getGroupings(range).find(
       grouping => grouping === preferredGrouping,
     ),
   });

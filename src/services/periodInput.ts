@@ -28,6 +28,18 @@ export function toPeriodInput(period: ReportPeriod): PeriodInput {
   };
 }
 
+/** Spells out typed text that is a date, which shows how it was understood. */
+export function formatDayInput(
+  input: DayInput,
+  { locale, today }: InputContext,
+): string {
+  if ('day' in input) {
+    return formatDay(input.day, locale, 'medium');
+  }
+  const { day } = parseTypedDay(input.text, locale, today);
+  return day === undefined ? input.text : formatDay(day, locale, 'medium');
+}
+
 export function readDayInput(
   input: DayInput,
   { available, locale, today }: InputContext,

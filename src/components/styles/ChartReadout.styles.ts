@@ -5,14 +5,20 @@ export const createStyles = ({ colors, spacing }: AppTheme) =>
   StyleSheet.create({
     readout: {
       flexGrow: 1,
-      justifyContent: 'center',
-      backgroundColor: colors.surface,
-    },
-    row: {
       flexDirection: 'row',
       alignItems: 'center',
-      justifyContent: 'space-between',
       gap: spacing.sm,
+      backgroundColor: colors.surface,
     },
-    shrinking: { flexShrink: 1 },
+    dates: { maxWidth: '55%' },
+    valueRow: {
+      flex: 1,
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'center',
+      justifyContent: 'flex-end',
+      columnGap: 6,
+    },
+    valueColumn: { flex: 1, alignItems: 'flex-end' },
+    comparison: { textAlign: 'right' },
   });

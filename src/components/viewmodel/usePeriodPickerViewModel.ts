@@ -28,7 +28,11 @@ import {
   setFieldText,
   toPeriodChoice,
 } from '../../services/periodDraft';
-import { readDayInput, readPeriodInput } from '../../services/periodInput';
+import {
+  formatDayInput,
+  readDayInput,
+  readPeriodInput,
+} from '../../services/periodInput';
 import { type PeriodPreset, PRESET_LABELS } from '../../services/periodPresets';
 import { countDays, hasOverlap, isSamePeriod } from '../../services/periods';
 import { useAppSelector } from '../../store/hooks';
@@ -89,11 +93,9 @@ export function usePeriodPickerViewModel(
 
   function getFieldProps(field: DraftField): Omit<DateFieldProps, 'label'> {
     const { periodName, edge } = field;
-    const input = draft[periodName][edge];
     const result = results[periodName][edge];
     return {
-      value:
-        'day' in input ? formatDay(input.day, locale, 'medium') : input.text,
+      value: formatDayInput(draft[periodName][edge], context),
       placeholder: formatDay(today, locale, 'numeric'),
       error: isTyping ? undefined : result.error,
       isActive:

@@ -33,6 +33,21 @@ test('one tap chooses a single day', async () => {
   expect(await findCard('Clicks, 10')).toBeVisible();
 });
 
+test("a single day's chart says that it includes earlier days", async () => {
+  await pressControl('button', /January 4, 2027/);
+  await pressControl('button', 'Apply');
+
+  expect(screen.getByText('Jan 4, with the days before it')).toBeVisible();
+});
+
+test('a typed date is spelled out when its field loses the focus', async () => {
+  await typeDates({ Start: '10/6' });
+
+  await fireEventAsync(screen.getByLabelText('Start'), 'blur');
+
+  expect(screen.getByLabelText('Start')).toHaveDisplayValue('Oct 6, 2026');
+});
+
 test('a second tap on an earlier day starts the range again', async () => {
   await pressControl('button', /January 4, 2027/);
   await pressControl('button', /January 2, 2027/);

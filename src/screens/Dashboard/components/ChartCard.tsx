@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
-import { AppIcon } from '../../../components/AppIcon';
-import { AppPressable } from '../../../components/AppPressable';
 import { AppText } from '../../../components/AppText';
+import { MenuButton } from '../../../components/MenuButton';
 import { OptionSheet } from '../../../components/OptionSheet';
+import { SearchTypeButton } from '../../../components/SearchTypeButton';
 import { SectionCard } from '../../../components/SectionCard';
 import { TrendChart } from '../../../components/TrendChart';
 import { usePeriodFormatter } from '../../../hooks/usePeriodFormatter';
@@ -40,23 +40,19 @@ export function ChartCard({
         <AppText size="item" weight="semibold">
           {METRIC_LABELS[metric]}
         </AppText>
-        <AppText size="caption" color="secondary">
-          {comparison
-            ? `vs ${formatPeriod(comparison.period)}`
-            : formatPeriod(current.period)}
-        </AppText>
-      </View>
-      {groupings.length > 1 && (
-        <AppPressable
-          aria-label={`Chart grouping: ${GROUPING_LABELS[grouping]}`}
-          onPress={() => setIsSheetVisible(true)}
-          style={styles.groupingButton}
-        >
-          <AppText size="caption" weight="medium" color="neutral">
-            {GROUPING_LABELS[grouping]}
+        {comparison && (
+          <AppText size="caption" color="secondary">
+            {`vs ${formatPeriod(comparison.period)}`}
           </AppText>
-          <AppIcon name="chevron-down" size={16} />
-        </AppPressable>
+        )}
+      </View>
+      <SearchTypeButton variant="menu" />
+      {groupings.length > 1 && !series.isSingleDay && (
+        <MenuButton
+          label={GROUPING_LABELS[grouping]}
+          accessibilityLabel={`Chart grouping: ${GROUPING_LABELS[grouping]}`}
+          onPress={() => setIsSheetVisible(true)}
+        />
       )}
     </View>
   );

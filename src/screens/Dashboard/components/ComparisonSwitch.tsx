@@ -16,23 +16,31 @@ const COMPARISON_NAMES: Record<ComparisonKind, string> = {
   custom: 'custom period',
 };
 
-export function ComparisonSwitch(): ReactElement {
+interface ComparisonSwitchProps {
+  /** Sets the label on two lines, beside the switch. */
+  isCompact: boolean;
+}
+
+export function ComparisonSwitch({
+  isCompact,
+}: ComparisonSwitchProps): ReactElement {
   const styles = useThemedStyles(createStyles);
   const [choice, choosePeriod] = usePeriodChoice();
   const comparisonName = COMPARISON_NAMES[getComparisonKind(choice)];
+  const label = `Compare to ${comparisonName}`;
   return (
     <View style={styles.row}>
       <AppText
         aria-hidden
-        size="caption"
+        size={isCompact ? 'caption' : 'label'}
         color="secondary"
         maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
-        style={styles.label}
+        style={isCompact ? styles.compactLabel : styles.label}
       >
-        {`Compare to\n${comparisonName}`}
+        {isCompact ? `Compare to\n${comparisonName}` : label}
       </AppText>
       <ToggleSwitch
-        label={`Compare to ${comparisonName}`}
+        label={label}
         value={choice.isComparing}
         onChange={isComparing => choosePeriod({ ...choice, isComparing })}
       />

@@ -15,6 +15,9 @@ import {
 import type { ReportPeriod } from '../../../types';
 import { createStyles } from '../styles/PeriodStepper.styles';
 
+/** Splits a period into its two dates, so that a line breaks between them. */
+const AFTER_DASH = /(?<=– )/;
+
 interface PeriodStepperProps {
   history: DailyHistory;
   range: ReportPeriod;
@@ -52,14 +55,19 @@ export function PeriodStepper({
         onPress={() => onDatesPress()}
         style={styles.dates}
       >
-        <AppText
-          size="label"
-          weight="medium"
-          maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
-          style={styles.datesText}
-        >
-          {formatPeriod(range)}
-        </AppText>
+        {formatPeriod(range)
+          .split(AFTER_DASH)
+          .map(dateText => (
+            <AppText
+              key={dateText}
+              size="label"
+              weight="medium"
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+              style={styles.datesText}
+            >
+              {dateText}
+            </AppText>
+          ))}
       </AppPressable>
       {renderArrow(1)}
     </View>

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { SearchTypeButton } from '../../../components/SearchTypeButton';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { useThemedStyles } from '../../../hooks/useThemedStyles';
 import {
@@ -10,6 +9,7 @@ import {
 import { createStyles } from '../styles/ReportControls.styles';
 import type { PeriodSegment } from '../viewmodel/useDashboardViewModel';
 import { ComparisonSwitch } from './ComparisonSwitch';
+import { SearchTypeBanner } from './SearchTypeBanner';
 
 /** At the default text size, a narrower screen needs a third row. */
 const TWO_ROW_MIN_WIDTH = 360;
@@ -33,37 +33,22 @@ export function ReportControls({
 }: ReportControlsProps): ReactElement {
   const styles = useThemedStyles(createStyles);
   const { width, fontScale } = useWindowDimensions();
-  const segments = (
-    <SegmentedControl
-      label="Period"
-      options={SEGMENTS}
-      value={segment}
-      onChange={onSegmentChange}
-    />
-  );
-
-  if (width / fontScale < TWO_ROW_MIN_WIDTH) {
-    return (
-      <>
-        {segments}
-        {stepper && <View style={styles.stepperRow}>{stepper}</View>}
-        <View style={styles.row}>
-          <SearchTypeButton />
-          {stepper && <ComparisonSwitch />}
-        </View>
-      </>
-    );
-  }
+  const isNarrow = width / fontScale < TWO_ROW_MIN_WIDTH;
   return (
     <>
-      <View style={styles.row}>
-        <View style={styles.segments}>{segments}</View>
-        <SearchTypeButton />
-      </View>
+      <SearchTypeBanner />
+      <SegmentedControl
+        label="Period"
+        options={SEGMENTS}
+        value={segment}
+        onChange={onSegmentChange}
+      />
       {stepper && (
-        <View style={[styles.row, styles.stepperRow]}>
-          <View style={styles.stepper}>{stepper}</View>
-          <ComparisonSwitch />
+        <View style={[styles.periodControls, !isNarrow && styles.row]}>
+          <View style={[styles.stepper, !isNarrow && styles.stepperInRow]}>
+            {stepper}
+          </View>
+          <ComparisonSwitch isCompact={!isNarrow} />
         </View>
       )}
     </>

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import type { AppTheme } from '../../../theme';
 
-export const createStyles = ({ spacing, touchTargetSize }: AppTheme) =>
+export const createStyles = ({ spacing }: AppTheme) =>
   StyleSheet.create({
     card: { paddingTop: spacing.sm, paddingBottom: spacing.md },
     header: { flexDirection: 'row', alignItems: 'center' },
@@ -11,13 +11,5 @@ export const createStyles = ({ spacing, touchTargetSize }: AppTheme) =>
       flexWrap: 'wrap',
       alignItems: 'baseline',
       columnGap: spacing.sm,
-    },
-    groupingButton: {
-      minHeight: touchTargetSize,
-      flexDirection: 'row',
-      alignItems: 'center',
-      gap: 2,
-      marginVertical: -spacing.xs,
-      paddingStart: spacing.sm,
     },
   });

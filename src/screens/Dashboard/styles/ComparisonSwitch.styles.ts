@@ -4,5 +4,6 @@ import type { AppTheme } from '../../../theme';
 export const createStyles = ({ spacing }: AppTheme) =>
   StyleSheet.create({
     row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-    label: { textAlign: 'right', lineHeight: 14 },
+    label: { flex: 1 },
+    compactLabel: { textAlign: 'right', lineHeight: 14 },
   });

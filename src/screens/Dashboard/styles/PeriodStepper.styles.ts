@@ -7,6 +7,9 @@ export const createStyles = ({ touchTargetSize }: AppTheme) =>
     dates: {
       flex: 1,
       minHeight: touchTargetSize,
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignContent: 'center',
       justifyContent: 'center',
       marginHorizontal: -6,
     },

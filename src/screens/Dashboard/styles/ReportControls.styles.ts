@@ -3,15 +3,14 @@ import type { AppTheme } from '../../../theme';
 
 export const createStyles = ({ spacing }: AppTheme) =>
   StyleSheet.create({
+    periodControls: { marginVertical: -spacing.sm },
     row: {
       flexDirection: 'row',
-      flexWrap: 'wrap',
       alignItems: 'center',
       justifyContent: 'space-between',
-      gap: spacing.sm,
+      gap: spacing.md,
     },
-    segments: { flexGrow: 1 },
-    stepperRow: { marginVertical: -spacing.sm },
+    stepper: { marginHorizontal: -spacing.md },
     // A width that ignores the dates keeps the arrows under the finger from step to step.
-    stepper: { flex: 1, maxWidth: 196, marginStart: -spacing.md },
+    stepperInRow: { flex: 1, maxWidth: 200 },
   });
