@@ -1,6 +1,6 @@
-import { act, fireEventAsync, screen } from '@testing-library/react-native';
-import { RefreshControl } from 'react-native';
+import { act, screen } from '@testing-library/react-native';
 import { appOpened } from '../../../src/store/deviceSlice';
+import { pullToRefresh } from '../../support/interactions';
 import { getHistoryRequests } from '../../support/testPerformance';
 import type { TestRuntime } from '../../support/testRuntime';
 import { renderDashboard } from './renderDashboard';
@@ -9,10 +9,6 @@ async function renderLoadedDashboard() {
   const { runtime } = await renderDashboard();
   await screen.findByText('winter hiking layers');
   return runtime;
-}
-
-function pullToRefresh() {
-  return fireEventAsync(screen.UNSAFE_getByType(RefreshControl), 'refresh');
 }
 
 function getQueryRefreshFlags({ dependencies }: TestRuntime) {

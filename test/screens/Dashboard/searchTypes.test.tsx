@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { createErrorResponse } from '../../fakes/fakeServer';
+import { pressControl } from '../../support/interactions';
 import { setPerformanceHandlers } from '../../support/testPerformance';
-import { findCard, pressControl, renderDashboard } from './renderDashboard';
+import { findCard, renderDashboard } from './renderDashboard';
 
 test('Discover hides position, queries and devices', async () => {
   await renderDashboard();

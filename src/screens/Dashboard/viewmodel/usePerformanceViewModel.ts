@@ -18,7 +18,7 @@ import {
   summarizeMetric,
 } from '../../../services/metricSummary';
 import type { ResolvedPeriods } from '../../../services/periodChoice';
-import { countDays, hasOverlap } from '../../../services/periods';
+import { hasOverlap } from '../../../services/periods';
 import { getSupportedMetrics } from '../../../services/searchTypes';
 import type { MetricName } from '../../../types';
 import { getPeriodNote } from '../services/dashboardSummary';

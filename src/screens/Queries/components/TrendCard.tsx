@@ -8,10 +8,8 @@ import { TrendChart } from '../../../components/TrendChart';
 import { useDependencies } from '../../../hooks/useDependencies';
 import { usePeriodFormatter } from '../../../hooks/usePeriodFormatter';
 import { useThemedStyles } from '../../../hooks/useThemedStyles';
-import { buildChartSeries } from '../../../services/chartSeries';
 import { formatMetric } from '../../../services/metricFormat';
-import { getTrendPeriod } from '../../../services/metricSummary';
-import { countDays } from '../../../services/periods';
+import { buildTrendSeries } from '../../../services/metricSummary';
 import type { MetricName } from '../../../types';
 import { describeRowChange } from '../services/rowSummary';
 import type { Trend } from '../services/trendSummary';
@@ -31,12 +29,7 @@ export function TrendCard({ trend, metric }: TrendCardProps): ReactElement {
   const formatPeriod = usePeriodFormatter();
   const { history, range, compareRange, totals } = trend;
   const series = useMemo(
-    () =>
-      buildChartSeries(history, {
-        metric,
-        range: getTrendPeriod(history, range),
-        compareRange: countDays(range) > 1 ? compareRange : undefined,
-      }),
+    () => buildTrendSeries(history, metric, { range, compareRange }),
     [compareRange, history, metric, range],
   );
   const change = describeRowChange(totals, metric, trend, locale);
