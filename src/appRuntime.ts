@@ -1,6 +1,7 @@
 import { createApiClient } from './api/apiClient';
 import type { AccountRegistry } from './api/tokenSource';
 import type { AppDependencies } from './platform/AppDependencies';
+import { openAlert } from './repositories/alertEventRepository';
 import { runBackgroundTask } from './repositories/backgroundRepository';
 import { registerEffects } from './repositories/effects';
 import { liveMessageReceived } from './repositories/liveRepository';
@@ -78,6 +79,9 @@ function subscribeToPlatform(
 function registerSystemHandlers({ dependencies, runTask }: AppRuntime): void {
   dependencies.backgroundTask.registerHandler(() =>
     runTask(runBackgroundTask()),
+  );
+  dependencies.notifications.onPress(notification =>
+    runTask(openAlert(notification)),
   );
 }
 

@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { TabBar } from './TabBar';
 import { TabStack } from './TabStack';
 import type { MainTabParamList } from './types';
+import { usePropertyListRequest } from './viewmodel/usePropertyListRequest';
 
 const Tabs = createBottomTabNavigator<MainTabParamList>();
 
@@ -22,6 +23,7 @@ function renderTabBar(props: BottomTabBarProps): ReactElement {
 }
 
 export function MainTabs(): ReactElement {
+  usePropertyListRequest();
   return (
     <Tabs.Navigator
       tabBar={renderTabBar}

@@ -1,5 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { AlertsScreen } from '../screens/Alerts/AlertsScreen';
+import { PastAlertsScreen } from '../screens/Alerts/PastAlertsScreen';
 import { DashboardScreen } from '../screens/Dashboard/DashboardScreen';
 import { IndexScreen } from '../screens/Index/IndexScreen';
 import { InspectionScreen } from '../screens/Index/InspectionScreen';
@@ -29,6 +31,8 @@ export function TabStack({ rootRouteName }: TabStackProps): ReactElement {
       screenOptions={useStackOptions()}
     >
       <Stack.Screen name="Dashboard" component={DashboardScreen} />
+      <Stack.Screen name="Alerts" component={AlertsScreen} />
+      <Stack.Screen name="PastAlerts" component={PastAlertsScreen} />
       <Stack.Screen name="Index" component={IndexScreen} />
       <Stack.Screen name="Inspection" component={InspectionScreen} />
       <Stack.Screen name="Sitemap" component={SitemapScreen} />

@@ -24,6 +24,8 @@ export type TabStackParamList = {
   SpeedReport: { runId: string };
   Settings: undefined;
   Widget: undefined;
+  Alerts: undefined;
+  PastAlerts: undefined;
   Breakdown: {
     dimension: DimensionFilter['dimension'];
     filters: DimensionFilter[];

@@ -1,8 +1,12 @@
 import type { AppThunk } from '../store/appStore';
+import { checkAllAlerts } from './alertRepository';
 import { refreshWidget } from './widgetRepository';
 
 /** The steps run in parallel, because iOS allows the task 30 seconds. */
-const BACKGROUND_STEPS: (() => AppThunk<Promise<unknown>>)[] = [refreshWidget];
+const BACKGROUND_STEPS: (() => AppThunk<Promise<unknown>>)[] = [
+  checkAllAlerts,
+  refreshWidget,
+];
 
 /** The work of the system's background task. Never rejects. */
 export function runBackgroundTask(): AppThunk {

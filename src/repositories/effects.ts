@@ -4,8 +4,10 @@ import { accountConnected } from '../store/accountsSlice';
 import type { StartListening } from '../store/appStore';
 import { appOpened, connectionRestored } from '../store/deviceSlice';
 import { registerAccountEffects } from './accountRepository';
+import { registerAlertEffects } from './alertRepository';
 import { registerCacheEffects } from './cacheRepository';
 import { registerLiveEffects } from './liveRepository';
+import { registerNotificationEffects } from './notificationRepository';
 import { registerPageCheckEffects } from './pageCheckRepository';
 import { registerSpeedEffects } from './speedRepository';
 import { registerPropertyEffects } from './propertyRepository';
@@ -23,8 +25,10 @@ function registerRefetchEffects(startListening: StartListening): void {
 
 export function registerEffects(startListening: StartListening): void {
   registerAccountEffects(startListening);
+  registerAlertEffects(startListening);
   registerCacheEffects(startListening);
   registerLiveEffects(startListening);
+  registerNotificationEffects(startListening);
   registerPageCheckEffects(startListening);
   registerPropertyEffects(startListening);
   registerRefetchEffects(startListening);

@@ -13,6 +13,8 @@ const DAY_STYLES = {
   numeric: { month: 'numeric', day: 'numeric', year: 'numeric' },
   /** Tue, Oct 27 */
   weekdayAndDay: { weekday: 'short', month: 'short', day: 'numeric' },
+  /** Tuesday */
+  weekday: { weekday: 'long' },
   /** T */
   weekdayInitial: { weekday: 'narrow' },
   /** October 2026 */

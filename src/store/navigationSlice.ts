@@ -1,4 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { alertOpened } from './pastAlertsSlice';
 import { propertyActivated } from './settingsSlice';
 
 interface NavigationState {
@@ -6,6 +7,10 @@ interface NavigationState {
   activationCount: number;
   /** When set, it starts at this URL's inspection instead of the Dashboard. */
   initialInspectionUrl?: string;
+  /** When true, it starts with the property list above the Dashboard. */
+  isPropertyListRequested?: boolean;
+  /** Set if an alert opened the active property. */
+  openedNotificationId?: string;
 }
 
 const initialState: NavigationState = { activationCount: 0 };
@@ -14,6 +19,10 @@ export const navigationSlice = createSlice({
   name: 'navigation',
   initialState,
   reducers: {
+    propertyListRequested: ({ activationCount }) => ({
+      activationCount: activationCount + 1,
+      isPropertyListRequested: true,
+    }),
     /** Dispatch it directly after `propertyActivated`. */
     initialInspectionChosen(
       navigation,
@@ -23,10 +32,15 @@ export const navigationSlice = createSlice({
     },
   },
   extraReducers: builder => {
-    builder.addCase(propertyActivated, ({ activationCount }) => ({
-      activationCount: activationCount + 1,
-    }));
+    builder
+      .addCase(propertyActivated, ({ activationCount }) => ({
+        activationCount: activationCount + 1,
+      }))
+      .addCase(alertOpened, (navigation, { payload: notificationId }) => {
+        navigation.openedNotificationId = notificationId;
+      });
   },
 });
 
-export const { initialInspectionChosen } = navigationSlice.actions;
+export const { initialInspectionChosen, propertyListRequested } =
+  navigationSlice.actions;

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { AlertSection } from './AlertSection';
 import { GoogleSection } from './GoogleSection';
 import { NetworkSection } from './NetworkSection';
 import { PlanSection } from './PlanSection';
@@ -10,6 +11,7 @@ export function ControlPanel({ preview }: SectionProps): ReactElement {
     <>
       <PlanSection preview={preview} />
       <NetworkSection preview={preview} />
+      <AlertSection preview={preview} />
       <GoogleSection preview={preview} />
       <WidgetSection preview={preview} />
     </>

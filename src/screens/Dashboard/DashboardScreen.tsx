@@ -7,6 +7,7 @@ import { ScreenLayout } from '../../components/ScreenLayout';
 import { StatusMessage } from '../../components/StatusMessage';
 import type { DailyHistory } from '../../services/dailyHistory';
 import { CALENDAR_PRESETS } from '../../services/periodPresets';
+import { AlertBell } from './components/AlertBell';
 import { BreakdownChips } from './components/BreakdownChips';
 import { ClickChangesRow } from './components/ClickChangesRow';
 import { DashboardSkeleton } from './components/DashboardSkeleton';
@@ -17,6 +18,7 @@ import { ReportControls } from './components/ReportControls';
 import { ShareButton } from './components/ShareButton';
 import { SilenceBanner } from './components/SilenceBanner';
 import { TopQueries } from './components/TopQueries';
+import { TrafficAlertCard } from './components/TrafficAlertCard';
 import { UnfinishedDays } from './components/UnfinishedDays';
 import { useDashboardViewModel } from './viewmodel/useDashboardViewModel';
 
@@ -55,7 +57,16 @@ export function DashboardScreen(): ReactElement {
 
   return (
     <ScreenLayout
-      header={<PropertyHeader actions={<ShareButton />} />}
+      header={
+        <PropertyHeader
+          actions={
+            <>
+              <AlertBell />
+              <ShareButton />
+            </>
+          }
+        />
+      }
       onRefresh={viewModel.refreshReport}
     >
       {viewModel.isUnsupported ? (
@@ -72,6 +83,7 @@ export function DashboardScreen(): ReactElement {
         <>
           <FreshnessBanner resource={history} />
           <SilenceBanner resource={history} />
+          <TrafficAlertCard />
           <ReportControls
             segment={viewModel.segment}
             onSegmentChange={viewModel.chooseSegment}

@@ -11,10 +11,12 @@ import { TabHeader } from '../../components/TabHeader';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { AccountRow } from './components/AccountRow';
 import { AppearanceRow } from './components/AppearanceRow';
+import { useAlertSummary } from './viewmodel/useAlertSummary';
 import { useSettingsViewModel } from './viewmodel/useSettingsViewModel';
 
 export function SettingsScreen(): ReactElement {
   const viewModel = useSettingsViewModel();
+  const alertSummary = useAlertSummary();
   const { navigate } = useAppNavigation();
   const { proSummary, restore, cacheClearing } = viewModel;
   return (
@@ -54,6 +56,12 @@ export function SettingsScreen(): ReactElement {
       </SectionCard>
       <SectionTitle title="App" />
       <SectionCard hasDividers>
+        <ListRow
+          icon="bell-outline"
+          title="Alerts"
+          value={alertSummary}
+          onPress={() => navigate('Alerts')}
+        />
         <ListRow
           icon="widgets-outline"
           title="Widget"

@@ -3,7 +3,7 @@ import { AppButton, type AppButtonProps } from '../../../components/AppButton';
 import { useActiveProperty } from '../../../hooks/useActiveProperty';
 import { useOpenUrl } from '../../../hooks/useOpenUrl';
 import type { Inspection } from '../../../types';
-import { createOverviewLink } from '../services/searchConsoleLinks';
+import { createOverviewLink } from '../../../services/searchConsoleLinks';
 
 interface SearchConsoleButtonProps {
   inspection: Inspection;

@@ -9,7 +9,7 @@ import { useOpenUrl } from '../../../hooks/useOpenUrl';
 import { useTimeFormatter } from '../../../hooks/useTimeFormatter';
 import { describeFailure } from '../../../services/failure';
 import type { Resource, Sitemap, SitemapCoverage } from '../../../types';
-import { createSitemapsLink } from '../services/searchConsoleLinks';
+import { createSitemapsLink } from '../../../services/searchConsoleLinks';
 import { describeGoogleFindings } from '../services/sitemapFacts';
 import { describeFailedCount } from '../services/sitemapFailures';
 

@@ -7,3 +7,7 @@ export function createOverviewLink(siteUrl: string): string {
 export function createSitemapsLink(siteUrl: string): string {
   return `${BASE_URL}/sitemaps?resource_id=${encodeURIComponent(siteUrl)}`;
 }
+
+export function createUsersLink(siteUrl: string): string {
+  return `${BASE_URL}/users?resource_id=${encodeURIComponent(siteUrl)}`;
+}

@@ -1,0 +1,43 @@
+import { type ReactElement, useState } from 'react';
+import { AppIcon } from '../../../components/AppIcon';
+import { ConfirmDialog } from '../../../components/ConfirmDialog';
+import { ListRow } from '../../../components/ListRow';
+import type { AlertRules } from '../viewmodel/useAlertRules';
+
+interface CopyRulesRowProps {
+  propertyName: string;
+  rules: AlertRules;
+}
+
+export function CopyRulesRow({
+  propertyName,
+  rules,
+}: CopyRulesRowProps): ReactElement {
+  const [isConfirming, setIsConfirming] = useState(false);
+  return (
+    <>
+      <ListRow
+        title="Use for all my properties"
+        titleColor="accent"
+        trailing={<AppIcon name="content-copy" color="accent" />}
+        hasChevron={false}
+        onPress={() => setIsConfirming(true)}
+      />
+      <ConfirmDialog
+        isVisible={isConfirming}
+        title={`Use for all ${rules.propertyCount} properties?`}
+        message={
+          rules.types.length > 0
+            ? `Each gets the same alerts as ${propertyName}, in place of its own.`
+            : `${propertyName} has no alerts on, so this turns them off everywhere.`
+        }
+        confirmLabel="Use for all"
+        onConfirm={() => {
+          setIsConfirming(false);
+          rules.copyToAllProperties();
+        }}
+        onCancel={() => setIsConfirming(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,81 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { AppButton } from '../../../components/AppButton';
+import { AppText } from '../../../components/AppText';
+import { IconButton } from '../../../components/IconButton';
+import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useDependencies } from '../../../hooks/useDependencies';
+import { useOpenUrl } from '../../../hooks/useOpenUrl';
+import { useThemedStyles } from '../../../hooks/useThemedStyles';
+import { useFailureToast } from '../../../hooks/useToast';
+import { createUsersLink } from '../../../services/searchConsoleLinks';
+import type { Property } from '../../../types';
+import { createStyles } from '../styles/ServiceAccountSteps.styles';
+import { NumberedStep } from './NumberedStep';
+
+interface ServiceAccountStepsProps {
+  property: Property;
+  email: string;
+}
+
+export function ServiceAccountSteps({
+  property,
+  email,
+}: ServiceAccountStepsProps): ReactElement {
+  const styles = useThemedStyles(createStyles);
+  const { sharing } = useDependencies();
+  const openUrl = useOpenUrl();
+  const share = useAsyncAction(() => sharing.shareMessage({ text: email }));
+  useFailureToast(share.failure);
+  const isOwner = property.permissionLevel === 'owner';
+  return (
+    <View style={styles.steps}>
+      <AppText size="label" color="secondary">
+        Only this phone keeps your Google sign-in, so checks wait for it. Give
+        Rankline read-only access of its own, and they don’t have to.
+      </AppText>
+      <NumberedStep
+        number={1}
+        text={
+          isOwner
+            ? 'Copy this address.'
+            : 'Send this address to an owner of the property.'
+        }
+      >
+        <View style={styles.addressBox}>
+          <AppText
+            selectable
+            size="label"
+            weight="medium"
+            style={styles.address}
+          >
+            {email}
+          </AppText>
+          <IconButton
+            icon="share-variant-outline"
+            label="Copy or send the address"
+            size={20}
+            color="accent"
+            onPress={share.run}
+          />
+        </View>
+      </NumberedStep>
+      <NumberedStep
+        number={2}
+        text={`${
+          isOwner ? 'Add' : 'They add'
+        } it under “Users and permissions” in Search Console, as a Restricted user.`}
+      >
+        {isOwner && (
+          <AppButton
+            variant="tonal"
+            icon="open-in-new"
+            label="Open Search Console"
+            onPress={() => openUrl(createUsersLink(property.siteUrl))}
+          />
+        )}
+      </NumberedStep>
+      <NumberedStep number={3} text="Come back and confirm." />
+    </View>
+  );
+}

@@ -1,0 +1,46 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { isSameDay } from 'date-fns/isSameDay';
+import { createAlertPropertyNames } from '../../../services/alertNotifications';
+import type { PastAlert } from '../../../services/pastAlerts';
+import type { Property } from '../../../types';
+
+export interface PastAlertItem extends PastAlert {
+  propertyName: string | undefined;
+  /** Epoch milliseconds. */
+  fireTime: number;
+  isFirstOfDay: boolean;
+  isLastOfDay: boolean;
+}
+
+/** `pastAlerts` must be sorted. Days are those of the phone's time zone. */
+export function createPastAlertItems(
+  pastAlerts: PastAlert[],
+  properties: Property[],
+): PastAlertItem[] {
+  const alerts = pastAlerts.map(({ alert }) => alert);
+  const names = createAlertPropertyNames(alerts, properties);
+
+  function isOnDay(index: number, time: number): boolean {
+    const alert = alerts[index];
+    return alert !== undefined && isSameDay(Date.parse(alert.firedAt), time);
+  }
+
+  return pastAlerts.map((pastAlert, index) => {
+    const fireTime = Date.parse(pastAlert.alert.firedAt);
+    return {
+      ...pastAlert,
+      propertyName: names.get(pastAlert.alert.siteUrl),
+      fireTime,
+      isFirstOfDay: !isOnDay(index - 1, fireTime),
+      isLastOfDay: !isOnDay(index + 1, fireTime),
+    };
+  });
+}
+
+/** Returns undefined for any day but today and yesterday. */
+export function getRelativeDayName(
+  time: number,
+  currentTime: number,
+): string | undefined {
+  return ['Today', 'Yesterday'][differenceInCalendarDays(currentTime, time)];
+}

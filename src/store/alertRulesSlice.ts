@@ -1,0 +1,47 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { AccountAlertRules, RuleType } from '../services/alertRules';
+import type { PropertyRef } from '../types';
+
+const NO_TYPES: RuleType[] = [];
+
+const initialState: Record<string, AccountAlertRules> = {};
+
+/** Has an entry for each account that has ever turned an alert on. */
+export const alertRulesSlice = createSlice({
+  name: 'alertRules',
+  initialState,
+  reducers: {
+    alertTypesChosen(
+      rules,
+      {
+        payload,
+      }: PayloadAction<{ properties: PropertyRef[]; types: RuleType[] }>,
+    ) {
+      for (const { accountId, siteUrl } of payload.properties) {
+        if (payload.types.length === 0) {
+          delete rules[accountId]?.types[siteUrl];
+        } else {
+          rules[accountId] ??= { types: {} };
+          rules[accountId].types[siteUrl] = payload.types;
+        }
+      }
+    },
+    /** Without `enabledAt`, turns the account's emails off. */
+    alertEmailsChosen(
+      rules,
+      { payload }: PayloadAction<{ accountId: string; enabledAt?: number }>,
+    ) {
+      const accountRules = rules[payload.accountId];
+      if (accountRules !== undefined) {
+        accountRules.emailEnabledAt = payload.enabledAt;
+      }
+    },
+  },
+  selectors: {
+    selectAlertTypes: (rules, { accountId, siteUrl }: PropertyRef) =>
+      rules[accountId]?.types[siteUrl] ?? NO_TYPES,
+  },
+});
+
+export const { alertTypesChosen, alertEmailsChosen } = alertRulesSlice.actions;
+export const { selectAlertTypes } = alertRulesSlice.selectors;

@@ -1,0 +1,106 @@
+import { isProActive } from '../services/entitlement';
+import { findDashboardAlert, type PastAlert } from '../services/pastAlerts';
+import type {
+  Alert,
+  AlertSettings,
+  PropertyAlertRules,
+  PropertyRef,
+} from '../types';
+import { selectAlertTypes } from './alertRulesSlice';
+import { selectPastAlerts } from './pastAlertsSlice';
+import { selectProperty } from './propertiesSlice';
+import { selectIsPro } from './selectors';
+import type { RootState } from './slices';
+import { selectWatchItems } from './watchlistSlice';
+
+function formatInstant(time: number | null | undefined): string | undefined {
+  return typeof time === 'number' ? new Date(time).toISOString() : undefined;
+}
+
+/** Omits a property that Google no longer lists, since the user cannot turn it off. */
+function selectAlertedProperties(
+  state: RootState,
+  accountId: string,
+): PropertyRef[] {
+  const hasPropertyList = accountId in state.properties;
+  return Object.keys(state.alertRules[accountId]?.types ?? {})
+    .map(siteUrl => ({ accountId, siteUrl }))
+    .filter(
+      ref => !hasPropertyList || selectProperty(state, ref) !== undefined,
+    );
+}
+
+export function selectAlertedPropertyCount(state: RootState): number {
+  return Object.keys(state.alertRules).flatMap(accountId =>
+    selectAlertedProperties(state, accountId),
+  ).length;
+}
+
+function selectPropertyRules(
+  state: RootState,
+  property: PropertyRef,
+): PropertyAlertRules {
+  const types = selectAlertTypes(state, property);
+  const watchedQueries = types.includes('reachedOne')
+    ? selectWatchItems(state, property).map(item => item.query)
+    : [];
+  return { siteUrl: property.siteUrl, types, watchedQueries };
+}
+
+/** Undefined for an account that has never turned an alert on. */
+export function selectAlertSettings(
+  state: RootState,
+  accountId: string,
+  timeZone: string,
+): AlertSettings | undefined {
+  const rules = state.alertRules[accountId];
+  if (rules === undefined) {
+    return undefined;
+  }
+  return {
+    ...state.alertPreferences,
+    timeZone,
+    isPro: selectIsPro(state),
+    proExpiresAt: formatInstant(state.billing.entitlement?.expiresAt),
+    emailEnabledAt: formatInstant(rules.emailEnabledAt),
+    properties: selectAlertedProperties(state, accountId).map(property =>
+      selectPropertyRules(state, property),
+    ),
+  };
+}
+
+export function selectReceivedNotificationIds(state: RootState): Set<string> {
+  return new Set(
+    selectPastAlerts(state).map(({ alert }) => alert.notificationId),
+  );
+}
+
+/** The server's list, less those that a later change on this phone rules out. */
+export function selectUpcomingSummaries(
+  state: RootState,
+  time: number,
+): Alert[] {
+  const receivedIds = selectReceivedNotificationIds(state);
+  return Object.values(state.alertStatus)
+    .flatMap(status => status.upcomingSummaries)
+    .filter(summary => {
+      const fireTime = Date.parse(summary.firedAt);
+      return (
+        fireTime > time &&
+        isProActive(state.billing.entitlement, fireTime) &&
+        selectAlertTypes(state, summary).some(type => type === summary.type) &&
+        !receivedIds.has(summary.notificationId)
+      );
+    });
+}
+
+export function selectDashboardAlert(
+  state: RootState,
+  siteUrl: string,
+): PastAlert | undefined {
+  return findDashboardAlert(selectPastAlerts(state), {
+    siteUrl,
+    currentTime: state.device.currentTime,
+    openedNotificationId: state.navigation.openedNotificationId,
+  });
+}
