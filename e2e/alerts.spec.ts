@@ -113,14 +113,16 @@ test('the bell loses its unread mark after a visit', async ({
 });
 
 test('the guided step turns on checks without the phone', async ({
+  app,
   account,
   page,
 }) => {
+  // All tests share the service account, so no other one grants it this site.
+  const siteUrl = TEST_SITES.threeWeeksOld;
+  await app.openProperty(account, siteUrl);
+  await openAlertsScreen(page);
   await enableFirstRule(page, 'Traffic drop');
-  await account.addServiceAccount(
-    TEST_SITES.blog,
-    await openServiceAccountSheet(page),
-  );
+  await account.addServiceAccount(siteUrl, await openServiceAccountSheet(page));
 
   await page.getByRole('button', { name: 'Confirm access' }).click();
 

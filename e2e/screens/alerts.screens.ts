@@ -75,8 +75,10 @@ test('received alerts', async ({ app, account, page, capture }) => {
   await capture('past');
 });
 
-test('options', async ({ app, account, page, capture }) => {
-  await app.signIn(account, { plan: 'yearly' });
+test('options', async ({ app, createAccount, page, capture }) => {
+  const account = await createAccount('agency');
+  const siteUrl = TEST_SITES.worstFalling;
+  await app.signIn(account, { plan: 'yearly', siteUrl });
   await openAlertsScreen(page);
   await enableFirstRule(page, 'Weekly digest');
   await page.getByRole('button', { name: 'Use for all my properties' }).click();
@@ -86,12 +88,15 @@ test('options', async ({ app, account, page, capture }) => {
   await page.getByRole('button', { name: 'Confirm access' }).click();
   await page.getByText(/has no access yet/).waitFor();
   await capture('service-account-steps');
-  await account.addServiceAccount(TEST_SITES.blog, email);
+  await account.addServiceAccount(siteUrl, email);
   await page.getByRole('button', { name: 'Confirm access' }).click();
   await page.getByRole('button', { name: 'Done' }).waitFor();
   await capture('service-account-active');
   await page.getByRole('button', { name: 'Done' }).click();
   await page.getByRole('switch', { name: 'Also send by email' }).click();
+  await page
+    .getByRole('button', { name: /^Check even when/ })
+    .scrollIntoViewIfNeeded();
   await capture('options');
 });
 

@@ -10,6 +10,10 @@ interface AlertText {
   detail: string;
 }
 
+function preventLineBreaks(text: string): string {
+  return text.replace(/ /g, '\u00a0');
+}
+
 function describeTraffic(
   { clicks, averageClicks, isUsual }: AlertTraffic,
   day: Day,
@@ -19,7 +23,7 @@ function describeTraffic(
   const percent = (Math.abs(clicks - averageClicks) * 100) / averageClicks;
   const count = formatMetric('clicks', clicks, locale);
   const average = formatMetric('clicks', averageClicks, locale);
-  const dayText = formatDay(day, locale, 'weekdayAndDay');
+  const dayText = formatDay(day, locale);
   const weekday = formatDay(day, locale, 'weekday');
   const note = isUsual ? `, usual for a ${weekday}` : '';
   return {
@@ -35,7 +39,8 @@ function describeRanking(
 ): AlertText {
   const previous = formatMetric('position', previousPosition, locale);
   return {
-    title: `“${query}” reached position\u00a01`,
+    // LRM, FSI and PDI keep a right-to-left query from reordering the sentence.
+    title: `\u200e“\u2068${query}\u2069” reached position\u00a01`,
     detail: `Up from ${previous} · ${formatDay(day, locale)}`,
   };
 }
@@ -59,12 +64,9 @@ export function formatSummaryMetric(
   const count = formatRowDetails(current, locale, [metric]);
   const change =
     weekBefore && computeChange(metric, current[metric], weekBefore[metric]);
-  return change
-    ? `${count} (${describeChange(change, locale).text})`.replace(
-        / /g,
-        '\u00a0',
-      )
-    : count;
+  return preventLineBreaks(
+    change ? `${count} (${describeChange(change, locale).text})` : count,
+  );
 }
 
 function describeSummary(
@@ -72,8 +74,9 @@ function describeSummary(
   name: string,
   locale: string,
 ): AlertText {
+  const period = formatSummaryPeriod(summary, locale);
   return {
-    title: `${name} for ${formatSummaryPeriod(summary, locale)}`,
+    title: `${name} for ${preventLineBreaks(period)}`,
     detail: [
       formatSummaryMetric(summary, 'clicks', locale),
       formatSummaryMetric(summary, 'impressions', locale),

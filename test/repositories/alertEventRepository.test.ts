@@ -27,7 +27,7 @@ describe('an event', () => {
       {
         id: 'drop-1',
         title: 'Clicks fell 40%',
-        body: 'example.com: 186 on Wed, Jan 6, against an average of 310',
+        body: 'example.com: 186 on Jan 6, against an average of 310',
         property: TEST_PROPERTY,
       },
     ]);

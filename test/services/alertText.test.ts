@@ -11,12 +11,12 @@ test.each<[Partial<Alert>, string, string]>([
   [
     { type: 'spike' },
     'Clicks rose 70%',
-    '527 on Wed, Jan 6, against an average of 310',
+    '527 on Jan 6, against an average of 310',
   ],
   [
     { traffic: { clicks: 0, averageClicks: 90, isUsual: false } },
     'Clicks fell 100%',
-    '0 on Wed, Jan 6, against an average of 90',
+    '0 on Jan 6, against an average of 90',
   ],
   [
     {
@@ -24,11 +24,11 @@ test.each<[Partial<Alert>, string, string]>([
       traffic: { clicks: 63, averageClicks: 90, isUsual: true },
     },
     'Clicks fell 30%, usual for a Saturday',
-    '63 on Sat, Jan 2, against an average of 90',
+    '63 on Jan 2, against an average of 90',
   ],
   [
     { type: 'reachedOne' },
-    '“rye starter” reached position 1',
+    '\u200e“\u2068rye starter\u2069” reached position 1',
     'Up from 2.8 · Jan 6',
   ],
   [
@@ -63,6 +63,7 @@ describe('summaries of several properties', () => {
     return createAlertNotifications(alerts, [], 'en-US').map(
       ({ notification }) => ({
         ...notification,
+        title: normalizeSpaces(notification.title),
         body: normalizeSpaces(notification.body),
       }),
     );

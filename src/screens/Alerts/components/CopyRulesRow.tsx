@@ -14,13 +14,17 @@ export function CopyRulesRow({
   rules,
 }: CopyRulesRowProps): ReactElement {
   const [isConfirming, setIsConfirming] = useState(false);
+  const isApplied = rules.isUsedForAll && rules.types.length > 0;
   return (
     <>
       <ListRow
         title="Use for all my properties"
         titleColor="accent"
-        trailing={<AppIcon name="content-copy" color="accent" />}
+        trailing={
+          <AppIcon name={isApplied ? 'check' : 'content-copy'} color="accent" />
+        }
         hasChevron={false}
+        isDisabled={rules.isUsedForAll}
         onPress={() => setIsConfirming(true)}
       />
       <ConfirmDialog

@@ -27,7 +27,7 @@ const RULES: { type: RuleType; title: string; subtitle: string }[] = [
   {
     type: 'daily',
     title: 'Daily summary',
-    subtitle: 'The latest day that Google has finished',
+    subtitle: 'Google’s latest finished day',
   },
 ];
 
@@ -57,7 +57,7 @@ export function RuleCard({
         />
       ))}
       <SummaryTimeRow />
-      {!rules.isUsedForAll && (
+      {rules.propertyCount > 1 && (
         <CopyRulesRow propertyName={property.name} rules={rules} />
       )}
     </SectionCard>
