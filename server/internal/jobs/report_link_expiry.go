@@ -1,12 +1,6 @@
 package jobs
 
-import (
-	"context"
-
-	"github.com/riverqueue/river"
-
-	"rankline/server/internal/reportlink"
-)
+import "rankline/server/internal/reportlink"
 
 type reportLinkExpiryArgs struct{}
 
@@ -14,8 +8,5 @@ func (reportLinkExpiryArgs) Kind() string { return "report_link_expiry" }
 
 // RegisterReportLinkExpiry deletes the expired report links and their images once an hour.
 func (r *Runner) RegisterReportLinkExpiry(reportLinks *reportlink.Service) {
-	river.AddWorker(r.workers, river.WorkFunc(func(ctx context.Context, _ *river.Job[reportLinkExpiryArgs]) error {
-		return reportLinks.DeleteExpiredLinks(ctx)
-	}))
-	r.schedulePeriodicJob("@hourly", reportLinkExpiryArgs{})
+	registerPeriodicTask[reportLinkExpiryArgs](r, "@hourly", reportLinks.DeleteExpiredLinks)
 }

@@ -81,6 +81,15 @@ func (r *Runner) schedulePeriodicJob(cronExpression string, args river.JobArgs) 
 	r.client.PeriodicJobs().Add(river.NewPeriodicJob(schedule, buildJob, &river.PeriodicJobOpts{RunOnStart: true}))
 }
 
+// registerPeriodicTask runs task as a periodic job of the kind of Args.
+func registerPeriodicTask[Args river.JobArgs](r *Runner, cronExpression string, task func(context.Context) error) {
+	river.AddWorker(r.workers, river.WorkFunc(func(ctx context.Context, _ *river.Job[Args]) error {
+		return task(ctx)
+	}))
+	var args Args
+	r.schedulePeriodicJob(cronExpression, args)
+}
+
 // redactJobError keeps users' data out of the errors that River stores.
 func redactJobError(ctx context.Context, _ *rivertype.JobRow, work func(context.Context) error) error {
 	if err := work(ctx); err != nil {

@@ -45,10 +45,7 @@ func (*speedRunWorker) Timeout(*river.Job[speedRunArgs]) time.Duration {
 // the expired runs every hour.
 func (r *Runner) RegisterSpeedRuns(service *speed.Service) error {
 	river.AddWorker(r.workers, &speedRunWorker{service: service})
-	river.AddWorker(r.workers, river.WorkFunc(func(ctx context.Context, _ *river.Job[speedRunExpiryArgs]) error {
-		return service.DeleteExpiredRuns(ctx)
-	}))
-	r.schedulePeriodicJob("@hourly", speedRunExpiryArgs{})
+	registerPeriodicTask[speedRunExpiryArgs](r, "@hourly", service.DeleteExpiredRuns)
 	return r.client.Queues().Add(speedQueue, river.QueueConfig{MaxWorkers: speedWorkerCount})
 }
 
