@@ -43,6 +43,8 @@ const MIN_CTR_STEP = 0.001;
 const MAX_MONTHS_WITH_DAY_LABELS = 9;
 const MARGINS = { top: 10, right: 6, bottom: 24 };
 const VALUE_LABEL_CHARACTER_WIDTH = 7.5;
+/** "M" and "%" are wider than a digit by this much. */
+const UNIT_EXTRA_WIDTH = 3;
 const DATE_LABEL_WIDTH = 70;
 export const VALUE_LABEL_GAP = 8;
 
@@ -114,7 +116,10 @@ export function layOutChart(
   }));
 
   const labelLength = Math.max(...valueLabels.map(({ text }) => text.length));
-  const left = labelLength * VALUE_LABEL_CHARACTER_WIDTH + VALUE_LABEL_GAP;
+  const left =
+    labelLength * VALUE_LABEL_CHARACTER_WIDTH +
+    UNIT_EXTRA_WIDTH +
+    VALUE_LABEL_GAP;
   const right = width - MARGINS.right;
   const scaleX = scaleLinear(
     [0, current.points.length - 1],
