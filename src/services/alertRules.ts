@@ -1,7 +1,6 @@
 import { z } from 'zod';
-import { zAlertType } from '../api/generated/zod.gen';
 
-const zRuleType = zAlertType.exclude(['proofLapsed']);
+const zRuleType = z.enum(['drop', 'spike', 'reachedOne', 'daily', 'weekly']);
 
 /** An alert type that the user turns on or off. */
 export type RuleType = z.infer<typeof zRuleType>;

@@ -1,21 +1,18 @@
 import { millisecondsInDay } from 'date-fns/constants';
-import { z } from 'zod';
-import { zAlert } from '../api/generated/zod.gen';
+import type { Alert } from '../types';
 
 /** Applies to summaries and other alerts separately, so neither displaces the other. */
 const MAX_EVENT_COUNT = 250;
 const RECENT_AGE_MS = 3 * millisecondsInDay;
 
-export const zPastAlert = z.object({
+export interface PastAlert {
   /** The id of the server's event. */
-  id: z.string(),
-  alert: zAlert,
-  isRead: z.boolean(),
+  id: string;
+  alert: Alert;
+  isRead: boolean;
   /** The user closed its card on the Dashboard. */
-  isDismissed: z.boolean(),
-});
-
-export type PastAlert = z.infer<typeof zPastAlert>;
+  isDismissed: boolean;
+}
 
 /** Sorts newest first. The days that one check catches up on share a firedAt. */
 export function sortPastAlerts(pastAlerts: PastAlert[]): PastAlert[] {

@@ -3,12 +3,21 @@ import {
   createSlice,
   type PayloadAction,
 } from '@reduxjs/toolkit';
+import { z } from 'zod';
+import { zAlert } from '../api/generated/zod.gen';
 import {
   type PastAlert,
   prunePastAlerts,
   sortPastAlerts,
 } from '../services/pastAlerts';
 import type { AlertEvent } from '../types';
+
+export const zPastAlert = z.object({
+  id: z.string(),
+  alert: zAlert,
+  isRead: z.boolean(),
+  isDismissed: z.boolean(),
+});
 
 type PastAlertsState = Record<string, PastAlert[]>;
 

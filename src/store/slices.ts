@@ -5,7 +5,6 @@ import { zAlertStatus } from '../api/generated/zod.gen';
 import { zGoogleAccount } from '../services/account';
 import { zAccountAlertRules } from '../services/alertRules';
 import { zPageCheck } from '../services/pageCheck';
-import { zPastAlert } from '../services/pastAlerts';
 import { zWatchItem } from '../services/watchlist';
 import { accountsSlice } from './accountsSlice';
 import {
@@ -21,7 +20,7 @@ import { historySlice, zStoredHistory } from './historySlice';
 import { inspectionsSlice, zRecentInspections } from './inspectionsSlice';
 import { navigationSlice } from './navigationSlice';
 import { pageChecksSlice } from './pageChecksSlice';
-import { pastAlertsSlice } from './pastAlertsSlice';
+import { pastAlertsSlice, zPastAlert } from './pastAlertsSlice';
 import { pendingRemovalsSlice } from './pendingRemovalsSlice';
 import { pinnedPropertiesSlice } from './pinnedPropertiesSlice';
 import { propertiesSlice, zStoredPropertyList } from './propertiesSlice';

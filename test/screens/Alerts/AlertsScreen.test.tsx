@@ -5,13 +5,13 @@ import {
   selectAlertTypes,
 } from '../../../src/store/alertRulesSlice';
 import { createErrorResponse } from '../../fakes/fakeServer';
+import { pressControl } from '../../support/interactions';
 import { renderScreen } from '../../support/render';
 import {
   SECOND_PROPERTY,
   setAlertTypes,
   startAlertRuntime,
 } from '../../support/testAlerts';
-import { pressControl } from '../Dashboard/renderDashboard';
 
 let context: Awaited<ReturnType<typeof startAlertRuntime>>;
 

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { receiveAlertEvents } from '../../../src/repositories/alertEventRepository';
 import { TrafficAlertCard } from '../../../src/screens/Dashboard/components/TrafficAlertCard';
+import { pressControl } from '../../support/interactions';
 import { renderScreen } from '../../support/render';
 import { createEvent, startAlertRuntime } from '../../support/testAlerts';
-import { pressControl } from './renderDashboard';
 
 async function renderCard() {
   const { runtime } = await startAlertRuntime();

@@ -1,12 +1,7 @@
 import { StyleSheet } from 'react-native';
 import type { AppTheme } from '../../../theme';
 
-export const createStyles = ({
-  colors,
-  radii,
-  spacing,
-  touchTargetSize,
-}: AppTheme) =>
+export const createStyles = ({ colors, radii, touchTargetSize }: AppTheme) =>
   StyleSheet.create({
     hours: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
     hour: {
