@@ -5,7 +5,9 @@ import { selectActiveProperty } from '../../src/store/selectors';
 import { startSignedInRuntime, TEST_PROPERTY } from '../support/testRuntime';
 
 it('updates a permission level when the app opens after an hour', async () => {
-  const { store, dependencies, runTask } = await startSignedInRuntime();
+  const { store, dependencies, runTask } = await startSignedInRuntime({
+    expiresIn: 7200,
+  });
   dependencies.server.setHandler('GET /properties', () => ({
     properties: [
       { siteUrl: TEST_PROPERTY.siteUrl, permissionLevel: 'restricted' },
