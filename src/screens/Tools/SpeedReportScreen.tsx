@@ -9,6 +9,7 @@ import { StatusMessage } from '../../components/StatusMessage';
 import { useRouteParams } from '../../hooks/useAppNavigation';
 import type { StoredSpeedRun } from '../../types';
 import { FixesCard } from './components/FixesCard';
+import { OfflineBanner } from './components/OfflineBanner';
 import { RunCard } from './components/RunCard';
 import { VitalsCard } from './components/VitalsCard';
 import { formatRunUrl } from './services/runText';
@@ -35,6 +36,7 @@ function SpeedReport({ run }: SpeedReportProps): ReactElement {
       header={<DetailHeader title={TITLE} actions={deleteButton} />}
       footer={run.status !== 'running' && <AppButton {...rerunAction} />}
     >
+      <OfflineBanner />
       {redirectUrl !== undefined && (
         <NoticeBanner
           tone="accent"

@@ -6,6 +6,7 @@ import {
 } from '../../../src/screens/Tools/services/runText';
 import { parseSpeedInput } from '../../../src/screens/Tools/services/speedInput';
 import {
+  formatRatedValue,
   LAB_THRESHOLDS,
   rateScore,
   rateValue,
@@ -54,6 +55,20 @@ test.each([
   expect(rateValue(lcpMs, LAB_THRESHOLDS[strategy].lcpMs).title).toBe(title);
 });
 
+test.each([
+  ['fcpMs', 1790, '1.8\u00a0s'],
+  ['fcpMs', 1823, '1,823\u00a0ms'],
+  ['fcpMs', 1900, '1.9\u00a0s'],
+  ['cls', 0.104, '0.104'],
+] as const)(
+  '%s of %d reads "%s", which agrees with its rating',
+  (metric, value, text) => {
+    expect(
+      formatRatedValue(metric, value, LAB_THRESHOLDS.mobile[metric], 'en-US'),
+    ).toBe(text);
+  },
+);
+
 test('the previous run is the last scored one of that URL and strategy', () => {
   const runs: StoredSpeedRun[] = [
     DONE_RUN,
@@ -68,7 +83,7 @@ test('the previous run is the last scored one of that URL and strategy', () => {
 
 test.each([
   [84, '↑ 12 since Jan 2'],
-  [72, 'No change since Jan 2'],
+  [72, 'Same as Jan 2'],
   [0, '↓ 72 since Jan 2'],
 ])('a score of %i after 72 reads "%s"', (score, text) => {
   const formatter = createTimeFormatter('en-US', DONE_RUN.startedAt);

@@ -5,6 +5,7 @@ import { Badge } from '../../../components/Badge';
 import { useDependencies } from '../../../hooks/useDependencies';
 import { useThemedStyles } from '../../../hooks/useThemedStyles';
 import {
+  formatRatedValue,
   formatSpeedValue,
   rateValue,
   SPEED_METRIC_LABELS,
@@ -35,7 +36,7 @@ export function MetricRow({
   const styles = useThemedStyles(createStyles);
   const { locale } = useDependencies();
   const label = SPEED_METRIC_LABELS[metric];
-  const valueText = formatSpeedValue(metric, value, locale);
+  const valueText = formatRatedValue(metric, value, thresholds, locale);
   const goal = `Good up to ${formatSpeedValue(
     metric,
     thresholds.goodUpTo,

@@ -8,6 +8,7 @@ import { useThemedStyles } from '../../../hooks/useThemedStyles';
 import { STRATEGY_LABELS } from '../services/runText';
 import { createStyles } from '../styles/ToolsScreen.styles';
 import type { SpeedFormViewModel } from '../viewmodel/useSpeedFormViewModel';
+import { OfflineBanner } from './OfflineBanner';
 
 const STRATEGY_OPTIONS = [
   { value: 'mobile', label: STRATEGY_LABELS.mobile },
@@ -56,12 +57,8 @@ export function SpeedForm({ form }: SpeedFormProps): ReactElement {
           style={styles.runButton}
         />
       </View>
-      {form.notice && (
-        <NoticeBanner
-          icon={form.isOnline ? undefined : 'cloud-off-outline'}
-          {...form.notice}
-        />
-      )}
+      <OfflineBanner />
+      {form.notice && <NoticeBanner {...form.notice} />}
     </>
   );
 }

@@ -47,7 +47,7 @@ export function describeScoreChange(
     : formatDate(previousRun.startedAt);
   const change = run.score - previousRun.score;
   if (change === 0) {
-    const text = `No change since ${since}`;
+    const text = `Same as ${since}`;
     return { text, spokenText: text, tone: 'neutral' };
   }
   return createArrowLabel(change > 0, `${Math.abs(change)} since ${since}`);

@@ -18,7 +18,7 @@ export interface Thresholds {
   poorAbove: number;
 }
 
-export interface Rating {
+interface Rating {
   title: string;
   shortTitle: string;
   tone: 'positive' | 'warning' | 'negative';
@@ -89,10 +89,14 @@ export function rateValue(value: number, thresholds: Thresholds): Rating {
   return value > thresholds.poorAbove ? POOR : AVERAGE;
 }
 
+function formatMilliseconds(durationMs: number, locale: string): string {
+  return `${formatInteger(durationMs, locale)}\u00a0ms`;
+}
+
 /** "140 ms" or "3.1 s", with a non-breaking space. */
 export function formatDuration(durationMs: number, locale: string): string {
   return durationMs < millisecondsInSecond
-    ? `${formatInteger(durationMs, locale)}\u00a0ms`
+    ? formatMilliseconds(durationMs, locale)
     : `${formatDecimal(durationMs / millisecondsInSecond, locale, 1)}\u00a0s`;
 }
 
@@ -104,4 +108,23 @@ export function formatSpeedValue(
   return metric === 'cls'
     ? formatDecimal(value, locale, 2)
     : formatDuration(value, locale);
+}
+
+/** Adds digits where a `value` above `goodUpTo` would round to that threshold. */
+export function formatRatedValue(
+  metric: SpeedMetric,
+  value: number,
+  { goodUpTo }: Thresholds,
+  locale: string,
+): string {
+  const text = formatSpeedValue(metric, value, locale);
+  if (
+    value <= goodUpTo ||
+    text !== formatSpeedValue(metric, goodUpTo, locale)
+  ) {
+    return text;
+  }
+  return metric === 'cls'
+    ? formatDecimal(value, locale, 3)
+    : formatMilliseconds(value, locale);
 }

@@ -42,8 +42,8 @@ export function useRerunAction(
   }, [failure, showToast]);
 
   return {
-    label: isOnline ? 'Run again' : describeStartFailure({ code: 'offline' }),
-    icon: isOnline ? 'refresh' : 'cloud-off-outline',
+    label: 'Run again',
+    icon: 'refresh',
     isLoading: isPending,
     isDisabled: !isOnline,
     onPress: () => run(request),

@@ -18,8 +18,8 @@ export interface SpeedFormViewModel {
   changeText: (text: string) => void;
   /** What is wrong with `text`. */
   error: string | undefined;
-  /** Why no run can start, whatever the text. */
-  notice: { message: string; action?: AppButtonProps } | undefined;
+  /** Why the last run did not start, unless `text` is the cause. */
+  notice: { message: string; action: AppButtonProps } | undefined;
   strategy: SpeedStrategy;
   changeStrategy: (strategy: SpeedStrategy) => void;
   isOnline: boolean;
@@ -78,15 +78,6 @@ export function useSpeedFormViewModel(
     }
   }
 
-  function getNotice(): SpeedFormViewModel['notice'] {
-    if (!isOnline) {
-      return { message: describeStartFailure({ code: 'offline' }) };
-    }
-    return failure === undefined || isUrlRefused
-      ? undefined
-      : { message: describeStartFailure(failure), action: recoveryAction };
-  }
-
   useRouteUrl(url => {
     onUrlReceived();
     testUrl(url);
@@ -96,7 +87,10 @@ export function useSpeedFormViewModel(
     text,
     changeText,
     error: isUrlRefused ? describeStartFailure(failure) : inputError,
-    notice: getNotice(),
+    notice:
+      failure !== undefined && isOnline && !isUrlRefused
+        ? { message: describeStartFailure(failure), action: recoveryAction }
+        : undefined,
     strategy,
     changeStrategy,
     isOnline,
