@@ -4,6 +4,7 @@ import {
   useContext,
   useEffect,
   useEffectEvent,
+  useId,
   useLayoutEffect,
 } from 'react';
 import {
@@ -18,6 +19,7 @@ import { Portal } from 'react-native-paper';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useThemedStyles } from '../hooks/useThemedStyles';
 import { OverlayContext } from './OverlayHost';
+import { OverlayLayer } from './OverlayLayer';
 import { createStyles } from './styles/Overlay.styles';
 
 export const OVERLAY_ANIMATION_MS = 200;
@@ -31,7 +33,8 @@ interface OverlayProps {
 /** The backdrop and keyboard handling of ModalSheet and ConfirmDialog. */
 export function Overlay({ onClose, children }: OverlayProps): ReactElement {
   const styles = useThemedStyles(createStyles);
-  const registerOverlay = useContext(OverlayContext);
+  const { overlayIds, registerOverlay } = useContext(OverlayContext);
+  const overlayId = useId();
   const closeOverlay = useEffectEvent(onClose);
 
   // KeyboardAvoidingView misses a keyboard that opened before it mounted.
@@ -39,7 +42,7 @@ export function Overlay({ onClose, children }: OverlayProps): ReactElement {
     Keyboard.dismiss();
   }, []);
 
-  useEffect(() => registerOverlay?.(), [registerOverlay]);
+  useEffect(() => registerOverlay?.(overlayId), [overlayId, registerOverlay]);
 
   useEffect(() => {
     if (Platform.OS !== 'android') {
@@ -65,21 +68,23 @@ export function Overlay({ onClose, children }: OverlayProps): ReactElement {
 
   return (
     <Portal>
-      <Animated.View
-        entering={FadeIn.duration(OVERLAY_ANIMATION_MS)}
-        exiting={FadeOut.duration(OVERLAY_ANIMATION_MS)}
-        style={[StyleSheet.absoluteFill, styles.backdrop]}
-      >
-        <Pressable
-          role="button"
-          aria-label="Dismiss"
-          onPress={handleBackdropPress}
-          style={styles.fill}
-        />
-      </Animated.View>
-      <KeyboardAvoidingView behavior="padding" style={styles.content}>
-        {children}
-      </KeyboardAvoidingView>
+      <OverlayLayer isCovered={overlayIds.slice(0, -1).includes(overlayId)}>
+        <Animated.View
+          entering={FadeIn.duration(OVERLAY_ANIMATION_MS)}
+          exiting={FadeOut.duration(OVERLAY_ANIMATION_MS)}
+          style={[StyleSheet.absoluteFill, styles.backdrop]}
+        >
+          <Pressable
+            role="button"
+            aria-label="Dismiss"
+            onPress={handleBackdropPress}
+            style={styles.fill}
+          />
+        </Animated.View>
+        <KeyboardAvoidingView behavior="padding" style={styles.content}>
+          {children}
+        </KeyboardAvoidingView>
+      </OverlayLayer>
     </Portal>
   );
 }

@@ -3,50 +3,46 @@ import {
   type ReactElement,
   type ReactNode,
   useCallback,
+  useMemo,
   useState,
 } from 'react';
-import { View } from 'react-native';
 import { Portal } from 'react-native-paper';
-import { useThemedStyles } from '../hooks/useThemedStyles';
 import type { Unsubscribe } from '../types';
-import { createStyles } from './styles/Overlay.styles';
+import { OverlayLayer } from './OverlayLayer';
 import { ToastHost } from './ToastHost';
 
-/** Holds the function with which an open Overlay registers itself. */
-export const OverlayContext = createContext<(() => Unsubscribe) | null>(null);
+interface OverlayStack {
+  /** The open overlays, topmost last. */
+  overlayIds: string[];
+  registerOverlay?: (overlayId: string) => Unsubscribe;
+}
+
+export const OverlayContext = createContext<OverlayStack>({ overlayIds: [] });
 
 interface OverlayHostProps {
   children: ReactNode;
 }
 
-/**
- * Renders sheets, dialogs and toasts above `children`, and hides `children`
- * from screen readers while a sheet or a dialog is open.
- */
+/** Renders sheets, dialogs and toasts above `children`. */
 export function OverlayHost({ children }: OverlayHostProps): ReactElement {
-  const styles = useThemedStyles(createStyles);
-  const [overlayCount, setOverlayCount] = useState(0);
-  const isCovered = overlayCount > 0;
+  const [overlayIds, setOverlayIds] = useState<string[]>([]);
 
-  const registerOverlay = useCallback(() => {
-    setOverlayCount(count => count + 1);
-    return () => setOverlayCount(count => count - 1);
+  const registerOverlay = useCallback((overlayId: string) => {
+    setOverlayIds(ids => [...ids, overlayId]);
+    return () => setOverlayIds(ids => ids.filter(id => id !== overlayId));
   }, []);
+  const stack = useMemo(
+    () => ({ overlayIds, registerOverlay }),
+    [overlayIds, registerOverlay],
+  );
 
   return (
-    <OverlayContext value={registerOverlay}>
+    <OverlayContext value={stack}>
       <ToastHost>
         <Portal.Host>
-          <View
-            collapsable={false}
-            accessibilityElementsHidden={isCovered}
-            importantForAccessibility={
-              isCovered ? 'no-hide-descendants' : 'auto'
-            }
-            style={styles.fill}
-          >
+          <OverlayLayer isCovered={overlayIds.length > 0}>
             {children}
-          </View>
+          </OverlayLayer>
         </Portal.Host>
       </ToastHost>
     </OverlayContext>

@@ -3,6 +3,7 @@ import { BackHandler, Platform } from 'react-native';
 import { AppButton } from '../../src/components/AppButton';
 import { AppText } from '../../src/components/AppText';
 import { ConfirmDialog } from '../../src/components/ConfirmDialog';
+import { ModalSheet } from '../../src/components/ModalSheet';
 import { OptionSheet } from '../../src/components/OptionSheet';
 import { useToast } from '../../src/hooks/useToast';
 import { renderScreen } from '../support/render';
@@ -47,6 +48,26 @@ test('an open sheet hides the screen from screen readers', async () => {
   await renderSheet();
 
   expect(screen.queryByText('Screen content')).toBeNull();
+});
+
+test('a dialog hides the sheet below it from screen readers', async () => {
+  await renderScreen(await startRuntime(), () => (
+    <>
+      <ModalSheet isVisible title="Submit a sitemap" onClose={jest.fn()}>
+        <AppText>Sheet content</AppText>
+      </ModalSheet>
+      <ConfirmDialog
+        isVisible
+        title="Allow changes?"
+        message="Google will ask you."
+        confirmLabel="Continue"
+        onConfirm={jest.fn()}
+        onCancel={jest.fn()}
+      />
+    </>
+  ));
+
+  expect(screen.getByRole('heading')).toHaveTextContent('Allow changes?');
 });
 
 test('a press on the backdrop cancels a dialog', async () => {
