@@ -29,10 +29,12 @@
         </intent>
     </queries>
 
+    <!-- React Navigation requires enableOnBackInvokedCallback="false": it lacks predictive back. -->
     <application
         android:name=".MainApplication"
         android:allowBackup="true"
         android:dataExtractionRules="@xml/data_extraction_rules"
+        android:enableOnBackInvokedCallback="false"
         android:fullBackupContent="@xml/backup_rules"
         android:icon="@mipmap/ic_launcher"
         android:label="@string/app_name"
