@@ -1,6 +1,7 @@
 import type {
   ErrorCode,
   PermissionLevel,
+  ReportPeriod,
   SpeedRun,
 } from './api/generated/types.gen';
 
@@ -49,11 +50,18 @@ export interface Failure {
   message: string;
 }
 
+export interface ComparedPeriods {
+  range: ReportPeriod;
+  compareRange?: ReportPeriod;
+}
+
 /** Server data as a screen sees it: the newest copy, fetched or stored. */
 export interface Resource<Data> {
   data: Data | undefined;
   /** When `data` was fetched, in epoch milliseconds. */
   fetchedAt: number | undefined;
+  /** The dates of `data`, if it was cached before the chosen period moved. */
+  earlierPeriods?: ComparedPeriods;
   /** Why `data` is missing or may be stale. */
   failure: Failure | undefined;
   /** True while there is neither `data` nor a `failure` to show. */

@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import type { ZodType } from 'zod';
 import {
   createCacheKey,
+  findEarlierPeriods,
   useGetCacheEntryQuery,
 } from '../repositories/cacheRepository';
 import type { Resource } from '../types';
@@ -17,7 +18,8 @@ interface QueryResult<Data> extends QueryStatus {
 /**
  * Gives the result of a query whose arguments include `accountId`. Until the
  * query succeeds, it gives the cached result for the same arguments, if that
- * still matches `schema`.
+ * still matches `schema`. With a `periodKey`, a failed query may give a result
+ * for `earlierPeriods`, which the screen must name.
  */
 export function useCachedResult<Data>(
   query: QueryResult<Data>,
@@ -43,7 +45,17 @@ export function useCachedResult<Data>(
   // Offline, the request fails sooner than the cache answers.
   const isReadingCache =
     needsCache && entry === undefined && !query.isUninitialized;
-  return isReadingCache
-    ? { ...resource, failure: undefined, isLoading: true }
-    : resource;
+  const earlierPeriods =
+    entry && cachedData !== undefined
+      ? findEarlierPeriods(entry, originalArgs)
+      : undefined;
+  if (isReadingCache || (earlierPeriods && resource.failure === undefined)) {
+    return {
+      ...resource,
+      data: undefined,
+      failure: undefined,
+      isLoading: true,
+    };
+  }
+  return earlierPeriods ? { ...resource, earlierPeriods } : resource;
 }

@@ -3,15 +3,18 @@ import {
   useGetTopQueriesQuery,
   zPerformanceReport,
 } from '../repositories/performanceRepository';
+import { createPeriodKey } from '../services/periodChoice';
 import type { ReportScope } from '../services/reportScope';
 import { getSupportedDimensions } from '../services/searchTypes';
 import type { PerformanceReport, Resource } from '../types';
 import { useCachedResult } from './useCachedResult';
+import { usePeriodChoice } from './useReportOptions';
 
 /** Undefined without a `scope`, and for a search type that has no queries. */
 export function useTopQueries(
   scope: ReportScope | undefined,
 ): Resource<PerformanceReport> | undefined {
+  const [choice] = usePeriodChoice();
   const hasQueries =
     scope !== undefined &&
     getSupportedDimensions(scope.searchType).includes('query');
@@ -22,6 +25,7 @@ export function useTopQueries(
           siteUrl: scope.siteUrl,
           searchType: scope.searchType,
           range: scope.range,
+          periodKey: createPeriodKey({ ...choice, isComparing: false }),
         }
       : skipToken,
   );

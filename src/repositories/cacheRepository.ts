@@ -2,16 +2,22 @@ import { isFulfilled } from '@reduxjs/toolkit';
 import { z } from 'zod';
 import { baseApi } from '../api/baseApi';
 import { createAccountKey } from '../services/account';
-import type { CacheEntry } from '../storage/responseCache';
+import { areSamePeriods } from '../services/periods';
+import { type CacheEntry, zComparedPeriods } from '../storage/responseCache';
 import type { AppThunk, StartListening } from '../store/appStore';
+import type { ComparedPeriods } from '../types';
 import { runQueryThunk } from './queryThunk';
 
 /** In characters. A list of 100,000 rows would evict every other entry. */
 const MAX_ENTRY_SIZE = 2_000_000;
 
+const DATE_ARG_NAMES = ['range', 'compareRange', 'latestFinalDate'];
+
 export interface AccountArgs {
   accountId: string;
 }
+
+const zPagedResponse = z.object({ pages: z.array(z.unknown()) });
 
 /** Matches the completion of a query whose arguments name an account. */
 const zAccountQueryMeta = z.object({
@@ -51,12 +57,16 @@ export const { useGetCacheEntryQuery, useGetCacheSizeQuery } =
     }),
   });
 
+/** A `periodKey` replaces the dates, so the entry is still found after a preset moves. */
 export function createCacheKey(
   endpointName: string,
-  args: AccountArgs,
+  args: AccountArgs & { periodKey?: string },
 ): string {
+  const omittedNames = args.periodKey === undefined ? [] : DATE_ARG_NAMES;
   const sortedArgs = Object.entries(args)
-    .filter(([, value]) => value !== undefined)
+    .filter(
+      ([name, value]) => value !== undefined && !omittedNames.includes(name),
+    )
     .sort(([firstName], [secondName]) => (firstName < secondName ? -1 : 1));
   return createAccountKey(
     args.accountId,
@@ -65,22 +75,51 @@ export function createCacheKey(
   );
 }
 
+/** Returns the dates of `entry` if `args` ask for other ones. */
+export function findEarlierPeriods(
+  { periods }: CacheEntry,
+  args: unknown,
+): ComparedPeriods | undefined {
+  const requestedPeriods = zComparedPeriods.safeParse(args).data;
+  return periods &&
+    requestedPeriods &&
+    !areSamePeriods(periods, requestedPeriods)
+    ? periods
+    : undefined;
+}
+
+/** Returns the first pages that fit of a paged response, and null if nothing fits. */
+function limitEntrySize(response: unknown): unknown {
+  const pages = zPagedResponse.safeParse(response).data?.pages;
+  if (pages === undefined) {
+    return JSON.stringify(response).length > MAX_ENTRY_SIZE ? null : response;
+  }
+  const firstPages: unknown[] = [];
+  let size = 0;
+  for (const page of pages) {
+    size += JSON.stringify(page).length;
+    if (size > MAX_ENTRY_SIZE) {
+      break;
+    }
+    firstPages.push(page);
+  }
+  return firstPages.length > 0 ? { pages: firstPages } : null;
+}
+
 /** Stores the result of every successful account query, unless it has none. */
 export function registerCacheEffects(startListening: StartListening): void {
   startListening({
     matcher: isFulfilled,
     async effect(action, { extra: { dependencies, responseCache } }) {
       const query = zAccountQueryMeta.safeParse(action.meta).data?.arg;
-      if (query === undefined || action.payload === null) {
-        return;
-      }
-      // A paged list keeps the entry that its earlier pages wrote.
-      if (JSON.stringify(action.payload).length > MAX_ENTRY_SIZE) {
+      const data = query && limitEntrySize(action.payload);
+      if (query === undefined || data === null) {
         return;
       }
       const entry = {
-        data: action.payload,
+        data,
         fetchedAt: dependencies.clock.getTime(),
+        periods: zComparedPeriods.safeParse(query.originalArgs).data,
       };
       // With a full disk the response is still shown, from memory.
       await responseCache

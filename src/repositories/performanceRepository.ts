@@ -10,11 +10,13 @@ const TOP_QUERY_COUNT = 5;
 type TopQueriesArgs = Omit<ReportScope, 'compareRange'>;
 
 function fetchTopQueries(
-  { accountId, ...scope }: TopQueriesArgs,
+  { accountId, siteUrl, searchType, range }: TopQueriesArgs,
   { refresh }: Pick<PerformanceRequest, 'refresh'>,
 ): AppThunk<Promise<PerformanceReport>> {
   const body: PerformanceRequest = {
-    ...scope,
+    siteUrl,
+    searchType,
+    range,
     dimensions: ['query'],
     rowLimit: TOP_QUERY_COUNT,
     refresh,

@@ -26,7 +26,12 @@ function createRoute(
   { kind, dimension, ...request }: ListRequest,
   page: PageOptions,
 ): Pick<ApiRequest, 'path' | 'body'> {
-  const body = { ...request, ...page, accountId: undefined };
+  const body = {
+    ...request,
+    ...page,
+    accountId: undefined,
+    periodKey: undefined,
+  };
   switch (kind) {
     case 'all':
       return {

@@ -13,13 +13,19 @@ import { runQueryThunk } from './queryThunk';
 
 interface TrendArgs extends HistoryRef {
   filters: DimensionFilter[];
-  /** The property's. As part of the cache key, it excludes an outdated report. */
+  /** The property's. The report repeats it, since a filtered one has none of its own. */
   latestFinalDate: Day;
+  /** Keeps the cached copy readable after `latestFinalDate` moves. */
+  periodKey: 'allDays';
 }
 
 function fetchTrend(args: TrendArgs): AppThunk<Promise<PerformanceReport>> {
-  return (_dispatch, _getState, { apiClient, dependencies: { clock } }) => {
-    const { accountId, siteUrl, searchType, filters } = args;
+  return async (
+    _dispatch,
+    _getState,
+    { apiClient, dependencies: { clock } },
+  ) => {
+    const { accountId, siteUrl, searchType, filters, latestFinalDate } = args;
     const body: PerformanceRequest = {
       siteUrl,
       searchType,
@@ -27,10 +33,11 @@ function fetchTrend(args: TrendArgs): AppThunk<Promise<PerformanceReport>> {
       range: getFetchRange(undefined, getReportingDay(clock.getTime())),
       dimensions: ['date'],
     };
-    return apiClient.send(
+    const report = await apiClient.send(
       { accountId, method: 'POST', path: '/performance', body },
       zPerformanceReport,
     );
+    return { ...report, latestFinalDate };
   };
 }
 

@@ -134,6 +134,16 @@ export function resolvePeriods(
   };
 }
 
+/** Identifies `choice`. Unlike a preset's dates, it stays the same on the next day. */
+export function createPeriodKey({
+  base,
+  stepCount,
+  comparison,
+  isComparing,
+}: PeriodChoice): string {
+  return JSON.stringify([base, stepCount, isComparing && comparison]);
+}
+
 export function stepChoice(
   choice: PeriodChoice,
   direction: StepDirection,

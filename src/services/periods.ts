@@ -1,4 +1,4 @@
-import type { ReportPeriod } from '../types';
+import type { ComparedPeriods, ReportPeriod } from '../types';
 import {
   type Day,
   getDayOffset,
@@ -44,6 +44,17 @@ export function isSamePeriod(
   return (
     first.startDate === second.startDate && first.endDate === second.endDate
   );
+}
+
+export function areSamePeriods(
+  first: ComparedPeriods,
+  second: ComparedPeriods,
+): boolean {
+  const isSameComparison =
+    first.compareRange && second.compareRange
+      ? isSamePeriod(first.compareRange, second.compareRange)
+      : first.compareRange === second.compareRange;
+  return isSameComparison && isSamePeriod(first.range, second.range);
 }
 
 export function isWholeMonths({ startDate, endDate }: ReportPeriod): boolean {

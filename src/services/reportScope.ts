@@ -8,6 +8,8 @@ export interface ReportScope extends PropertyRef {
   searchType: SearchType;
   range: ReportPeriod;
   compareRange?: ReportPeriod;
+  /** From `createPeriodKey`. It replaces the dates in the key of the cached copy. */
+  periodKey?: string;
 }
 
 /**

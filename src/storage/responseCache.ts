@@ -1,5 +1,6 @@
 import pLimit from 'p-limit';
 import { z } from 'zod';
+import { zFixedPeriod } from '../services/periodChoice';
 import type { RecordStorage } from './recordStorage';
 
 const INDEX_KEY = 'index';
@@ -14,7 +15,18 @@ const DEFAULT_LIMITS: CacheLimits = { maxSize: 20_000_000, maxEntryCount: 500 };
 
 /** The key and size of each entry, least recently written first. */
 const zCacheIndex = z.array(z.tuple([z.string(), z.number()]));
-const zCacheEntry = z.object({ data: z.unknown(), fetchedAt: z.number() });
+
+export const zComparedPeriods = z.object({
+  range: zFixedPeriod,
+  compareRange: zFixedPeriod.optional(),
+});
+
+const zCacheEntry = z.object({
+  data: z.unknown(),
+  fetchedAt: z.number(),
+  /** The dates of the request, if it had any. */
+  periods: zComparedPeriods.optional(),
+});
 
 export type CacheEntry = z.infer<typeof zCacheEntry>;
 type EntrySizes = Map<string, number>;

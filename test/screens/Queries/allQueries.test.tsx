@@ -146,6 +146,22 @@ test('a failed next page keeps the loaded rows', async () => {
   expect(screen.getByText('tents')).toBeOnTheScreen();
 });
 
+test('Retry asks only for the page that failed', async () => {
+  const { runtime } = await renderQueries({
+    byQuery: ({ offset }) =>
+      offset === 0
+        ? createListPage([TENTS], { hasMore: true, matchCount: 101 })
+        : createErrorResponse(502, 'google_unavailable'),
+  });
+  await screen.findByText('Couldn’t load more rows');
+  setPerformanceHandlers(runtime, { byQuery: () => createListPage([STOVES]) });
+
+  await pressButton('Retry');
+
+  expect(await screen.findByText('stoves')).toBeOnTheScreen();
+  expect(screen.getByText('tents')).toBeOnTheScreen();
+});
+
 test("pulling down bypasses the server's cache", async () => {
   let rows = [TENTS];
   await renderQueries({

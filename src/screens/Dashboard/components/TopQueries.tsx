@@ -29,6 +29,7 @@ export function TopQueries({
     <>
       <SectionTitle
         title="Top queries"
+        period={resource.earlierPeriods?.range}
         action={
           <AppButton
             label="See all"

@@ -3,8 +3,8 @@ import { Chip } from '../../../components/Chip';
 import { useDependencies } from '../../../hooks/useDependencies';
 import { usePeriodChoice } from '../../../hooks/useReportOptions';
 import { useToday } from '../../../hooks/useToday';
+import type { ComparedPeriods } from '../../../types';
 import { formatComparisonCaption } from '../services/listNotes';
-import type { ComparedPeriods } from '../services/rowSummary';
 
 interface CompareChipProps {
   /** The chip is hidden without them. */

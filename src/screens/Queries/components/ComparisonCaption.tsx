@@ -3,8 +3,8 @@ import { AppText } from '../../../components/AppText';
 import { useDependencies } from '../../../hooks/useDependencies';
 import { useThemedStyles } from '../../../hooks/useThemedStyles';
 import { useToday } from '../../../hooks/useToday';
+import type { ComparedPeriods } from '../../../types';
 import { formatComparisonCaption } from '../services/listNotes';
-import type { ComparedPeriods } from '../services/rowSummary';
 import { createStyles } from '../styles/ListHeading.styles';
 
 interface ComparisonCaptionProps {

@@ -35,7 +35,7 @@ export function DetailSection({
   isQuickWin = false,
 }: DetailSectionProps): ReactElement | null {
   const navigation = useAppNavigation();
-  const { resource } = useRowList(request);
+  const { resource, request: shownRequest = request } = useRowList(request);
   const { dimension, filters, sort } = request;
   const noun = getPluralNoun(dimension);
   const allRows = resource.data?.rows;
@@ -57,6 +57,7 @@ export function DetailSection({
     <>
       <SectionTitle
         title={isQuickWin ? 'Nearly ranks for' : title}
+        period={resource.earlierPeriods?.range}
         action={
           <AppButton
             label="See all"
@@ -89,7 +90,7 @@ export function DetailSection({
             <ReportRow
               key={row[dimension]}
               row={row}
-              request={request}
+              request={shownRequest}
               fixedReport={fixedReport}
               isNearPageOne={isQuickWin}
             />

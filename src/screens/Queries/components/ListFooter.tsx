@@ -31,7 +31,10 @@ export function ListFooter({
   return (
     <View style={styles.footer}>
       {list.hasMore && (
-        <FailureBanner resource={resource} message="Couldn’t load more rows" />
+        <FailureBanner
+          resource={{ ...resource, refresh: viewModel.loadMoreRows }}
+          message="Couldn’t load more rows"
+        />
       )}
       {list.hasMore && resource.failure === undefined && (
         <AppButton

@@ -61,6 +61,8 @@ export function RowListView({
   );
   const partialNote =
     list && request && describePartialList(list, request, locale, today);
+  const isAgeShown =
+    !viewModel.hasNextPageFailed || resource.failure?.code === 'offline';
   const canLoadMore =
     list?.hasMore && !viewModel.isFetching && resource.failure === undefined;
 
@@ -90,7 +92,7 @@ export function RowListView({
   const header = (
     <View style={[styles.header, rowCount === 0 && styles.headerWithoutRows]}>
       {children}
-      <FreshnessBanner resource={resource} />
+      {isAgeShown && <FreshnessBanner resource={resource} />}
       {partialNote ? (
         <NoticeBanner
           tone="neutral"

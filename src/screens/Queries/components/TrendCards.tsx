@@ -4,6 +4,7 @@ import { MetricCard } from '../../../components/MetricCard';
 import { ResourceView } from '../../../components/ResourceView';
 import { SectionCard } from '../../../components/SectionCard';
 import { Skeleton } from '../../../components/Skeleton';
+import { StatusMessage } from '../../../components/StatusMessage';
 import { useDependencies } from '../../../hooks/useDependencies';
 import { useThemedStyles } from '../../../hooks/useThemedStyles';
 import { summarizeMetric } from '../../../services/metricSummary';
@@ -15,7 +16,7 @@ import { CHART_HEIGHT, TrendCard } from './TrendCard';
 const CHART_COUNT = 2;
 
 interface TrendCardsProps {
-  resource: Resource<Trend>;
+  resource: Resource<Trend | null>;
   /** The first two get a chart, and the others a small card. */
   metrics: MetricName[];
 }
@@ -42,21 +43,34 @@ export function TrendCards({
   ));
   return (
     <ResourceView resource={resource} skeleton={skeleton}>
-      {trend => (
-        <>
-          {chartMetrics.map(metric => (
-            <TrendCard key={metric} trend={trend} metric={metric} />
-          ))}
-          <View style={styles.metricCards}>
-            {metrics.slice(CHART_COUNT).map(metric => (
-              <MetricCard
-                key={metric}
-                summary={summarizeMetric(trend.history, metric, trend, locale)}
-              />
+      {trend =>
+        trend === null ? (
+          <StatusMessage
+            icon="calendar-blank-outline"
+            title="No details that far back"
+            message="Google keeps these details for 16 months. Choose later dates."
+          />
+        ) : (
+          <>
+            {chartMetrics.map(metric => (
+              <TrendCard key={metric} trend={trend} metric={metric} />
             ))}
-          </View>
-        </>
-      )}
+            <View style={styles.metricCards}>
+              {metrics.slice(CHART_COUNT).map(metric => (
+                <MetricCard
+                  key={metric}
+                  summary={summarizeMetric(
+                    trend.history,
+                    metric,
+                    trend,
+                    locale,
+                  )}
+                />
+              ))}
+            </View>
+          </>
+        )
+      }
     </ResourceView>
   );
 }

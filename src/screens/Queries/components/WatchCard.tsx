@@ -28,7 +28,7 @@ interface WatchCardProps {
   watchedQuery: WatchedQuery;
   /** The chosen dates. The card names its own if its history covers fewer. */
   range: ReportPeriod | undefined;
-  /** False once the request for missing histories has failed. */
+  /** True while histories are being fetched. */
   isLoading: boolean;
 }
 
@@ -62,7 +62,7 @@ export const WatchCard = memo(function WatchCardContent({
     });
   }
 
-  const missingText = isLoading ? 'Loading…' : 'No figures yet';
+  const missingText = isLoading ? 'Loading…' : 'No figures for these dates';
   return (
     <SectionCard style={styles.card}>
       <ListRow

@@ -56,7 +56,7 @@ export function WatchlistView({
         <WatchCard
           watchedQuery={item}
           range={viewModel.periods?.range}
-          isLoading={resource.failure === undefined}
+          isLoading={viewModel.isLoading}
         />
       )}
       maintainVisibleContentPosition={{ disabled: true }}

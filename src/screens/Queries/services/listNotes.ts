@@ -12,8 +12,8 @@ import type {
   ListRequest,
   RowList,
 } from '../../../services/rowList';
+import type { ComparedPeriods } from '../../../types';
 import { DIMENSION_LABELS } from './dimensions';
-import type { ComparedPeriods } from './rowSummary';
 
 /** "300 Queries", or "Queries" while the count is unknown. */
 export function formatRowCount(

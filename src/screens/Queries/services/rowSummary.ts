@@ -10,17 +10,12 @@ import { countDays } from '../../../services/periods';
 import type { ListRequest } from '../../../services/rowList';
 import { getSupportedMetrics } from '../../../services/searchTypes';
 import type {
+  ComparedPeriods,
   MetricName,
   Metrics,
   PerformanceRow,
-  ReportPeriod,
   RowPresence,
 } from '../../../types';
-
-export interface ComparedPeriods {
-  range: ReportPeriod;
-  compareRange?: ReportPeriod;
-}
 
 /** The figures of one row, as a list shows them. */
 export interface RowSummary {

@@ -4,8 +4,7 @@ import {
 } from '../../../services/dailyHistory';
 import { type Day, getEarlierDay, getLaterDay } from '../../../services/days';
 import { isSamePeriod } from '../../../services/periods';
-import type { PerformanceRow } from '../../../types';
-import type { ComparedPeriods } from './rowSummary';
+import type { ComparedPeriods, PerformanceRow } from '../../../types';
 
 /** The figures of a query or a filtered detail, for the days that its history has. */
 export interface Trend extends ComparedPeriods {
@@ -13,9 +12,9 @@ export interface Trend extends ComparedPeriods {
   totals: PerformanceRow;
 }
 
-/** `trend` and `fetchedAt` are absent until the query's history has loaded. */
 export interface WatchedQuery {
   query: string;
+  /** Absent while the query's history has no day of the period. */
   trend?: Trend;
   fetchedAt?: number;
 }
@@ -28,7 +27,7 @@ function getCoveredPeriods(
   { knownSince, latestFinalDate }: DailyHistory,
   { range, compareRange }: ComparedPeriods,
   propertyFinalDate: Day,
-): ComparedPeriods {
+): ComparedPeriods | undefined {
   const coveredRange = {
     startDate: getLaterDay(range.startDate, knownSince),
     endDate:
@@ -37,7 +36,7 @@ function getCoveredPeriods(
         : range.endDate,
   };
   if (coveredRange.startDate > coveredRange.endDate) {
-    return { range };
+    return undefined;
   }
   const isComparable =
     compareRange !== undefined &&
@@ -47,16 +46,17 @@ function getCoveredPeriods(
   return isComparable ? { range, compareRange } : { range: coveredRange };
 }
 
+/** Returns undefined when `history` has no day of `periods.range`. */
 export function summarizeTrend(
   history: DailyHistory,
   periods: ComparedPeriods,
   propertyFinalDate: Day,
-): Trend {
-  const { range, compareRange } = getCoveredPeriods(
-    history,
-    periods,
-    propertyFinalDate,
-  );
+): Trend | undefined {
+  const coveredPeriods = getCoveredPeriods(history, periods, propertyFinalDate);
+  if (coveredPeriods === undefined) {
+    return undefined;
+  }
+  const { range, compareRange } = coveredPeriods;
   const totals = {
     ...aggregatePeriod(history, range),
     comparison: compareRange && aggregatePeriod(history, compareRange),

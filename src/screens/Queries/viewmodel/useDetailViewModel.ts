@@ -49,7 +49,7 @@ interface DetailViewModel {
   /** The free tier has only the detail of an unfiltered query. */
   isLocked: boolean;
   isSupported: boolean;
-  trend: Resource<Trend>;
+  trend: Resource<Trend | null>;
   /** In order of importance. */
   metrics: MetricName[];
   /** One list for each dimension that `filters` leave open. */

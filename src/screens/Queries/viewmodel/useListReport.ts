@@ -9,15 +9,16 @@ import { useToday } from '../../../hooks/useToday';
 import type { FixedReport } from '../../../navigation/types';
 import type { DailyHistory } from '../../../services/dailyHistory';
 import {
+  createPeriodKey,
   type PeriodChoice,
   resolvePeriods,
 } from '../../../services/periodChoice';
+import { areSamePeriods } from '../../../services/periods';
 import {
   createReportScope,
   type ReportScope,
 } from '../../../services/reportScope';
-import type { Resource, SearchType } from '../../../types';
-import type { ComparedPeriods } from '../services/rowSummary';
+import type { ComparedPeriods, Resource, SearchType } from '../../../types';
 
 interface ListReportOptions {
   /** Replaces the period and search type that all tabs share. */
@@ -49,27 +50,31 @@ export function useListReport({
 }: ListReportOptions): ListReport {
   const property = useActivePropertyRef();
   const today = useToday();
-  const [choice] = usePeriodChoice();
+  const [sharedChoice] = usePeriodChoice();
   const [chosenSearchType] = useSearchType();
   const searchType = fixedReport?.searchType ?? chosenSearchType;
   const history = useHistory(property, searchType);
+  const choice = useMemo(
+    () => (isAlwaysCompared ? enableComparison(sharedChoice) : sharedChoice),
+    [isAlwaysCompared, sharedChoice],
+  );
   const chosenPeriods = useMemo(
-    () =>
-      history.data &&
-      resolvePeriods(
-        isAlwaysCompared ? enableComparison(choice) : choice,
-        history.data,
-      ),
-    [choice, history.data, isAlwaysCompared],
+    () => history.data && resolvePeriods(choice, history.data),
+    [choice, history.data],
   );
-  const scope = useMemo(
-    () =>
-      fixedReport
-        ? { ...property, ...fixedReport }
-        : chosenPeriods &&
-          createReportScope(property, searchType, chosenPeriods, today),
-    [chosenPeriods, fixedReport, property, searchType, today],
-  );
+  const scope = useMemo(() => {
+    const chosenScope = chosenPeriods && {
+      ...createReportScope(property, searchType, chosenPeriods, today),
+      periodKey: createPeriodKey(choice),
+    };
+    if (fixedReport === undefined) {
+      return chosenScope;
+    }
+    // A report that the Dashboard fixed shares the cached copies of its preset.
+    return chosenScope && areSamePeriods(chosenScope, fixedReport)
+      ? chosenScope
+      : { ...property, ...fixedReport };
+  }, [choice, chosenPeriods, fixedReport, property, searchType, today]);
   return {
     searchType,
     fixedReport,

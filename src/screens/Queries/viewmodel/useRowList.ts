@@ -17,8 +17,12 @@ import type { Resource } from '../../../types';
 
 export interface PagedRowList {
   resource: Resource<RowList>;
+  /** Has the dates of the rows that are shown, which may be `resource.earlierPeriods`. */
+  request: ListRequest | undefined;
   isFetching: boolean;
-  loadMoreRows: () => void;
+  /** True when the loaded rows are current, and only a further page failed. */
+  hasNextPageFailed: boolean;
+  loadMoreRows: () => Promise<void>;
 }
 
 /** Loads a list page by page. Sends nothing without a `request`. */
@@ -35,6 +39,14 @@ export function useRowList(
     () => pages && dimension && joinPages(pages, dimension, direction),
     [dimension, direction, pages],
   );
+  const { earlierPeriods } = pagesResource;
+  const shownRequest = useMemo(
+    () =>
+      request && earlierPeriods
+        ? { ...request, compareRange: undefined, ...earlierPeriods }
+        : request,
+    [earlierPeriods, request],
+  );
 
   async function refresh(): Promise<void> {
     if (request) {
@@ -44,7 +56,11 @@ export function useRowList(
 
   return {
     resource: { ...pagesResource, data, refresh },
+    request: shownRequest,
     isFetching: query.isFetching,
-    loadMoreRows: () => query.fetchNextPage(),
+    hasNextPageFailed: query.isFetchNextPageError,
+    async loadMoreRows() {
+      await query.fetchNextPage();
+    },
   };
 }

@@ -32,9 +32,8 @@ interface RowListOptions {
   initialSort?: RowSort;
 }
 
+/** `request` is undefined while the dates are unknown, and with an `unavailableReason`. */
 export interface RowListViewModel extends PagedRowList {
-  /** Undefined while the dates are unknown, and with an `unavailableReason`. */
-  request: ListRequest | undefined;
   unavailableReason: 'searchType' | 'comparison' | undefined;
   direction: MoverDirection | undefined;
   history: DailyHistory | undefined;
@@ -108,14 +107,13 @@ export function useRowListViewModel({
     ...pagedList,
     // Without dates, the list is loading or has failed as the history has.
     resource: scope ? resource : { ...history, data: undefined },
-    request,
     unavailableReason,
     direction,
     history: history.data,
     fixedReport,
     searchState,
     chooseSort,
-    csvSource: useCsvSource(resource.data, request, direction),
+    csvSource: useCsvSource(resource.data, pagedList.request, direction),
     refreshList: () => Promise.all([history.refresh(), resource.refresh()]),
   };
 }

@@ -16,11 +16,12 @@ import type { ListReport } from './useListReport';
 /**
  * Gives the figures by day under `filters`, or requests nothing without them.
  * A watched query starts from its stored history, which may be older than Google's.
+ * The data is null for a period that ends before the first known day.
  */
 export function useTrend(
   filters: DimensionFilter[] | undefined,
   { searchType, history: propertyHistory, periods }: ListReport,
-): Resource<Trend> {
+): Resource<Trend | null> {
   const today = useToday();
   const ref = { ...useActivePropertyRef(), searchType };
   const latestFinalDate = propertyHistory.data?.latestFinalDate;
@@ -31,27 +32,34 @@ export function useTrend(
   const report = useCachedResult(
     useGetTrendQuery(
       filters && latestFinalDate
-        ? { ...ref, filters, latestFinalDate }
+        ? { ...ref, filters, latestFinalDate, periodKey: 'allDays' }
         : skipToken,
     ),
     zPerformanceReport,
   );
-  const rows = report.data?.rows;
+  // A cached report may be older than the watchlist's last update.
+  const isStoredNewer =
+    stored !== undefined &&
+    stored.history.latestFinalDate > (report.data?.latestFinalDate ?? '');
   const history = useMemo(
     () =>
-      rows
-        ? mergeHistory(stored?.history, { rows, latestFinalDate }, today)
+      report.data && !isStoredNewer
+        ? mergeHistory(stored?.history, report.data, today)
         : stored?.history,
-    [latestFinalDate, rows, stored, today],
+    [isStoredNewer, report.data, stored, today],
   );
-  const data = useMemo(
-    () =>
-      history && periods && latestFinalDate
-        ? summarizeTrend(history, periods, latestFinalDate)
-        : undefined,
-    [history, latestFinalDate, periods],
-  );
+  const data = useMemo(() => {
+    if (!history || !periods || !latestFinalDate) {
+      return undefined;
+    }
+    const isOutdated = history.latestFinalDate < latestFinalDate;
+    return (
+      summarizeTrend(history, periods, latestFinalDate) ??
+      (isOutdated ? undefined : null)
+    );
+  }, [history, latestFinalDate, periods]);
+  const fetchedAt = isStoredNewer ? stored.fetchedAt : report.fetchedAt;
   return latestFinalDate === undefined
     ? { ...propertyHistory, data }
-    : { ...report, data, fetchedAt: report.fetchedAt ?? stored?.fetchedAt };
+    : { ...report, data, fetchedAt };
 }

@@ -26,6 +26,7 @@ export interface WatchlistViewModel {
   /** False for a search type that has no queries. */
   isSupported: boolean;
   isEmpty: boolean;
+  isLoading: boolean;
   /** The watched queries that contain `searchText`, with or without figures. */
   matches: WatchedQuery[];
   periods: ListReport['periods'];
@@ -76,13 +77,14 @@ export function useWatchlistViewModel({
   );
   const substring = normalizeQuery(searchText);
   const matches = watchedQueries.filter(({ query }) =>
-    query.includes(substring),
+    normalizeQuery(query).includes(substring),
   );
   const scope = periods && { ...ref, ...periods };
 
   return {
     isSupported,
     isEmpty: items.length === 0,
+    isLoading: history.isLoading || update.isFetching,
     matches,
     periods,
     resource: periods ? resource : history,

@@ -29,10 +29,14 @@ export function useShareReportViewModel(): ShareReportViewModel {
       ),
     [history.data, locale, periods, propertyName, searchType],
   );
+  const topQueries = useTopQueries(report && scope);
   return {
     history,
     report,
-    topQueries: useTopQueries(report && scope),
+    // The image names one period, so it cannot list the queries of another.
+    topQueries: topQueries?.earlierPeriods
+      ? { ...topQueries, data: undefined }
+      : topQueries,
     activeLinkCount: useReportLinks().data?.length ?? 0,
   };
 }
