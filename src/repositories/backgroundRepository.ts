@@ -1,11 +1,13 @@
 import type { AppThunk } from '../store/appStore';
 import { checkAllAlerts } from './alertRepository';
+import { archiveWatchHistories } from './watchArchiveRepository';
 import { refreshWidget } from './widgetRepository';
 
 /** The steps run in parallel, because iOS allows the task 30 seconds. */
 const BACKGROUND_STEPS: (() => AppThunk<Promise<unknown>>)[] = [
   checkAllAlerts,
   refreshWidget,
+  archiveWatchHistories,
 ];
 
 /** The work of the system's background task. Never rejects. */

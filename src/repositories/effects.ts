@@ -11,6 +11,7 @@ import { registerNotificationEffects } from './notificationRepository';
 import { registerPageCheckEffects } from './pageCheckRepository';
 import { registerSpeedEffects } from './speedRepository';
 import { registerPropertyEffects } from './propertyRepository';
+import { registerWatchArchiveEffects } from './watchArchiveRepository';
 import { registerWidgetEffects } from './widgetRepository';
 
 /** Fetches the queries of mounted screens again when new data may be available. */
@@ -33,5 +34,6 @@ export function registerEffects(startListening: StartListening): void {
   registerPropertyEffects(startListening);
   registerRefetchEffects(startListening);
   registerSpeedEffects(startListening);
+  registerWatchArchiveEffects(startListening);
   registerWidgetEffects(startListening);
 }

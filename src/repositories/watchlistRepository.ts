@@ -70,7 +70,7 @@ function storeHistories(
 
 function fetchStaleHistories(
   args: WatchlistArgs,
-  isForced = false,
+  isForced: boolean,
 ): AppThunk<Promise<null>> {
   return async (dispatch, getState, { apiClient, dependencies: { clock } }) => {
     const { accountId, siteUrl, searchType } = args;
@@ -107,15 +107,20 @@ function fetchStaleHistories(
   };
 }
 
-export const { useUpdateWatchHistoriesQuery } = baseApi.injectEndpoints({
+export const watchlistRepository = baseApi.injectEndpoints({
   endpoints: build => ({
     /** Updates the watchHistory slice. A refetch also updates fresh histories. */
     updateWatchHistories: build.query<null, WatchlistArgs>({
-      queryFn: (args, { dispatch, forced }) =>
-        runQueryThunk(dispatch, fetchStaleHistories(args, forced)),
+      queryFn: (args, { dispatch, startReason }) =>
+        runQueryThunk(
+          dispatch,
+          fetchStaleHistories(args, startReason === 'refetch'),
+        ),
     }),
   }),
 });
+
+export const { useUpdateWatchHistoriesQuery } = watchlistRepository;
 
 /** Pins those of `queries` that are not watched yet. With an `error`, it pins none. */
 export function pinQueries(
