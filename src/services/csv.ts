@@ -2,6 +2,8 @@ import { unparse } from 'papaparse';
 
 /** Without it, Excel reads the file in the system's legacy encoding. */
 const BYTE_ORDER_MARK = '\ufeff';
+/** The library's own pattern misses text that has a line break. */
+const FORMULA_PREFIX = /^[=+\-@\t\r]/;
 
 /** Null and undefined leave the cell empty. */
 export type CsvCell = string | number | null | undefined;
@@ -20,7 +22,7 @@ export interface CsvTable {
 export function formatCsv({ headers, rows }: CsvTable): string {
   return (
     BYTE_ORDER_MARK +
-    unparse({ fields: headers, data: rows }, { escapeFormulae: true })
+    unparse({ fields: headers, data: rows }, { escapeFormulae: FORMULA_PREFIX })
   );
 }
 

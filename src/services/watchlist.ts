@@ -23,11 +23,16 @@ export interface QueryBatch {
   range: ReportPeriod;
 }
 
-/** Spells `text` as Google reports queries: in lower case, with single spaces. */
+/**
+ * Spells `text` as Google reports queries: in lower case, with single spaces,
+ * and without the curly quotes that phone keyboards type.
+ */
 export function normalizeQuery(text: string): string {
   return text
     .normalize()
     .replace(INVISIBLE_CHARACTERS, '')
+    .replace(/[‘’]/g, "'")
+    .replace(/[“”]/g, '"')
     .replace(/\s+/g, ' ')
     .trim()
     .toLowerCase();

@@ -9,6 +9,7 @@ test('starts with a byte order mark and the headers', () => {
 
 test.each([
   ['=1+1', `"'=1+1"`],
+  ['=1+1\n', `"'=1+1\n"`],
   ['+44 code', `"'+44 code"`],
   ['-10 sleeping bag', `"'-10 sleeping bag"`],
   ['@ana', `"'@ana"`],

@@ -56,3 +56,7 @@ test('a batch stays within 25,000 daily rows', () => {
     [68, 32],
   );
 });
+
+test('curly quotes in a keyword become straight ones', () => {
+  expect(parseKeywords('Men’s “wide” boots')).toEqual([`men's "wide" boots`]);
+});

@@ -1,6 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { decode } from 'js-base64';
 import { pinQueries } from '../../../src/repositories/watchlistRepository';
 import { QueriesScreen } from '../../../src/screens/Queries/QueriesScreen';
+import { DEFAULT_PERIOD_CHOICE } from '../../../src/services/periodChoice';
+import { periodChosen } from '../../../src/store/reportOptionsSlice';
 import {
   selectWatchHistory,
   watchHistoriesUpdated,
@@ -150,15 +153,35 @@ describe('with a history that ends on Dec 20', () => {
     );
   });
 
-  test('after a failed update, the card names the days that it covers', async () => {
+  async function renderFailedUpdate(base: 'last7Days' | 'last28Days') {
     const runtime = await startWithOldHistory();
+    runtime.store.dispatch(periodChosen({ ...DEFAULT_PERIOD_CHOICE, base }));
     runtime.dependencies.server.setHandler(`POST ${PATH}`, () =>
       createErrorResponse(429, 'quota_exceeded'),
     );
-
     await renderWatchlist(runtime);
     await screen.findByText(/usage limit/);
+    return runtime;
+  }
+
+  test('after a failed update, the card names the days that it covers', async () => {
+    await renderFailedUpdate('last28Days');
 
     expect(screen.getByText('110 clicks, Dec 10 – Dec 20')).toBeOnTheScreen();
+  });
+
+  test('after a failed update, the export names the days that it covers', async () => {
+    const { dependencies } = await renderFailedUpdate('last28Days');
+
+    await pressButton('Export as CSV');
+
+    const [file] = dependencies.sharing.files as { base64: string }[];
+    expect(decode(file!.base64)).toMatch(/tents,110,.*,2026-12-10,2026-12-20$/);
+  });
+
+  test('a later period has no figures, rather than no ranking', async () => {
+    await renderFailedUpdate('last7Days');
+
+    expect(screen.getByText('No figures for these dates')).toBeOnTheScreen();
   });
 });

@@ -63,17 +63,26 @@ export function createRowTable(
   return createCsvTable(rows, createColumns(request));
 }
 
-/** A query whose history has not loaded has empty cells, not zeros. */
+/**
+ * Each row names its days, because a history may cover only a part of the range.
+ * A query without figures has empty cells, not zeros.
+ */
 export function createWatchlistTable(
   watchedQueries: WatchedQuery[],
   scope: ReportScope,
 ): CsvTable {
   const columns = createColumns({ ...scope, kind: 'all', dimension: 'query' });
   return {
-    headers: columns.map(column => column.header),
+    headers: [...columns.map(column => column.header), 'From', 'To'],
     rows: watchedQueries.map(({ query, trend }) =>
       trend
-        ? columns.map(column => column.getCell({ ...trend.totals, query }))
+        ? [
+            ...columns.map(column =>
+              column.getCell({ ...trend.totals, query }),
+            ),
+            trend.range.startDate,
+            trend.range.endDate,
+          ]
         : [query],
     ),
   };
