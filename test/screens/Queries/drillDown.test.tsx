@@ -3,9 +3,9 @@ import { decode } from 'js-base64';
 import { BreakdownScreen } from '../../../src/screens/Queries/BreakdownScreen';
 import { DimensionDetailScreen } from '../../../src/screens/Queries/DimensionDetailScreen';
 import type { PerformanceRow } from '../../../src/types';
-import { pressButton } from '../../support/interactions';
+import { pressButton, pressControl } from '../../support/interactions';
 import { renderScreen } from '../../support/render';
-import { createRow } from '../../support/testHistory';
+import { createPeriod, createRow } from '../../support/testHistory';
 import { createReport } from '../../support/testPerformance';
 import {
   createFilter,
@@ -86,6 +86,15 @@ describe('breakdown', () => {
     expect(getListRequests(runtime)).toHaveLength(1);
   });
 
+  test('Discover, which has no queries, shows its pages instead', async () => {
+    await renderRoute(BreakdownScreen, { dimension: 'query', filters: [] });
+
+    await pressButton('Search type: Web');
+    await pressControl('radio', /Discover/);
+
+    expect(await screen.findByText('/café')).toBeOnTheScreen();
+  });
+
   test('a free user sees the locked view', async () => {
     await renderRoute(
       BreakdownScreen,
@@ -103,6 +112,19 @@ describe('query detail', () => {
 
     expect(await screen.findByText('100')).toBeVisible();
     expect(screen.queryByText('300')).toBeNull();
+  });
+
+  test("a period before Google's 16 months shows no zeros", async () => {
+    await renderRoute(DimensionDetailScreen, {
+      filters: [QUERY_FILTER],
+      fixedReport: {
+        searchType: 'web',
+        range: createPeriod('2025-02-01', '2025-02-07'),
+        compareRange: createPeriod('2025-01-25', '2025-01-31'),
+      },
+    });
+
+    expect(await screen.findByText('No details that far back')).toBeVisible();
   });
 
   test('competing pages are noted', async () => {

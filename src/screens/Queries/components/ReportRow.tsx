@@ -12,7 +12,9 @@ import {
   type RowSummary,
   summarizeQuickWin,
   summarizeRow,
+  wrapDetails,
 } from '../services/rowSummary';
+import { useTextWidth } from '../viewmodel/useTextWidth';
 import { RowFigures } from './RowFigures';
 import { ShareBar } from './ShareBar';
 import { WatchStar } from './WatchStar';
@@ -48,6 +50,7 @@ export const ReportRow = memo(function ReportRowContent({
 }: ReportRowProps): ReactElement {
   const navigation = useAppNavigation();
   const { locale } = useDependencies();
+  const { isNarrow } = useTextWidth();
   const { kind, dimension, filters, siteUrl } = request;
   const expression = row[dimension] ?? '';
   const title = formatRowKey(dimension, expression, siteUrl);
@@ -57,7 +60,7 @@ export const ReportRow = memo(function ReportRowContent({
   return (
     <ListRow
       title={title}
-      subtitle={summary.details}
+      subtitle={isNarrow ? wrapDetails(summary.details) : summary.details}
       footer={shareScale && <ShareBar row={row} scale={shareScale} />}
       trailing={<RowFigures summary={summary} isQuickWin={isNearPageOne} />}
       action={

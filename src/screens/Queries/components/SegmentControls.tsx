@@ -39,13 +39,17 @@ export function SegmentControls({
       </>
     );
   }
+  const { data, isLoading } = list.resource;
+  const isListExpected =
+    list.unavailableReason === undefined &&
+    (isLoading || Boolean(data?.rows.length));
   return (
     <>
       <ChipRow>
         <SearchTypeButton />
         <CompareChip periods={list.request} />
       </ChipRow>
-      {segment === 'quickWins' && (
+      {segment === 'quickWins' && isListExpected && (
         <AppText size="label" color="secondary">
           Pages just off page one, where a better title or a few links would pay
           off most.

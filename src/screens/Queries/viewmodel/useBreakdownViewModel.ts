@@ -24,10 +24,18 @@ interface BreakdownViewModel {
 
 export function useBreakdownViewModel(): BreakdownViewModel {
   const navigation = useAppNavigation();
-  const { dimension, filters, sort, fixedReport } =
-    useRouteParams<'Breakdown'>();
+  const {
+    dimension: routeDimension,
+    filters,
+    sort,
+    fixedReport,
+  } = useRouteParams<'Breakdown'>();
   const isPro = useIsPro();
   const report = useListReport({ fixedReport });
+  const dimensions = getRemainingDimensions(filters, report.searchType);
+  const dimension = dimensions.includes(routeDimension)
+    ? routeDimension
+    : dimensions[0] ?? routeDimension;
   const subject = useMemo(
     (): ListSubject => ({ kind: 'all', dimension }),
     [dimension],
@@ -41,7 +49,7 @@ export function useBreakdownViewModel(): BreakdownViewModel {
   return {
     isLocked: !isPro,
     dimension,
-    dimensions: getRemainingDimensions(filters, report.searchType),
+    dimensions,
     chooseDimension(chosenDimension) {
       list.searchState.changeText('');
       navigation.setParams({ dimension: chosenDimension });
