@@ -45,7 +45,7 @@ export function ServiceAccountSteps({
         <View style={styles.addressBox}>
           <AppText
             selectable
-            size="label"
+            size="caption"
             weight="medium"
             style={styles.address}
           >
