@@ -31,11 +31,16 @@ func countSitemap(t *testing.T, server *apptest.Server, client *apptest.Client, 
 	server.Google.Handle("GET /sitemap.txt", func(w http.ResponseWriter, _ *http.Request) {
 		_, _ = io.WriteString(w, siteURL+"a\n"+siteURL+"b\n"+siteURL+"c")
 	})
+	return waitForCount(t, client, request)
+}
+
+func waitForCount(t *testing.T, client *apptest.Client, request api.SitemapCoverageRequest) api.SitemapCoverage {
+	t.Helper()
 	var coverage api.SitemapCoverage
 	require.Eventually(t, func() bool {
 		coverage = apptest.DecodeBody[api.SitemapCoverage](client.Send(http.MethodPost, "/sitemaps/coverage", request))
 		return coverage.Status != api.CoverageStatusPending
-	}, time.Minute, 20*time.Millisecond)
+	}, 30*time.Second, 100*time.Millisecond)
 	return coverage
 }
 

@@ -2,6 +2,7 @@ package jobs
 
 import (
 	"context"
+	"errors"
 	"time"
 
 	"github.com/jackc/pgx/v5"
@@ -13,8 +14,9 @@ import (
 const (
 	// Counts have their own queue, so that slow sites delay no other job.
 	sitemapQueue        = "sitemap"
-	sitemapWorkerCount  = 8
+	sitemapWorkerCount  = 3 * sitemap.MaxCountsPerAccount
 	sitemapAttemptCount = 3
+	busyAccountDelay    = 500 * time.Millisecond
 )
 
 type sitemapCountArgs struct {
@@ -29,7 +31,12 @@ type sitemapCountWorker struct {
 }
 
 func (w *sitemapCountWorker) Work(ctx context.Context, job *river.Job[sitemapCountArgs]) error {
-	return w.counter.CountSitemap(ctx, job.Args.SnapshotID, job.Attempt >= job.MaxAttempts)
+	err := w.counter.CountSitemap(ctx, job.Args.SnapshotID, job.Attempt >= job.MaxAttempts)
+	if errors.Is(err, sitemap.ErrAccountBusy) {
+		// A snooze frees the worker and uses no attempt.
+		return river.JobSnooze(busyAccountDelay)
+	}
+	return err
 }
 
 // Timeout leaves the counter time to record its own timeout.

@@ -13,6 +13,19 @@ import (
 )
 
 func (s *SitemapStore) RequestCount(ctx context.Context, target sitemap.Target, now, expiresAt time.Time) error {
+	return s.insertSnapshot(ctx, target, now, expiresAt, func(transaction siteTransaction, snapshotID int64) error {
+		return s.queue.EnqueueSitemapCount(ctx, transaction.tx, snapshotID)
+	})
+}
+
+func (s *SitemapStore) RefuseCount(ctx context.Context, target sitemap.Target, failure sitemapfile.Failure, now, expiresAt time.Time) error {
+	return s.insertSnapshot(ctx, target, now, expiresAt, func(transaction siteTransaction, snapshotID int64) error {
+		return transaction.failSnapshot(ctx, sitemap.Snapshot{ID: snapshotID, Target: target}, failure, now)
+	})
+}
+
+// insertSnapshot adds a pending snapshot and runs work, unless an unexpired one exists.
+func (s *SitemapStore) insertSnapshot(ctx context.Context, target sitemap.Target, now, expiresAt time.Time, work func(siteTransaction, int64) error) error {
 	return s.upsertSite(ctx, target.Site, func(transaction siteTransaction) error {
 		err := transaction.DeleteExpiredPendingSnapshot(ctx, sqlc.DeleteExpiredPendingSnapshotParams{
 			PropertyID: transaction.propertyID, Path: target.Path, Now: now,
@@ -29,7 +42,7 @@ func (s *SitemapStore) RequestCount(ctx context.Context, target sitemap.Target, 
 		if err != nil {
 			return err
 		}
-		return s.queue.EnqueueSitemapCount(ctx, transaction.tx, snapshotID)
+		return work(transaction, snapshotID)
 	})
 }
 
@@ -53,6 +66,11 @@ func (s *SitemapStore) DeleteUnlistedCoverage(ctx context.Context, site sitemap.
 			PropertyID: transaction.propertyID, ListedPaths: listedPaths,
 		})
 	})
+}
+
+func (s *SitemapStore) GetSnapshotAccountID(ctx context.Context, snapshotID int64) (string, error) {
+	accountID, err := s.database.queries.GetSnapshotAccountID(ctx, snapshotID)
+	return accountID, translateError(err)
 }
 
 func (s *SitemapStore) StartSnapshot(ctx context.Context, snapshotID int64, expiresAt time.Time) (sitemap.Snapshot, error) {
@@ -84,16 +102,20 @@ func (s *SitemapStore) FailSnapshot(ctx context.Context, snapshot sitemap.Snapsh
 		if err := transaction.ClearSnapshot(ctx, snapshot.ID); err != nil {
 			return err
 		}
-		if err := transaction.deleteSnapshotsByStatus(ctx, snapshot.Path, sitemap.StatusFailed); err != nil {
-			return err
-		}
-		return transaction.FinishSnapshot(ctx, sqlc.FinishSnapshotParams{
-			ID:            snapshot.ID,
-			Status:        string(sitemap.StatusFailed),
-			FailureReason: string(failure.Reason),
-			HttpStatus:    int32(failure.HTTPStatus),
-			FinishedAt:    now,
-		})
+		return transaction.failSnapshot(ctx, snapshot, failure, now)
+	})
+}
+
+func (t siteTransaction) failSnapshot(ctx context.Context, snapshot sitemap.Snapshot, failure sitemapfile.Failure, now time.Time) error {
+	if err := t.deleteSnapshotsByStatus(ctx, snapshot.Path, sitemap.StatusFailed); err != nil {
+		return err
+	}
+	return t.FinishSnapshot(ctx, sqlc.FinishSnapshotParams{
+		ID:            snapshot.ID,
+		Status:        string(sitemap.StatusFailed),
+		FailureReason: string(failure.Reason),
+		HttpStatus:    int32(failure.HTTPStatus),
+		FinishedAt:    now,
 	})
 }
 

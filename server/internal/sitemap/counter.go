@@ -23,21 +23,37 @@ type Counter struct {
 	Downloader Downloader
 	Store      SnapshotStore
 	Now        func() time.Time
+
+	limiter accountLimiter
 }
 
-// CountSitemap finishes a pending snapshot. It returns only faults of this
-// server, which a retry may cure. If isLastAttempt, such a fault also fails the
-// snapshot, so that the app stops waiting.
+// CountSitemap finishes a pending snapshot. It returns only ErrAccountBusy and
+// faults of this server, which a retry may cure. If isLastAttempt, such a fault
+// also fails the snapshot, so that the app stops waiting.
 func (c *Counter) CountSitemap(ctx context.Context, snapshotID int64, isLastAttempt bool) error {
-	snapshot, err := c.Store.StartSnapshot(ctx, snapshotID, c.Now().Add(runningLifetime))
-	if err == nil {
-		err = c.finishSnapshot(ctx, snapshot, c.readFiles(ctx, snapshot), isLastAttempt)
-	}
+	err := c.countSnapshot(ctx, snapshotID, isLastAttempt)
 	if domain.CodeOf(err) == domain.CodeNotFound {
 		// The sitemap or its account was removed.
 		return nil
 	}
 	return err
+}
+
+func (c *Counter) countSnapshot(ctx context.Context, snapshotID int64, isLastAttempt bool) error {
+	accountID, err := c.Store.GetSnapshotAccountID(ctx, snapshotID)
+	if err != nil {
+		return err
+	}
+	if !c.limiter.tryAcquire(accountID) {
+		return ErrAccountBusy
+	}
+	defer c.limiter.release(accountID)
+
+	snapshot, err := c.Store.StartSnapshot(ctx, snapshotID, c.Now().Add(runningLifetime))
+	if err != nil {
+		return err
+	}
+	return c.finishSnapshot(ctx, snapshot, c.readFiles(ctx, snapshot), isLastAttempt)
 }
 
 func (c *Counter) readFiles(ctx context.Context, snapshot Snapshot) error {
@@ -62,7 +78,7 @@ func (c *Counter) finishSnapshot(ctx context.Context, snapshot Snapshot, readErr
 		return c.Store.PublishSnapshot(ctx, snapshot, now, now.Add(readyLifetime))
 	}
 	if failure, isFailure := errors.AsType[sitemapfile.Failure](readError); isFailure {
-		return c.Store.FailSnapshot(ctx, snapshot, failure, now, now.Add(failedLifetime))
+		return c.Store.FailSnapshot(ctx, snapshot, failure, now, now.Add(getFailureLifetime(failure)))
 	}
 	if !isLastAttempt {
 		return readError

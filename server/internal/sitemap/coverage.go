@@ -10,6 +10,7 @@ import (
 
 	"rankline/server/internal/domain"
 	"rankline/server/internal/sitemap/pageurl"
+	"rankline/server/internal/sitemap/sitemapfile"
 )
 
 const (
@@ -53,7 +54,7 @@ func (s *Service) ListPages(ctx context.Context, target Target, query PageQuery)
 
 func (s *Service) requestCount(ctx context.Context, accessToken string, target Target) error {
 	// The app asks for all sitemaps of a property at once, and they share one refresh.
-	listedPaths, err, _ := s.siteRefreshes.Do(target.AccountID+" "+target.SiteURL, func() (any, error) {
+	result, err, _ := s.siteRefreshes.Do(target.AccountID+" "+target.SiteURL, func() (any, error) {
 		ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), detachedTimeout)
 		defer cancel()
 		return s.refreshSite(ctx, accessToken, target.Site)
@@ -61,31 +62,38 @@ func (s *Service) requestCount(ctx context.Context, accessToken string, target T
 	if err != nil {
 		return err
 	}
-	if paths, _ := listedPaths.([]string); !slices.Contains(paths, target.Path) {
+	sitemaps, _ := result.([]Sitemap)
+	index := slices.IndexFunc(sitemaps, func(listed Sitemap) bool { return listed.Path == target.Path })
+	if index < 0 {
 		return domain.Errorf(domain.CodeNotFound, "path must be a sitemap that Google lists for siteUrl, got %q", target.Path)
 	}
 	now := s.Now()
+	if sitemaps[index].SubmittedCount > maxIndexURLs {
+		failure := sitemapfile.Failure{Reason: sitemapfile.ReasonIndexTooLarge}
+		return s.Coverage.RefuseCount(ctx, target, failure, now, now.Add(getFailureLifetime(failure)))
+	}
 	return s.Coverage.RequestCount(ctx, target, now, now.Add(queuedLifetime))
 }
 
-// refreshSite stores what the job cannot read without a token, and returns the
-// paths that Google lists.
-func (s *Service) refreshSite(ctx context.Context, accessToken string, site Site) ([]string, error) {
-	listedPaths := []string{}
+// refreshSite stores what the job cannot read without a token, and returns
+// Google's list.
+func (s *Service) refreshSite(ctx context.Context, accessToken string, site Site) ([]Sitemap, error) {
+	var sitemaps []Sitemap
 	group, ctx := errgroup.WithContext(ctx)
 	group.Go(func() error { return s.refreshImpressions(ctx, accessToken, site) })
-	group.Go(func() error {
-		sitemaps, err := s.Google.ListSitemaps(ctx, accessToken, site.SiteURL)
+	group.Go(func() (err error) {
+		sitemaps, err = s.Google.ListSitemaps(ctx, accessToken, site.SiteURL)
 		if err != nil {
 			return err
 		}
-		for _, listed := range sitemaps {
-			listedPaths = append(listedPaths, listed.Path)
+		listedPaths := make([]string, len(sitemaps))
+		for index, listed := range sitemaps {
+			listedPaths[index] = listed.Path
 		}
 		return s.Coverage.DeleteUnlistedCoverage(ctx, site, listedPaths)
 	})
 	err := group.Wait()
-	return listedPaths, err
+	return sitemaps, err
 }
 
 func isTemporaryGoogleFailure(err error) bool {

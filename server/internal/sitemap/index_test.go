@@ -7,6 +7,7 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"rankline/server/internal/google/googletest"
 	"rankline/server/internal/sitemap"
 	"rankline/server/internal/sitemap/sitemapfile"
 )
@@ -112,4 +113,16 @@ func TestCheckOfAChildInspectsOnlyItsPages(t *testing.T) {
 	f.checkPages(getChildTarget("/tags.xml.gz"), 0)
 
 	assert.Equal(t, []string{"/post"}, getPagePaths(f.listPages(target, sitemap.PageQuery{State: "unchecked"})))
+}
+
+func TestIndexForWhichGoogleReportsOverAMillionURLsIsRefusedWithoutAJob(t *testing.T) {
+	t.Parallel()
+	f := newIndexFixture(t)
+	list := `{"sitemap":[{"path":"` + target.Path + `","contents":[{"type":"web","submitted":"1000001"}]}]}`
+	f.google.Handle(googletest.SitemapsRoute, googletest.ReplyJSON(http.StatusOK, list))
+
+	coverage := f.getCoverage(target)
+
+	assert.Equal(t, sitemapfile.ReasonIndexTooLarge, coverage.Failure.Reason)
+	assert.Empty(t, f.queuedIDs)
 }

@@ -12,6 +12,7 @@ import (
 	"rankline/server/internal/domain"
 	"rankline/server/internal/performance"
 	"rankline/server/internal/sitemap/pageurl"
+	"rankline/server/internal/sitemap/sitemapfile"
 )
 
 // optionalWriteTimeout lets a 7-second inspection answer within its route's
@@ -37,6 +38,8 @@ type CoverageStore interface {
 	ListURLsToCheck(ctx context.Context, target Target, limit int, now time.Time) ([]string, error)
 	// RequestCount queues a count, unless an unexpired one is pending.
 	RequestCount(ctx context.Context, target Target, now, expiresAt time.Time) error
+	// RefuseCount records a failed count without queuing one, unless an unexpired one is pending.
+	RefuseCount(ctx context.Context, target Target, failure sitemapfile.Failure, now, expiresAt time.Time) error
 	ExpireCoverage(ctx context.Context, target Target, now time.Time) error
 	DeleteCoverage(ctx context.Context, target Target) error
 	DeleteUnlistedCoverage(ctx context.Context, site Site, listedPaths []string) error

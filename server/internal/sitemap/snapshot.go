@@ -18,6 +18,15 @@ const (
 	failedLifetime  = 15 * time.Minute
 )
 
+// getFailureLifetime repeats the count of an oversized index only daily, because
+// it stores maxIndexURLs pages before it fails.
+func getFailureLifetime(failure sitemapfile.Failure) time.Duration {
+	if failure.Reason == sitemapfile.ReasonIndexTooLarge {
+		return readyLifetime
+	}
+	return failedLifetime
+}
+
 // Snapshot is one attempt to count a sitemap.
 type Snapshot struct {
 	ID int64
@@ -55,6 +64,7 @@ type File struct {
 // SnapshotStore builds a pending snapshot, which readers see only once it is
 // finished. A snapshot that was deleted meanwhile gives not_found.
 type SnapshotStore interface {
+	GetSnapshotAccountID(ctx context.Context, snapshotID int64) (string, error)
 	// StartSnapshot discards the files of an interrupted run.
 	StartSnapshot(ctx context.Context, snapshotID int64, expiresAt time.Time) (Snapshot, error)
 	AddFile(ctx context.Context, snapshot Snapshot, file File, expiresAt time.Time) error

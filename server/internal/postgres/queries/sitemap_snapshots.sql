@@ -19,6 +19,11 @@ DELETE FROM sitemap_snapshots WHERE property_id = @property_id AND path <> ALL (
 -- name: ListSnapshotIDs :many
 SELECT id FROM sitemap_snapshots WHERE property_id = $1;
 
+-- name: GetSnapshotAccountID :one
+SELECT account_id
+FROM sitemap_snapshots snapshot JOIN sitemap_properties property ON property.id = snapshot.property_id
+WHERE snapshot.id = $1;
+
 -- name: GetSnapshotInput :one
 SELECT account_id, site_url, path, impression_hashes
 FROM sitemap_snapshots snapshot JOIN sitemap_properties property ON property.id = snapshot.property_id
