@@ -50,7 +50,7 @@ function WebsiteIndex(): ReactElement {
       onRefresh={refreshScreen}
     >
       <FreshnessBanner resource={list} />
-      <InspectForm />
+      <InspectForm sitemaps={list.data?.sitemaps ?? []} />
       <ResourceView resource={list} skeleton={<SitemapListSkeleton />}>
         {() => (
           <SitemapSection

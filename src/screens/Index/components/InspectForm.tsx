@@ -5,13 +5,19 @@ import { AppText } from '../../../components/AppText';
 import { NoticeBanner } from '../../../components/NoticeBanner';
 import { TextField } from '../../../components/TextField';
 import { useThemedStyles } from '../../../hooks/useThemedStyles';
+import type { Sitemap } from '../../../types';
 import { createStyles } from '../styles/InspectForm.styles';
 import { useInspectFormViewModel } from '../viewmodel/useInspectFormViewModel';
 
-export function InspectForm(): ReactElement {
+interface InspectFormProps {
+  /** Their host completes a bare path. */
+  sitemaps: Sitemap[];
+}
+
+export function InspectForm({ sitemaps }: InspectFormProps): ReactElement {
   const styles = useThemedStyles(createStyles);
   const { text, changeText, error, hint, isOnline, inspect, switchOffer } =
-    useInspectFormViewModel();
+    useInspectFormViewModel(sitemaps);
 
   function handleSubmit(): void {
     Keyboard.dismiss();

@@ -5,7 +5,7 @@ import { SectionCard } from '../../../components/SectionCard';
 import { Skeleton } from '../../../components/Skeleton';
 import { useAppTheme } from '../../../hooks/useAppTheme';
 import { useThemedStyles } from '../../../hooks/useThemedStyles';
-import { formatPageAddress } from '../../../services/pageUrl';
+import { formatInspectedUrl } from '../services/urlFormat';
 import { createStyles as createFactStyles } from '../styles/FactCard.styles';
 import { createStyles } from '../styles/VerdictCard.styles';
 
@@ -37,7 +37,7 @@ export function InspectionSkeleton({
           Asking Google…
         </AppText>
         <AppText size="label" color="secondary">
-          {formatPageAddress(url)}
+          {formatInspectedUrl(url)}
         </AppText>
       </SectionCard>
       <SectionCard hasDividers>

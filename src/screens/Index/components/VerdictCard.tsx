@@ -6,8 +6,8 @@ import { SectionCard } from '../../../components/SectionCard';
 import { useAppTheme } from '../../../hooks/useAppTheme';
 import { useThemedStyles } from '../../../hooks/useThemedStyles';
 import { useTimeFormatter } from '../../../hooks/useTimeFormatter';
-import { formatPageAddress } from '../../../services/pageUrl';
 import type { Inspection } from '../../../types';
+import { formatInspectedUrl } from '../services/urlFormat';
 import { createStyles } from '../styles/VerdictCard.styles';
 import { VERDICTS } from './verdicts';
 
@@ -51,7 +51,7 @@ export function VerdictCard({
         {title}
       </AppText>
       <AppText size="label" color="neutral" selectable>
-        {formatPageAddress(url)}
+        {formatInspectedUrl(url)}
       </AppText>
     </SectionCard>
   );

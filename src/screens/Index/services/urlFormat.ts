@@ -15,6 +15,13 @@ export function formatFullUrl(pageUrl: string): string {
       )}`;
 }
 
+/** Omits only `https://`, because an http URL has a verdict of its own. */
+export function formatInspectedUrl(pageUrl: string): string {
+  return parsePageUrl(pageUrl)?.protocol === 'http:'
+    ? formatFullUrl(pageUrl)
+    : formatPageAddress(pageUrl);
+}
+
 /** Omits the scheme and the host of `pageUrl` where `baseUrl` has the same. */
 export function formatRelativeUrl(pageUrl: string, baseUrl: string): string {
   const url = parsePageUrl(pageUrl);

@@ -1,11 +1,18 @@
 import { describeFailure } from '../../../services/failure';
-import { cleanUrlText, hasScheme } from '../../../services/pageUrl';
-import { getPropertyRootUrl } from '../../../services/property';
+import {
+  cleanUrlText,
+  hasScheme,
+  parsePageUrl,
+} from '../../../services/pageUrl';
+import {
+  getPropertyKind,
+  getPropertyRootUrl,
+} from '../../../services/property';
 import {
   isUrlInProperty,
   resolvePropertyUrl,
 } from '../../../services/propertyUrl';
-import type { Property } from '../../../types';
+import type { Property, Sitemap } from '../../../types';
 import { formatFullUrl } from './urlFormat';
 
 const DEFAULT_SITEMAP_NAME = 'sitemap.xml';
@@ -15,8 +22,26 @@ type UrlInput =
   | { url: string; error?: undefined }
   | { url?: string; error: string };
 
-export function parseUrlInput(text: string, siteUrl: string): UrlInput {
-  const url = resolvePropertyUrl(text, siteUrl)?.href;
+/**
+ * Returns the address that completes a bare path. A domain property names no
+ * host, so its sitemaps decide whether the site is on `www`.
+ */
+function getBaseUrl(siteUrl: string, sitemaps: Sitemap[]): string {
+  const domain = getPropertyRootUrl(siteUrl)?.hostname;
+  const hostnames = sitemaps.map(({ path }) => parsePageUrl(path)?.hostname);
+  const isOnWww =
+    getPropertyKind(siteUrl) === 'domain' &&
+    hostnames.includes(`www.${domain}`) &&
+    !hostnames.includes(domain);
+  return isOnWww ? `https://www.${domain}/` : siteUrl;
+}
+
+export function parseUrlInput(
+  text: string,
+  siteUrl: string,
+  sitemaps: Sitemap[] = [],
+): UrlInput {
+  const url = resolvePropertyUrl(text, getBaseUrl(siteUrl, sitemaps))?.href;
   if (url === undefined) {
     return { error: 'Enter a web address, or a path such as /about' };
   }

@@ -7,6 +7,7 @@ import { FREE_INSPECTIONS_PER_DAY } from '../../../services/entitlement';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { initialInspectionChosen } from '../../../store/navigationSlice';
 import { selectAllProperties } from '../../../store/propertiesSlice';
+import type { Sitemap } from '../../../types';
 import { NEEDS_CONNECTION } from '../services/actionFailures';
 import { findPropertyOfUrl, parseUrlInput } from '../services/urlInput';
 import { useInspectionAllowance } from './useInspections';
@@ -52,7 +53,9 @@ function useSwitchOffer(url: string | undefined): SwitchOffer | undefined {
   };
 }
 
-export function useInspectFormViewModel(): InspectFormViewModel {
+export function useInspectFormViewModel(
+  sitemaps: Sitemap[],
+): InspectFormViewModel {
   const navigation = useAppNavigation();
   const { siteUrl } = useActivePropertyRef();
   const isOnline = useIsOnline();
@@ -61,7 +64,7 @@ export function useInspectFormViewModel(): InspectFormViewModel {
   const [refusal, setRefusal] = useState<{ url?: string; error: string }>();
 
   function inspect(): void {
-    const input = parseUrlInput(text, siteUrl);
+    const input = parseUrlInput(text, siteUrl, sitemaps);
     if (input.error !== undefined) {
       setRefusal(input);
     } else if (isOnline) {

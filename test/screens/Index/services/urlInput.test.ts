@@ -1,4 +1,7 @@
-import { formatUrlInProperty } from '../../../../src/screens/Index/services/urlFormat';
+import {
+  formatInspectedUrl,
+  formatUrlInProperty,
+} from '../../../../src/screens/Index/services/urlFormat';
 import {
   findPropertyOfUrl,
   getSitemapPrefix,
@@ -6,6 +9,7 @@ import {
   parseUrlInput,
 } from '../../../../src/screens/Index/services/urlInput';
 import type { Property } from '../../../../src/types';
+import { createSitemap } from '../../../support/testSitemaps';
 
 const DOMAIN = 'sc-domain:example.com';
 
@@ -101,4 +105,22 @@ describe('the property that contains a URL', () => {
 
     expect(findPropertyOfUrl(url, [unverified], 'ana')).toBeUndefined();
   });
+});
+
+test.each([
+  [['www.example.com', 'blog.example.com'], 'https://www.example.com/a'],
+  [['www.example.com', 'example.com'], 'https://example.com/a'],
+])('with sitemaps on %j, the path /a of a domain is %s', (hosts, expected) => {
+  const sitemaps = hosts.map(host =>
+    createSitemap({ path: `https://${host}/sitemap.xml` }),
+  );
+
+  expect(parseUrlInput('/a', DOMAIN, sitemaps).url).toBe(expected);
+});
+
+test.each([
+  ['https://example.com/a', 'example.com/a'],
+  ['http://example.com/a', 'http://example.com/a'],
+])('an inspection of %s names it as %s', (url, expected) => {
+  expect(formatInspectedUrl(url)).toBe(expected);
 });
