@@ -41,6 +41,7 @@ export type FailureCode =
   | 'invalid_response'
   | 'consent_declined'
   | 'account_removed'
+  | 'export_too_large'
   | 'free_limit_reached'
   | 'device_failure';
 

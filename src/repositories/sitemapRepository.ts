@@ -8,6 +8,7 @@ import {
 } from '../api/generated/zod.gen';
 import { LONG_TIMEOUT_MS } from '../api/httpRequest';
 import { createPropertyKey } from '../services/account';
+import { FailureError } from '../services/failure';
 import type { SitemapRef } from '../services/pageCheck';
 import type { AppThunk } from '../store/appStore';
 import type {
@@ -22,6 +23,7 @@ import type {
 import { type AccountArgs, createCacheKey } from './cacheRepository';
 
 const MAX_ROW_LIMIT = 1000;
+const MAX_EXPORTED_PAGE_COUNT = 100_000;
 
 type PageFilter = Omit<SitemapPagesRequest, 'cursor'> & AccountArgs;
 
@@ -135,6 +137,16 @@ export function readCachedCoverage(
   };
 }
 
+/** Throws if a CSV file of `pageCount` pages is too large to build on a phone. */
+export function checkExportSize(pageCount: number): void {
+  if (pageCount > MAX_EXPORTED_PAGE_COUNT) {
+    throw new FailureError(
+      'export_too_large',
+      `pageCount must be at most ${MAX_EXPORTED_PAGE_COUNT}, got ${pageCount}`,
+    );
+  }
+}
+
 export function fetchAllSitemapPages(
   filter: PageFilter,
 ): AppThunk<Promise<SitemapPage[]>> {
@@ -147,6 +159,7 @@ export function fetchAllSitemapPages(
         zSitemapPageList,
       );
       pages.push(...list.pages);
+      checkExportSize(pages.length);
       cursor = list.nextCursor;
     }
     return pages;

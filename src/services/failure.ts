@@ -17,6 +17,8 @@ const FAILURE_TEXTS: Record<FailureCode, string> = {
   database_unavailable:
     'Part of Rankline’s server is down. Try again in a few minutes.',
   device_failure: 'Something went wrong on this phone. Try again.',
+  export_too_large:
+    'An export holds up to 100,000 pages. Search to narrow the list first.',
   free_limit_reached: 'You’ve used today’s free inspections.',
   google_unavailable:
     'Google isn’t answering right now. Try again in a moment.',

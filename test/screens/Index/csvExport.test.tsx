@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { IndexScreen } from '../../../src/screens/Index/IndexScreen';
 import { SitemapPagesScreen } from '../../../src/screens/Index/SitemapPagesScreen';
 import type { Base64File, SharedFile } from '../../../src/platform/Sharing';
-import { pressButton } from '../../support/interactions';
+import { pressButton, typeText } from '../../support/interactions';
 import { renderScreen } from '../../support/render';
 import {
   createCoverage,
@@ -59,4 +59,43 @@ test('a page list exports the pages of every response', async () => {
     'https://example.com/0,Not indexed,Soft 404,',
     'https://example.com/1,Not indexed,Soft 404,',
   ]);
+});
+
+describe('a list of more than 100,000 pages', () => {
+  async function renderLargeList() {
+    const { runtime, server, sharing } = await startIndexRuntime();
+    server.setHandler('POST /sitemaps/coverage', () =>
+      createCoverage({ uncheckedCount: 100_001 }),
+    );
+    server.setHandler('POST /sitemaps/pages', ({ body }) => ({
+      pages: [{ url: `https://example.com/${body.search || 'first'}` }],
+    }));
+    await renderScreen(runtime, SitemapPagesScreen, {
+      path: SITEMAP_URL,
+      state: 'unchecked',
+    });
+    await screen.findByText('/first');
+    return sharing;
+  }
+
+  test('is refused with the limit and a remedy', async () => {
+    await renderLargeList();
+
+    await pressButton('Export as CSV');
+
+    expect(
+      await screen.findByText(/up to 100,000 pages. Search/),
+    ).toBeOnTheScreen();
+  });
+
+  test('exports once a search has narrowed it', async () => {
+    const sharing = await renderLargeList();
+
+    await typeText('Search pages', 'tents');
+    await screen.findByText('/tents');
+
+    expect(await exportRows(sharing)).toEqual([
+      'https://example.com/tents,Not checked yet,,',
+    ]);
+  });
 });

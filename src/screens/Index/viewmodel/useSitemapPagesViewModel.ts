@@ -5,12 +5,12 @@ import { useRouteParams } from '../../../hooks/useAppNavigation';
 import { useCachedResult } from '../../../hooks/useCachedResult';
 import type { CsvSource } from '../../../hooks/useCsvSharing';
 import {
+  checkExportSize,
   fetchAllSitemapPages,
   useListSitemapPagesInfiniteQuery,
   zLoadedSitemapPages,
 } from '../../../repositories/sitemapRepository';
 import type { CsvTable } from '../../../services/csv';
-import { FailureError } from '../../../services/failure';
 import { useAppDispatch } from '../../../store/hooks';
 import type {
   CoverageReason,
@@ -24,7 +24,6 @@ import { formatUrlInProperty } from '../services/urlFormat';
 import { useCoverage } from './useCoverage';
 
 const SEARCH_DELAY_MS = 250;
-const MAX_EXPORTED_PAGE_COUNT = 100_000;
 
 export interface SitemapPagesViewModel {
   title: string;
@@ -59,14 +58,12 @@ export function useSitemapPagesViewModel(): SitemapPagesViewModel {
   const [search] = useDebounce(searchText.trim(), SEARCH_DELAY_MS);
 
   const coverage = useCoverage(sitemapRef).data;
-  const hasReasons = state === 'not_indexed';
-  const reasons = (hasReasons && coverage?.reasons) || [];
-  const coverageState = hasReasons ? chosenReason : undefined;
+  const reasons = state === 'not_indexed' ? coverage?.reasons ?? [] : [];
+  // The chosen reason disappears when an inspection finds its last page indexed.
+  const reason = reasons.find(item => item.coverageState === chosenReason);
+  const coverageState = reason?.coverageState;
   const pageCount =
-    coverageState === undefined
-      ? coverage?.[PAGE_STATES[state].countKey]
-      : reasons.find(reason => reason.coverageState === coverageState)
-          ?.pageCount;
+    reason?.pageCount ?? coverage?.[PAGE_STATES[state].countKey];
 
   const filter = { ...sitemapRef, state, coverageState, search };
   const query = useListSitemapPagesInfiniteQuery(filter, {
@@ -79,11 +76,8 @@ export function useSitemapPagesViewModel(): SitemapPagesViewModel {
   );
 
   async function loadTable(): Promise<CsvTable> {
-    if ((pageCount ?? 0) > MAX_EXPORTED_PAGE_COUNT) {
-      throw new FailureError(
-        'payload_too_large',
-        `pageCount must be at most ${MAX_EXPORTED_PAGE_COUNT}, got ${pageCount}`,
-      );
+    if (search === '') {
+      checkExportSize(pageCount ?? 0);
     }
     return createPagesTable(
       await dispatch(fetchAllSitemapPages(filter)),
