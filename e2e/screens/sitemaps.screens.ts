@@ -79,6 +79,21 @@ test('check', async ({ startAtIndex, app, account, page, capture }) => {
   await capture('detail-children');
   await getButton(page, 'Sitemap actions').click();
   await capture('detail-menu');
+
+  await page.route('**/sitemaps/coverage', async route => {
+    const response = await route.fetch();
+    const json = { ...(await response.json()), status: 'pending' };
+    await route.fulfill({ response, json });
+  });
+  await page.getByText('Count again').click();
+  await getPathRow(page, '/post-sitemap.xml').click();
+  await expect(page.getByText(/in \/sitemap_index/)).toBeVisible();
+  await capture('child-recounting');
+
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+  await openIndexTab(page);
+  await expect(getPathRow(page, '/sitemap_index.xml')).toContainText('Checked');
+  await capture('list-check');
 });
 
 test('pages', async ({ startAtIndex, page, capture }) => {

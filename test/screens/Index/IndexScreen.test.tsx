@@ -12,7 +12,7 @@ import {
   PAGE_URL,
   UNKNOWN_COUNTS,
 } from '../../support/testSitemaps';
-import { startIndexRuntime } from './indexRuntime';
+import { startIndexRuntime, storePausedCheck } from './indexRuntime';
 
 async function renderWithCoverage(getCoverage: () => unknown) {
   const { runtime, server } = await startIndexRuntime();
@@ -70,6 +70,15 @@ describe('a sitemap row', () => {
 
     expect(await screen.findByText(/server is down/)).toBeVisible();
     expect(screen.getByText('248 submitted')).toBeVisible();
+  });
+
+  test('shows the progress of an unfinished check', async () => {
+    const { runtime } = await startIndexRuntime();
+    storePausedCheck(runtime);
+
+    await renderScreen(runtime, IndexScreen);
+
+    expect(await screen.findByText('Checked 60 of 148 · Paused')).toBeVisible();
   });
 
   test('is counted again on pull to refresh', async () => {

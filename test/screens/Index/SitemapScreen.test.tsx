@@ -9,7 +9,7 @@ import {
   SITEMAP_URL,
   UNKNOWN_COUNTS,
 } from '../../support/testSitemaps';
-import { startIndexRuntime } from './indexRuntime';
+import { startIndexRuntime, storePausedCheck } from './indexRuntime';
 
 const path = SITEMAP_URL;
 
@@ -67,9 +67,9 @@ test('a reason opens its own pages', async () => {
 test('a check opens the paywall once the free inspections are spent', async () => {
   const { runtime, server } = await startIndexRuntime();
   const { openedRoutes } = await renderScreen(runtime, SitemapScreen, { path });
-  await pressButton('Check 10 of 148 remaining pages');
+  await pressButton('Check 10 of 148 pages');
 
-  await pressButton('Check 138 remaining pages');
+  await pressButton('Check 138 pages');
 
   expect(openedRoutes).toEqual([{ name: 'Paywall' }]);
   expect(server.getRequests('POST /sitemaps/check')).toHaveLength(1);
@@ -87,4 +87,45 @@ test('a page list continues at the server’s cursor', async () => {
 
   expect(await screen.findByText('/café')).toBeOnTheScreen();
   expect(screen.getByText('/50%')).toBeOnTheScreen();
+});
+
+test('a recount shows that it runs, and keeps the previous counts', async () => {
+  const { runtime, server } = await startIndexRuntime();
+  server.setHandler('POST /sitemaps/coverage', () =>
+    createCoverage({ status: 'pending' }),
+  );
+
+  await renderScreen(runtime, SitemapScreen, { path });
+
+  expect(await screen.findByLabelText('Counting again')).toBeVisible();
+  expect(screen.getByText('100+')).toBeVisible();
+});
+
+test('a child shows the check of its index instead of offering another', async () => {
+  const { runtime } = await startIndexRuntime();
+  storePausedCheck(runtime);
+
+  await renderScreen(runtime, SitemapScreen, {
+    path,
+    childPath: 'https://example.com/posts.xml',
+  });
+
+  expect(
+    await screen.findByText('Checked 60 of 148 in /sitemap.xml'),
+  ).toBeVisible();
+});
+
+test('a reason that has no pages left gives way to all unindexed pages', async () => {
+  const { runtime, server } = await startIndexRuntime();
+  server.setHandler('POST /sitemaps/pages', ({ body }) => ({
+    pages: body.coverageState ? [] : [{ url: 'https://example.com/old' }],
+  }));
+
+  await renderScreen(runtime, SitemapPagesScreen, {
+    path,
+    state: 'not_indexed',
+    coverageState: 'Soft 404',
+  });
+
+  expect(await screen.findByText('/old')).toBeOnTheScreen();
 });

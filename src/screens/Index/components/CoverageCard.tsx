@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { SectionCard } from '../../../components/SectionCard';
+import { useAppTheme } from '../../../hooks/useAppTheme';
 import { useDependencies } from '../../../hooks/useDependencies';
 import { useThemedStyles } from '../../../hooks/useThemedStyles';
 import type { SitemapRef } from '../../../services/pageCheck';
@@ -38,6 +39,7 @@ export function CoverageCard({
   onStatePress,
 }: CoverageCardProps): ReactElement {
   const styles = useThemedStyles(createStyles);
+  const { tones } = useAppTheme();
   const { locale } = useDependencies();
   const counts = getKnownCounts(coverage.data);
   const indexed =
@@ -52,13 +54,21 @@ export function CoverageCard({
     .join(' of ');
   return (
     <SectionCard style={styles.card}>
-      <View accessible style={styles.headline}>
-        <AppText size={indexed.value ? 'display' : 'title'} weight="bold">
-          {indexed.value ?? indexed.label}
-        </AppText>
-        <AppText size="label" color="secondary">
-          {caption}
-        </AppText>
+      <View style={styles.header}>
+        <View accessible style={styles.headline}>
+          <AppText size={indexed.value ? 'display' : 'title'} weight="bold">
+            {indexed.value ?? indexed.label}
+          </AppText>
+          <AppText size="label" color="secondary">
+            {caption}
+          </AppText>
+        </View>
+        {counts && isCounting(coverage) && (
+          <ActivityIndicator
+            aria-label="Counting again"
+            color={tones.accent.text}
+          />
+        )}
       </View>
       <CoverageBar
         counts={counts}

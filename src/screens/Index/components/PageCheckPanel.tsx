@@ -22,6 +22,7 @@ export function PageCheckPanel({
   const styles = useThemedStyles(createStyles);
   const {
     check,
+    otherFileName,
     statusText,
     offer,
     isOnline,
@@ -33,6 +34,7 @@ export function PageCheckPanel({
     return (
       <PageCheckProgress
         check={check}
+        fileName={otherFileName}
         statusText={statusText}
         onResume={startCheck}
         onStop={stopCheck}

@@ -9,20 +9,22 @@ import { useAppTheme } from '../../../hooks/useAppTheme';
 import { useDependencies } from '../../../hooks/useDependencies';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useThemedStyles } from '../../../hooks/useThemedStyles';
-import { formatInteger } from '../../../services/metricFormat';
 import type { PageCheck } from '../../../services/pageCheck';
 import { describeActionFailure } from '../services/actionFailures';
+import { describeCheckProgress } from '../services/checkProgress';
 import { createStyles } from '../styles/PageCheckProgress.styles';
 
 interface PageCheckProgressProps {
   check: PageCheck;
+  fileName: string | undefined;
   statusText: string;
   onResume: () => void;
   onStop: () => void;
 }
 
 export function PageCheckProgress({
-  check: { checkedCount, remainingCount, pause },
+  check,
+  fileName,
   statusText,
   onResume,
   onStop,
@@ -31,6 +33,7 @@ export function PageCheckProgress({
   const { tones } = useAppTheme();
   const { locale } = useDependencies();
   const isOnline = useIsOnline();
+  const { checkedCount, remainingCount, pause } = check;
   const recoveryAction = useRecoveryAction({
     failure: pause?.failure,
     refresh: async () => onResume(),
@@ -46,10 +49,8 @@ export function PageCheckProgress({
         )}
         <View accessible aria-live="polite" style={styles.texts}>
           <AppText size="label" weight="semibold">
-            {`Checked ${formatInteger(checkedCount, locale)} of ${formatInteger(
-              totalCount,
-              locale,
-            )}`}
+            {describeCheckProgress(check, locale)}
+            {fileName !== undefined && ` in ${fileName}`}
           </AppText>
           <AppText size="caption" color="secondary">
             {statusText}

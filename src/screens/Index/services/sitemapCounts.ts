@@ -113,30 +113,21 @@ export function explainCounts(
     'Counts pages that appeared in search in the last 28 days or passed an inspection.',
   ];
   const unreadCount = children.filter(child => !child.countedAt).length;
+  const listedCount = urlCount + skippedCount;
   if (unreadCount > 0) {
+    const unread = formatCount(unreadCount, 'sitemap', locale);
+    sentences.push(`Leaves out ${unread} that couldn’t be read.`);
+  } else if (submittedCount && submittedCount !== listedCount) {
+    const listed = formatCount(listedCount, 'page', locale);
+    const submitted = formatInteger(submittedCount, locale);
     sentences.push(
-      `Leaves out ${formatCount(
-        unreadCount,
-        'sitemap',
-        locale,
-      )} that couldn’t be read.`,
-    );
-  } else if (submittedCount && submittedCount !== urlCount + skippedCount) {
-    sentences.push(
-      `The file now lists ${formatCount(
-        urlCount + skippedCount,
-        'page',
-        locale,
-      )}; Google last read ${formatInteger(submittedCount, locale)}.`,
+      `The file now lists ${listed}; Google last read ${submitted}.`,
     );
   }
   if (skippedCount > 0) {
+    const skipped = formatCount(skippedCount, 'page', locale);
     sentences.push(
-      `Leaves out ${formatCount(
-        skippedCount,
-        'page',
-        locale,
-      )} outside this property or with an invalid address.`,
+      `Leaves out ${skipped} outside this property or with an invalid address.`,
     );
   }
   return sentences.join(' ');

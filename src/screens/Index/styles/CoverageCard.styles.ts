@@ -4,7 +4,9 @@ import type { AppTheme } from '../../../theme';
 export const createStyles = ({ spacing }: AppTheme) =>
   StyleSheet.create({
     card: { gap: spacing.sm },
+    header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
     headline: {
+      flex: 1,
       flexDirection: 'row',
       flexWrap: 'wrap',
       alignItems: 'baseline',

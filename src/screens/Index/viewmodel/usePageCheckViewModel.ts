@@ -8,27 +8,31 @@ import {
   type PageCheck,
   type SitemapRef,
 } from '../../../services/pageCheck';
-import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+import { useAppDispatch } from '../../../store/hooks';
 import {
   pageCheckEnded,
   pageCheckStarted,
-  selectPageCheck,
 } from '../../../store/pageChecksSlice';
 import type { SitemapCoverage } from '../../../types';
 import { NEEDS_CONNECTION } from '../services/actionFailures';
 import {
+  type CheckOffer,
   describeCheckOffer,
   describeTimeLeft,
 } from '../services/checkProgress';
+import { formatUrlInProperty } from '../services/urlFormat';
 import { useInspectionAllowance } from './useInspections';
+import { usePageCheck } from './usePageCheck';
 
 interface PageCheckViewModel {
   /** The running or paused check. */
   check: PageCheck | undefined;
+  /** Set if `check` is that of another file of the index. */
+  otherFileName: string | undefined;
   /** The time left, or how a paused check resumes. */
   statusText: string;
   /** Undefined when no page needs a check. */
-  offer: { label: string; note?: string } | undefined;
+  offer: CheckOffer | undefined;
   isOnline: boolean;
   isLocked: boolean;
   startCheck: () => void;
@@ -45,12 +49,9 @@ export function usePageCheckViewModel(
   const isOnline = useIsOnline();
   const isPro = useIsPro();
   const allowance = useInspectionAllowance();
-  const stored = useAppSelector(state => selectPageCheck(state, sitemap));
-  // At the free limit the offer returns, and the stored check awaits a purchase.
-  const isShown =
-    stored?.sitemap.childPath === sitemap.childPath &&
-    stored?.pause?.failure.code !== 'free_limit_reached';
-  const check = isShown ? stored : undefined;
+  const check = usePageCheck(sitemap);
+  const checkedSitemap = check?.sitemap ?? sitemap;
+  const { siteUrl, path, childPath } = checkedSitemap;
   const remainingCount = check?.remainingCount ?? countPagesToCheck(coverage);
   const { label, note } = describeCheckOffer(coverage, allowance, locale);
 
@@ -70,8 +71,13 @@ export function usePageCheckViewModel(
   }
 
   function startCheck(): void {
-    const checkedCount = check?.checkedCount ?? 0;
-    dispatch(pageCheckStarted({ sitemap, checkedCount, remainingCount }));
+    dispatch(
+      pageCheckStarted({
+        sitemap: checkedSitemap,
+        checkedCount: check?.checkedCount ?? 0,
+        remainingCount,
+      }),
+    );
     if (allowance === 0) {
       navigation.navigate('Paywall');
     }
@@ -79,6 +85,10 @@ export function usePageCheckViewModel(
 
   return {
     check,
+    otherFileName:
+      childPath === sitemap.childPath
+        ? undefined
+        : formatUrlInProperty(childPath ?? path, siteUrl),
     statusText: getStatusText(),
     offer:
       remainingCount > 0

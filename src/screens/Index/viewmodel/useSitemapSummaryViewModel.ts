@@ -1,10 +1,12 @@
 import { useActivePropertyRef } from '../../../hooks/useActiveProperty';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useDependencies } from '../../../hooks/useDependencies';
+import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useTimeFormatter } from '../../../hooks/useTimeFormatter';
 import { describeFailure } from '../../../services/failure';
 import type { Tone } from '../../../theme';
 import type { Sitemap } from '../../../types';
+import { describeCheckProgress } from '../services/checkProgress';
 import { formatCount } from '../services/countFormat';
 import {
   type Figure,
@@ -19,6 +21,7 @@ import { describeSubmission, getSitemapBadge } from '../services/sitemapFacts';
 import { describeFailedCount } from '../services/sitemapFailures';
 import { formatUrlInProperty } from '../services/urlFormat';
 import { useCoverage } from './useCoverage';
+import { usePageCheck } from './usePageCheck';
 
 interface TonedText {
   label: string;
@@ -33,7 +36,7 @@ interface SitemapSummaryViewModel {
   isCounting: boolean;
   indexed: Figure;
   total: Figure | undefined;
-  /** Why a count is missing or old. */
+  /** Why a count is missing or old, or the progress of a check. */
   note: TonedText | undefined;
 }
 
@@ -42,13 +45,16 @@ export function useSitemapSummaryViewModel(
 ): SitemapSummaryViewModel {
   const property = useActivePropertyRef();
   const { locale } = useDependencies();
+  const isOnline = useIsOnline();
   const timeFormatter = useTimeFormatter();
   const submission = describeSubmission(
     sitemap,
     timeFormatter,
     useCurrentTime(),
   );
-  const resource = useCoverage({ ...property, path: sitemap.path });
+  const sitemapRef = { ...property, path: sitemap.path };
+  const check = usePageCheck(sitemapRef);
+  const resource = useCoverage(sitemapRef);
   const { data: coverage, failure } = resource;
   const counts = getKnownCounts(coverage);
   const childCount = coverage?.children.length ?? 0;
@@ -61,6 +67,13 @@ export function useSitemapSummaryViewModel(
     }
     if (counts === undefined && failure !== undefined) {
       return { label: describeFailure(failure), tone: 'warning' };
+    }
+    if (check !== undefined) {
+      const status = check.pause || !isOnline ? 'Paused' : 'Running';
+      return {
+        label: `${describeCheckProgress(check, locale)} · ${status}`,
+        tone: 'accent',
+      };
     }
     return sitemap.lastDownloaded === undefined
       ? { label: 'Google hasn’t read it yet', tone: 'neutral' }
