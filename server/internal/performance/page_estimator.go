@@ -1,6 +1,7 @@
 package performance
 
 import (
+	"crypto/sha256"
 	"fmt"
 	"slices"
 	"time"
@@ -65,6 +66,8 @@ func isUnboundedList(query domain.ReportQuery) bool {
 		(slices.Contains(query.Dimensions, domain.DimensionQuery) || slices.Contains(query.Dimensions, domain.DimensionPage))
 }
 
+// buildSizeKey returns a hash, because a size outlives the removal of its account.
 func buildSizeKey(query domain.ReportQuery) string {
-	return fmt.Sprintf("%q %q %q", query.SiteURL, query.SearchType, query.Dimensions)
+	hash := sha256.Sum256(fmt.Appendf(nil, "%q %q %q", query.SiteURL, query.SearchType, query.Dimensions))
+	return string(hash[:])
 }
