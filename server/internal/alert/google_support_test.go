@@ -1,18 +1,12 @@
 package alert_test
 
 import (
-	"crypto/rand"
-	"crypto/rsa"
-	"crypto/x509"
 	"encoding/json"
-	"encoding/pem"
 	"net/http"
 	"slices"
 	"strings"
 	"testing"
 	"time"
-
-	"github.com/stretchr/testify/require"
 
 	"rankline/server/internal/app"
 	"rankline/server/internal/app/apptest"
@@ -21,10 +15,7 @@ import (
 	"rankline/server/internal/google/googletest"
 )
 
-const (
-	serviceAccountEmail = "alerts@project.example"
-	serviceAccountToken = googletest.SecretMarker + "-service-account"
-)
+const serviceAccountToken = googletest.SecretMarker + "-service-account"
 
 var (
 	latestFinalDate = domain.DateOf(time.Now()).AddDays(-3)
@@ -77,19 +68,6 @@ func handleDefaultRoutes(google *googletest.Server) {
 func withServiceAccount(t *testing.T) apptest.Option {
 	t.Helper()
 	return func(settings *config.Config, _ *app.Dependencies) {
-		settings.ServiceAccountKey = createServiceAccountKey(t)
+		settings.ServiceAccountKey = googletest.CreateServiceAccountKey(t)
 	}
-}
-
-func createServiceAccountKey(t testing.TB) string {
-	t.Helper()
-	privateKey, err := rsa.GenerateKey(rand.Reader, 1024)
-	require.NoError(t, err)
-	keyJSON, err := json.Marshal(map[string]string{
-		"type":         "service_account",
-		"client_email": serviceAccountEmail,
-		"private_key":  string(pem.EncodeToMemory(&pem.Block{Type: "RSA PRIVATE KEY", Bytes: x509.MarshalPKCS1PrivateKey(privateKey)})),
-	})
-	require.NoError(t, err)
-	return string(keyJSON)
 }

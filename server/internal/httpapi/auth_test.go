@@ -25,9 +25,9 @@ var (
 	codeChallenge     = strings.Repeat("c", 43)
 )
 
-func startServerWithGrant(t *testing.T, scope string) *apptest.Server {
+func startServerWithGrant(t *testing.T, scope string, options ...apptest.Option) *apptest.Server {
 	t.Helper()
-	server := apptest.StartServer(t)
+	server := apptest.StartServer(t, options...)
 	const format = `{"access_token":%q,"refresh_token":%q,"id_token":%q,"scope":%q,"expires_in":3599}`
 	reply := fmt.Sprintf(format, googletest.GetAccessToken("ana"), googletest.SecretMarker+"-refresh", googletest.SignIDToken(t, "ana", nil), scope)
 	server.Google.Handle(googletest.TokenRoute, googletest.ReplyJSON(http.StatusOK, reply))

@@ -17,21 +17,19 @@ import (
 	"rankline/server/internal/google/googletest"
 )
 
-type contractRoute struct {
-	method, path string
-}
+var pathParameter = regexp.MustCompile(`\{\w+\}`)
 
-// listContractRoutes returns the operations whose security mentions scheme, or
-// all for "". It reads openapi.yaml independently of the code under test.
-func listContractRoutes(t *testing.T, scheme string) []contractRoute {
+// listContractRoutes returns the routes whose security mentions scheme, or all
+// for "", in the form "GET /speed/{id}". It reads openapi.yaml independently of
+// the code under test.
+func listContractRoutes(t *testing.T, scheme string) []string {
 	t.Helper()
 	var document struct {
 		Security any
 		Paths    map[string]map[string]any
 	}
 	require.NoError(t, yaml.Unmarshal(contract.OpenAPI, &document))
-	pathParameter := regexp.MustCompile(`\{\w+\}`)
-	var routes []contractRoute
+	var routes []string
 	for path, pathItem := range document.Paths {
 		for method, value := range pathItem {
 			operation, isOperation := value.(map[string]any)
@@ -40,7 +38,7 @@ func listContractRoutes(t *testing.T, scheme string) []contractRoute {
 				security = document.Security
 			}
 			if isOperation && strings.Contains(fmt.Sprint(security), scheme) {
-				routes = append(routes, contractRoute{strings.ToUpper(method), pathParameter.ReplaceAllString(path, "1")})
+				routes = append(routes, strings.ToUpper(method)+" "+path)
 			}
 		}
 	}
@@ -51,8 +49,24 @@ func listContractRoutes(t *testing.T, scheme string) []contractRoute {
 func assertRoutesRefuse(t *testing.T, client *apptest.Client, scheme string, expected domain.Code) {
 	t.Helper()
 	for _, route := range listContractRoutes(t, scheme) {
-		assert.Equal(t, expected, client.Send(route.method, route.path, nil).GetErrorCode(), route)
+		method, path, _ := strings.Cut(pathParameter.ReplaceAllString(route, "1"), " ")
+		assert.Equal(t, expected, client.Send(method, path, nil).GetErrorCode(), route)
 	}
+}
+
+// The tests below skip a route that overrides its security, so each override is listed here.
+func TestOnlyTheListedRoutesNeedNoAccount(t *testing.T) {
+	t.Parallel()
+	routesWithoutAccount := []string{
+		"GET /healthz",
+		"GET /auth/authorize", "GET /auth/callback", "POST /auth/exchange", "POST /auth/refresh", "POST /auth/revoke",
+		// The device secret authorizes these.
+		"DELETE /device/links/{accountId}", "GET /alerts/events", "POST /alerts/acknowledgements", "GET /live",
+		// A random value in the URL authorizes these.
+		"GET /alerts/unsubscribe", "POST /alerts/unsubscribe", "GET /reports/{id}", "GET /reports/{id}/report.png",
+	}
+
+	assert.ElementsMatch(t, listContractRoutes(t, ""), append(listContractRoutes(t, "accessToken"), routesWithoutAccount...))
 }
 
 func TestEveryAccountRouteRefusesAnotherAccountsID(t *testing.T) {

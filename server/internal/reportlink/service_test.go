@@ -22,7 +22,7 @@ func TestAnyReplicaServesTheImageWithoutCredentials(t *testing.T) {
 	response := openURL(server.StartReplica(), "/reports/"+link.ID+"/report.png")
 
 	assert.Equal(t, "image/png", response.Header.Get("Content-Type"))
-	assert.Equal(t, string(createUpload(t).Image), response.Body)
+	assert.Equal(t, string(apptest.CreateReportUpload(t).Image), response.Body)
 }
 
 func TestALinkLasts7Days(t *testing.T) {
@@ -44,9 +44,9 @@ func TestThePageAndTheImageForbidIndexing(t *testing.T) {
 func TestThePageShowsThePropertyNameAsText(t *testing.T) {
 	t.Parallel()
 	server := apptest.StartServer(t)
-	upload := createUpload(t)
+	upload := apptest.CreateReportUpload(t)
 	upload.PropertyName = "bücher.example/<b>"
-	link := apptest.DecodeBody[api.ReportLink](sendUpload(t, server.SignIn("ana", "phone"), upload))
+	link := apptest.DecodeBody[api.ReportLink](server.SignIn("ana", "phone").UploadReport(upload))
 
 	assert.Contains(t, openURL(server, link.URL).Body, "<title>bücher.example/&lt;b&gt; · Search report</title>")
 }

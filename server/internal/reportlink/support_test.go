@@ -1,10 +1,6 @@
 package reportlink_test
 
 import (
-	"bytes"
-	"image"
-	"image/png"
-	"mime/multipart"
 	"net/http"
 	"path/filepath"
 	"strings"
@@ -14,37 +10,11 @@ import (
 
 	"rankline/server/internal/app/apptest"
 	"rankline/server/internal/httpapi/api"
-	"rankline/server/internal/reportlink"
 )
-
-func createUpload(t *testing.T) reportlink.Upload {
-	t.Helper()
-	var file bytes.Buffer
-	require.NoError(t, png.Encode(&file, image.NewGray(image.Rect(0, 0, 2, 2))))
-	return reportlink.Upload{PropertyName: "example.com", PeriodLabel: "Jan 1 – Jan 7, 2027", Image: file.Bytes()}
-}
-
-func sendUpload(t *testing.T, client *apptest.Client, upload reportlink.Upload) apptest.Response {
-	t.Helper()
-	var body strings.Builder
-	form := multipart.NewWriter(&body)
-	require.NoError(t, form.WriteField("propertyName", upload.PropertyName))
-	require.NoError(t, form.WriteField("periodLabel", upload.PeriodLabel))
-	file, err := form.CreateFormFile("image", "report.png")
-	require.NoError(t, err)
-	_, err = file.Write(upload.Image)
-	require.NoError(t, err)
-	require.NoError(t, form.Close())
-
-	formClient := *client
-	formClient.Header = client.Header.Clone()
-	formClient.Header.Set("Content-Type", form.FormDataContentType())
-	return formClient.Send(http.MethodPost, "/report-links", body.String())
-}
 
 func createLink(t *testing.T, client *apptest.Client) api.ReportLink {
 	t.Helper()
-	return apptest.DecodeBody[api.ReportLink](sendUpload(t, client, createUpload(t)))
+	return apptest.DecodeBody[api.ReportLink](client.UploadReport(apptest.CreateReportUpload(t)))
 }
 
 func listLinkIDs(client *apptest.Client) []string {

@@ -17,10 +17,10 @@ func TestAnImageMustBeAPNGFile(t *testing.T) {
 	t.Parallel()
 	client := apptest.StartServer(t).SignIn("ana", "phone")
 	for _, content := range []string{"", "<svg/>", "\xff\xd8\xff\xe0 a JPEG file", "\x89PNG\r\n\x1a\n"} {
-		upload := createUpload(t)
+		upload := apptest.CreateReportUpload(t)
 		upload.Image = []byte(content)
 
-		assert.Equal(t, domain.CodeInvalidRequest, sendUpload(t, client, upload).GetErrorCode(), "%q", content)
+		assert.Equal(t, domain.CodeInvalidRequest, client.UploadReport(upload).GetErrorCode(), "%q", content)
 	}
 }
 
@@ -28,19 +28,19 @@ func TestAnImageMayHaveAtMost5MiB(t *testing.T) {
 	t.Parallel()
 	client := apptest.StartServer(t).SignIn("ana", "phone")
 	for byteCount, expected := range map[int]domain.Code{5_242_880: "", 5_242_881: domain.CodePayloadTooLarge, 5_310_000: domain.CodePayloadTooLarge} {
-		upload := createUpload(t)
+		upload := apptest.CreateReportUpload(t)
 		upload.Image = append(upload.Image, make([]byte, byteCount-len(upload.Image))...)
 
-		assert.Equal(t, expected, sendUpload(t, client, upload).GetErrorCode(), byteCount)
+		assert.Equal(t, expected, client.UploadReport(upload).GetErrorCode(), byteCount)
 	}
 }
 
 func TestAMissingFieldIsNamed(t *testing.T) {
 	t.Parallel()
-	upload := createUpload(t)
+	upload := apptest.CreateReportUpload(t)
 	upload.PeriodLabel = ""
 
-	response := sendUpload(t, apptest.StartServer(t).SignIn("ana", "phone"), upload)
+	response := apptest.StartServer(t).SignIn("ana", "phone").UploadReport(upload)
 
 	assert.Contains(t, response.Body, "periodLabel must have between 1 and 2048 bytes, got 0")
 }
@@ -62,7 +62,7 @@ func TestConcurrentUploadsStopAtTheQuota(t *testing.T) {
 	codes := make([]domain.Code, 4)
 	var uploads sync.WaitGroup
 	for index := range codes {
-		uploads.Go(func() { codes[index] = sendUpload(t, client, createUpload(t)).GetErrorCode() })
+		uploads.Go(func() { codes[index] = client.UploadReport(apptest.CreateReportUpload(t)).GetErrorCode() })
 	}
 	uploads.Wait()
 
@@ -76,7 +76,7 @@ func TestAFailedWriteLeavesNoLink(t *testing.T) {
 	require.NoError(t, os.RemoveAll(server.UploadDirectory))
 	require.NoError(t, os.WriteFile(server.UploadDirectory, nil, 0o600))
 
-	response := sendUpload(t, client, createUpload(t))
+	response := client.UploadReport(apptest.CreateReportUpload(t))
 
 	assert.Equal(t, domain.CodeInternal, response.GetErrorCode())
 	assert.Empty(t, listLinkIDs(client))
@@ -86,7 +86,7 @@ func TestARemovedAccountCannotUpload(t *testing.T) {
 	t.Parallel()
 	server := apptest.StartServer(t)
 
-	response := sendUpload(t, server.NewClient("ana", "phone"), createUpload(t))
+	response := server.NewClient("ana", "phone").UploadReport(apptest.CreateReportUpload(t))
 
 	assert.Equal(t, domain.CodeLinkRequired, response.GetErrorCode())
 	assert.Empty(t, listImageNames(t, server))

@@ -3,7 +3,6 @@ package apptest
 import (
 	"context"
 	"fmt"
-	"strings"
 	"time"
 
 	"github.com/stretchr/testify/assert"
@@ -33,11 +32,8 @@ func (s *Server) assertTablesHaveNoCredentials() {
 func (s *Server) assertRemovalLeavesNothing() {
 	err := postgres.NewLinkStore(s.Database).DeleteLinksUnseenSince(context.Background(), time.Now().Add(time.Hour))
 	require.NoError(s.t, err)
-	for table, rows := range postgrestest.DumpTables(s.t, s.Database) {
-		if strings.HasPrefix(table, "river_") || strings.HasPrefix(table, "goose_") {
-			assert.NotContains(s.t, fmt.Sprint(rows), userDataMarker, "table %s holds data of a removed account", table)
-		} else {
-			assert.Empty(s.t, rows, "table %s holds rows of a removed account", table)
-		}
+	for table, rows := range postgrestest.DumpOwnTables(s.t, s.Database) {
+		assert.Empty(s.t, rows, "table %s holds rows of a removed account", table)
 	}
+	assert.NotContains(s.t, fmt.Sprint(postgrestest.DumpTables(s.t, s.Database)), userDataMarker, "a job holds data of a removed account")
 }

@@ -47,7 +47,12 @@ type Option func(settings *config.Config, dependencies *app.Dependencies)
 // account leaves a row behind.
 func StartServer(t testing.TB, options ...Option) *Server {
 	t.Helper()
-	databaseURL := postgrestest.CreateDatabase(t)
+	return StartServerOnDatabase(t, postgrestest.CreateDatabase(t), options...)
+}
+
+// StartServerOnDatabase is StartServer for a database that the test has prepared.
+func StartServerOnDatabase(t testing.TB, databaseURL string, options ...Option) *Server {
+	t.Helper()
 	server := &Server{Google: googletest.StartServer(t), Database: postgrestest.OpenDatabase(t, databaseURL), t: t, databaseURL: databaseURL}
 	server.UploadDirectory = t.TempDir()
 	t.Cleanup(func() {

@@ -6,6 +6,7 @@ import (
 	"cmp"
 	"context"
 	"crypto/rand"
+	"maps"
 	"net/url"
 	"os"
 	"strings"
@@ -61,6 +62,17 @@ func DumpTables(t testing.TB, database *postgres.Database) map[string][]string {
 	for _, name := range queryStrings("SELECT tablename FROM pg_tables WHERE schemaname = 'public'") {
 		tables[name] = queryStrings("SELECT to_jsonb(entire_row)::text FROM " + name + " AS entire_row")
 	}
+	return tables
+}
+
+// DumpOwnTables is DumpTables without the tables of River and goose.
+func DumpOwnTables(t testing.TB, database *postgres.Database) map[string][]string {
+	t.Helper()
+	tables := DumpTables(t, database)
+	maps.DeleteFunc(tables, func(name string, _ []string) bool {
+		return strings.HasPrefix(name, "river_") || strings.HasPrefix(name, "goose_")
+	})
+	require.NotEmpty(t, tables)
 	return tables
 }
 
