@@ -127,6 +127,19 @@ module.exports = {
       files: ['*.styles.ts'],
       rules: { '@typescript-eslint/explicit-function-return-type': 'off' },
     },
+    {
+      files: ['e2e/**/*.spec.ts', 'e2e/**/*.screens.ts'],
+      rules: {
+        'no-restricted-imports': [
+          'error',
+          {
+            name: '@playwright/test',
+            importNames: ['default', 'test'],
+            message: 'Only the test of support/fixtures has the origin guard.',
+          },
+        ],
+      },
+    },
     { files: ['src/**', 'App.tsx', 'index.js'], rules: phoneRules },
     {
       files: ['src/**/*.styles.ts'],

@@ -52,18 +52,24 @@ async function checkNativeProjects(): Promise<string[]> {
       'android',
       'android/app',
       'ios',
-      ...libraryRoots.flatMap(root => [root, `${root}/android`]),
+      ...libraryRoots.flatMap(root => [root, `${root}/android`, `${root}/ios`]),
     ],
     BUILD_FILE,
   );
-  const libraryManifests = findFiles(
-    libraryRoots.map(root => `${root}/android/src/main`),
+  const mergedManifests = findFiles(
+    [
+      'android/app/src/release',
+      ...libraryRoots.flatMap(root => [
+        `${root}/android/src/main`,
+        `${root}/android/src/release`,
+      ]),
+    ],
     ANDROID_MANIFEST,
   );
   const permissions = [
     ...findUnlistedAndroidPermissions(
       readText('android/app/src/main/AndroidManifest.xml'),
-      libraryManifests.map(readText),
+      mergedManifests.map(readText),
     ),
     ...findUnlistedIosPermissions(readText('ios/Rankline/Info.plist')),
   ];

@@ -62,7 +62,7 @@ function getPermissionNames(tags: string[]): string[] {
 /** Merges the manifests as Gradle does: the app's can remove a library's permission. */
 export function findUnlistedAndroidPermissions(
   appManifest: string,
-  libraryManifests: string[],
+  mergedManifests: string[],
 ): string[] {
   const removedNames = getPermissionNames(
     findPermissionTags(appManifest).filter(tag =>
@@ -70,7 +70,7 @@ export function findUnlistedAndroidPermissions(
     ),
   );
   const requestedNames = getPermissionNames(
-    [appManifest, ...libraryManifests].flatMap(findPermissionTags),
+    [appManifest, ...mergedManifests].flatMap(findPermissionTags),
   ).filter(name => !removedNames.includes(name));
   return excludeAllowed(requestedNames, ALLOWED_PERMISSIONS);
 }
