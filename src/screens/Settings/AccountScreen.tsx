@@ -13,15 +13,26 @@ import { AccountRow } from './components/AccountRow';
 import { RemoveAccountDialog } from './components/RemoveAccountDialog';
 import { useAccountViewModel } from './viewmodel/useAccountViewModel';
 
-const ALLOWED_BADGE = <Badge tone="positive" label="Allowed" />;
-
 export function AccountScreen(): ReactElement | null {
   const { account, reconnect, isReconnecting, removal, revocationBlocker } =
     useAccountViewModel();
   const [isConfirming, setIsConfirming] = useState(false);
+
+  function cancelRemoval(): void {
+    // A revocation in flight cannot be stopped, and the removal follows it.
+    if (!removal.isPending) {
+      setIsConfirming(false);
+    }
+  }
+
   if (account === undefined) {
     return null;
   }
+  const grantedBadge = account.needsReconnect ? (
+    <Badge tone="warning" label="Expired" />
+  ) : (
+    <Badge tone="positive" label="Allowed" />
+  );
   return (
     <ScreenLayout header={<DetailHeader title="Account" />}>
       <SectionCard hasDividers>
@@ -39,7 +50,7 @@ export function AccountScreen(): ReactElement | null {
           icon="eye-outline"
           title="Read search data"
           subtitle="Reports, sitemaps and inspections"
-          trailing={ALLOWED_BADGE}
+          trailing={grantedBadge}
         />
         <ListRow
           icon="pencil-outline"
@@ -47,7 +58,7 @@ export function AccountScreen(): ReactElement | null {
           subtitle="To submit or delete one"
           trailing={
             hasWriteAccess(account.scopes) ? (
-              ALLOWED_BADGE
+              grantedBadge
             ) : (
               <Badge tone="neutral" label="Asks first" />
             )
@@ -80,7 +91,7 @@ export function AccountScreen(): ReactElement | null {
           email={account.email}
           removal={removal}
           revocationBlocker={revocationBlocker}
-          onCancel={() => setIsConfirming(false)}
+          onCancel={cancelRemoval}
         />
       )}
     </ScreenLayout>

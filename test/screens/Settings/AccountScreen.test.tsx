@@ -6,6 +6,7 @@ import {
   selectAccounts,
 } from '../../../src/store/accountsSlice';
 import { createErrorResponse } from '../../fakes/fakeServer';
+import { createDeferred } from '../../support/deferred';
 import { renderScreen } from '../../support/render';
 import { startSignedInRuntime } from '../../support/testRuntime';
 
@@ -93,6 +94,18 @@ it('keeps the account when revoking fails', async () => {
   await screen.findByText('Couldn’t revoke access');
 
   expect(getAccounts()).toHaveLength(1);
+});
+
+it('keeps the dialog open when Cancel is pressed during a revocation', async () => {
+  const { server } = await renderAccount();
+  const revocation = createDeferred();
+  server.setHandler(REVOKE, () => revocation.promise);
+  await removeAndRevoke();
+
+  await userEvent.press(screen.getByRole('button', { name: 'Cancel' }));
+
+  expect(screen.getByText('Remove this account?')).toBeOnTheScreen();
+  await act(async () => revocation.resolve(null));
 });
 
 it('cannot revoke access while offline', async () => {

@@ -7,6 +7,7 @@ import { usePropertyCountLabel } from '../viewmodel/usePropertyCountLabel';
 
 interface AccountRowProps {
   account: GoogleAccount;
+  /** Omitted on the account's own screen, which shows the whole address instead of a badge. */
   onPress?: () => void;
 }
 
@@ -18,9 +19,10 @@ export function AccountRow({
     <ListRow
       leading={<Avatar name={account.email} />}
       title={account.email}
-      titleLineCount={1}
+      titleLineCount={onPress ? 1 : 3}
       subtitle={usePropertyCountLabel(account.id)}
       trailing={
+        onPress &&
         account.needsReconnect && <Badge tone="warning" label="Reconnect" />
       }
       onPress={onPress}

@@ -29,7 +29,7 @@ export function RemoveAccountDialog({
       isVisible
       isDestructive
       title="Remove this account?"
-      message={`Rankline deletes the history, watchlist, alerts and inspections that it keeps for ${email}. Nothing changes in Search Console.`}
+      message={`Rankline deletes the history, watchlist, alerts and test results that it keeps for ${email}. This can’t be undone. Nothing changes in Search Console.`}
       confirmLabel="Remove"
       isLoading={removal.isPending}
       onConfirm={() => removal.run(revokesAccess)}
