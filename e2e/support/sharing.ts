@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import type { Base64File } from '../../src/platform/Sharing';
+import type { SharedFile } from '../../src/platform/Sharing';
 import type { AppDriver } from './AppDriver';
 import { pressButton } from './controls';
 
@@ -16,7 +16,7 @@ export async function receiveFile(app: AppDriver, page: Page) {
   const file = await app.evaluate(({ standIns }) =>
     standIns.sharing.files.at(-1),
   );
-  return Buffer.from((file as Base64File).base64, 'base64');
+  return Buffer.from((file as SharedFile).base64, 'base64');
 }
 
 /** Shares the open report as a link and returns its URL. */

@@ -28,6 +28,10 @@ export interface Notifications {
     fireTime: number,
   ): Promise<void>;
   cancelScheduledNotification(id: string): Promise<void>;
+  /** Removes the matching notifications that the system is showing. */
+  dismissNotifications(
+    isMatch: (notification: NotificationRef) => boolean,
+  ): Promise<void>;
   /** Reports presses in every app state, if it is called as the bundle loads. */
   onPress(handler: (notification: NotificationRef) => Promise<void>): void;
 }

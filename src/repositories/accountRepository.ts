@@ -15,13 +15,19 @@ import { removalCompleted } from '../store/pendingRemovalsSlice';
 import { isRecordOfAccount } from '../store/recordKeys';
 
 async function deleteLocalData(
-  { credentials, responseCache, userRecords }: ThunkContext,
+  { credentials, dependencies, responseCache, userRecords }: ThunkContext,
   accountId: string,
 ): Promise<void> {
   const recordKeys = await userRecords.listKeys();
   await Promise.all([
     credentials.removeTokens(accountId),
     responseCache.removeEntries(key => isKeyOfAccount(key, accountId)),
+    dependencies.sharing.deleteSharedFiles(),
+    // A summary has no property, and may name those of any account.
+    dependencies.notifications.dismissNotifications(
+      ({ property }) =>
+        property === undefined || property.accountId === accountId,
+    ),
     // These include unreadable records, which the store does not hold.
     ...recordKeys
       .filter(key => isRecordOfAccount(key, accountId))
@@ -81,6 +87,27 @@ export function removeAccount(accountId: string): AppThunk {
   };
 }
 
+export function retryPendingRemovals(): AppThunk {
+  return async (dispatch, getState) => {
+    await Promise.all(
+      getState().pendingRemovals.map(id => dispatch(removeAccount(id))),
+    );
+  };
+}
+
+/** Never rejects: the next opening tries again. */
+function renewDeviceLink(accountId: string): AppThunk {
+  return async (dispatch, getState, { apiClient }) => {
+    await apiClient
+      .send({ ...RENEW_LINK_REQUEST, accountId }, z.null())
+      .catch(() => undefined);
+    // A renewal that the server handles after a removal creates the link again.
+    if (!(accountId in getState().accounts)) {
+      await dispatch(removeAccount(accountId));
+    }
+  };
+}
+
 export function registerAccountEffects(startListening: StartListening): void {
   startListening({
     actionCreator: accountRemoved,
@@ -93,20 +120,14 @@ export function registerAccountEffects(startListening: StartListening): void {
 
   startListening({
     matcher: isAnyOf(appOpened, connectionRestored),
-    effect(_action, { dispatch, getState }) {
-      getState().pendingRemovals.forEach(accountId =>
-        dispatch(removeAccount(accountId)),
-      );
-    },
+    effect: (_action, { dispatch }) => dispatch(retryPendingRemovals()),
   });
 
   startListening({
     actionCreator: appOpened,
-    async effect(_action, { getState, extra: { apiClient } }) {
-      await Promise.allSettled(
-        selectAccounts(getState()).map(({ id }) =>
-          apiClient.send({ ...RENEW_LINK_REQUEST, accountId: id }, z.null()),
-        ),
+    effect(_action, { dispatch, getState }) {
+      selectAccounts(getState()).forEach(({ id }) =>
+        dispatch(renewDeviceLink(id)),
       );
     },
   });

@@ -1,4 +1,5 @@
 import type { AppThunk } from '../store/appStore';
+import { retryPendingRemovals } from './accountRepository';
 import { checkAllAlerts } from './alertRepository';
 import { archiveWatchHistories } from './watchArchiveRepository';
 import { refreshWidget } from './widgetRepository';
@@ -8,6 +9,7 @@ const BACKGROUND_STEPS: (() => AppThunk<Promise<unknown>>)[] = [
   checkAllAlerts,
   refreshWidget,
   archiveWatchHistories,
+  retryPendingRemovals,
 ];
 
 /** The work of the system's background task. Never rejects. */

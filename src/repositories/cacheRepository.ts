@@ -38,8 +38,10 @@ function readCacheSize(): AppThunk<Promise<number>> {
 }
 
 export function clearCache(): AppThunk {
-  return (_dispatch, _getState, { responseCache }) =>
-    responseCache.removeEntries(() => true);
+  return async (_dispatch, _getState, { dependencies, responseCache }) => {
+    await responseCache.removeEntries(() => true);
+    await dependencies.sharing.deleteSharedFiles();
+  };
 }
 
 export const { useGetCacheEntryQuery, useGetCacheSizeQuery } =

@@ -9,7 +9,7 @@ export interface FakeNotifications extends Notifications {
   permission: NotificationPermission;
   /** The user's answer to the system's prompt. */
   promptResult: NotificationPermission;
-  /** Every notification that was shown, oldest first. */
+  /** Every notification that was shown and not dismissed, oldest first. */
   shown: LocalNotification[];
   scheduled: Map<string, LocalNotification & { fireTime: number }>;
   hasOpenedSettings: boolean;
@@ -43,6 +43,9 @@ export function createFakeNotifications(): FakeNotifications {
     },
     async cancelScheduledNotification(id) {
       fake.scheduled.delete(id);
+    },
+    async dismissNotifications(isMatch) {
+      fake.shown = fake.shown.filter(notification => !isMatch(notification));
     },
     onPress(handler) {
       fake.pressNotification = handler;

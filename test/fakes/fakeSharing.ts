@@ -22,5 +22,8 @@ export function createFakeSharing(): FakeSharing {
     async shareMessage(message) {
       messages.push(message);
     },
+    async deleteSharedFiles() {
+      files.length = 0;
+    },
   };
 }

@@ -1,12 +1,15 @@
 import { waitFor } from '@testing-library/react-native';
 import { removeAccount } from '../../src/repositories/accountRepository';
+import { appOpened } from '../../src/store/deviceSlice';
 import { propertiesFetched } from '../../src/store/propertiesSlice';
 import { createDeferred } from '../support/deferred';
 import { sampleRepository } from '../support/sampleRepository';
+import { createFixtureDependencies } from '../support/storageFixture';
 import {
   addTestAccount,
   startRuntime,
   startSignedInRuntime,
+  TEST_PROPERTY,
   type TestRuntime,
   waitForStorage,
 } from '../support/testRuntime';
@@ -19,11 +22,11 @@ function fetchSample({ store }: TestRuntime, accountId: string, id = 'a') {
   );
 }
 
-async function findStoredRows(runtime: TestRuntime, accountId: string) {
+async function findStoredRows(runtime: TestRuntime, text: string) {
   await waitForStorage(runtime);
   const { secureStorage, userStorage, cacheStorage } = runtime.dependencies;
   return [...secureStorage.items, ...userStorage.items, ...cacheStorage.items]
-    .filter(row => row.join().includes(accountId))
+    .filter(row => row.join().includes(text))
     .map(([key]) => key);
 }
 
@@ -43,6 +46,42 @@ it('leaves nothing of a removed account in any storage', async () => {
   await runtime.runTask(removeAccount('account-1'));
 
   expect(await findStoredRows(runtime, 'account-1')).toEqual([]);
+});
+
+it.each(['account-1', 'example.com', 'winter hikes'])(
+  'leaves no "%s" on a phone that had data in every slice',
+  async text => {
+    const runtime = await startRuntime(createFixtureDependencies());
+    runtime.dependencies.server.setHandler(DELETE_LINK, () => null);
+
+    await runtime.runTask(removeAccount('account-1'));
+
+    expect(await findStoredRows(runtime, text)).toEqual([]);
+  },
+);
+
+it('dismisses the notifications that can name a removed account', async () => {
+  const { dependencies, runTask } = await startRuntimeWithCache();
+  const { notifications } = dependencies;
+  notifications.shown = [
+    { id: 'own', property: TEST_PROPERTY },
+    { id: 'summary' },
+    { id: 'other', property: { ...TEST_PROPERTY, accountId: 'account-2' } },
+  ].map(ref => ({ ...ref, title: 'Clicks fell', body: 'By 40%' }));
+
+  await runTask(removeAccount('account-1'));
+
+  expect(notifications.shown.map(({ id }) => id)).toEqual(['other']);
+});
+
+it('deletes the temporary copies of exported files', async () => {
+  const { dependencies, runTask } = await startRuntimeWithCache();
+  const { sharing } = dependencies;
+  await sharing.shareFile({ name: 'a.csv', mimeType: 'text/csv', base64: '' });
+
+  await runTask(removeAccount('account-1'));
+
+  expect(sharing.files).toEqual([]);
 });
 
 it('deletes the unreadable records of a removed account', async () => {
@@ -114,6 +153,36 @@ it('deletes the link of an account removed offline once the network returns', as
 
   await waitFor(() => expect(store.getState().pendingRemovals).toEqual([]));
   expect(dependencies.server.getRequests(DELETE_LINK)).not.toHaveLength(0);
+});
+
+it('retries a failed link deletion from the background task', async () => {
+  const { dependencies, runTask, store } = await startRuntimeWithCache();
+  dependencies.server.setHandler(DELETE_LINK, () => {
+    throw new Error('connection reset');
+  });
+  await runTask(removeAccount('account-1'));
+  dependencies.server.setHandler(DELETE_LINK, () => null);
+
+  await dependencies.backgroundTask.runHandler();
+
+  expect(dependencies.server.getRequests(DELETE_LINK)).toHaveLength(2);
+  expect(store.getState().pendingRemovals).toEqual([]);
+});
+
+it('deletes the link again after a renewal that was in flight', async () => {
+  const { dependencies, runTask, store } = await startRuntimeWithCache();
+  const { server } = dependencies;
+  const renewal = createDeferred();
+  server.setHandler('PUT /device/link', () => renewal.promise);
+  store.dispatch(appOpened());
+  await waitFor(() =>
+    expect(server.getRequests('PUT /device/link')).toHaveLength(1),
+  );
+
+  await runTask(removeAccount('account-1'));
+  renewal.resolve(null);
+
+  await waitFor(() => expect(server.getRequests(DELETE_LINK)).toHaveLength(2));
 });
 
 it('stores data again after the same account is added back', async () => {

@@ -124,6 +124,8 @@ export function createPreviewNotifications(): PreviewNotifications {
     scheduleNotification: async (notification, fireTime) =>
       replaceItem(scheduled, { ...notification, fireTime }),
     cancelScheduledNotification: async id => removeItem(scheduled, id),
+    dismissNotifications: async isMatch =>
+      shown.setValue(shown.getValue().filter(item => !isMatch(item))),
     onPress(handler) {
       const container = document.createElement('div');
       container.className = 'notifications';

@@ -7,13 +7,11 @@ import {
 import { showSheet } from './showSheet';
 
 function createFileUrl(file: SharedFile): string {
-  return 'uri' in file
-    ? file.uri
-    : URL.createObjectURL(
-        new Blob([Uint8Array.from(toUint8Array(file.base64))], {
-          type: file.mimeType,
-        }),
-      );
+  return URL.createObjectURL(
+    new Blob([Uint8Array.from(toUint8Array(file.base64))], {
+      type: file.mimeType,
+    }),
+  );
 }
 
 /** Records each item, and shows it in a sheet until the user closes that. */
@@ -24,7 +22,7 @@ export function createPreviewSharing(): FakeSharing {
     async shareFile(file) {
       await recorder.shareFile(file);
       const url = createFileUrl(file);
-      const name = 'name' in file ? file.name : 'file';
+      const { name } = file;
       await showSheet('Share', () => (
         <div className="shared-item">
           <a href={url} download={name}>

@@ -93,6 +93,15 @@ export const notifications: Notifications = {
     );
   },
   cancelScheduledNotification: id => notifyKit.cancelTriggerNotification(id),
+  async dismissNotifications(isMatch) {
+    const displayed = await notifyKit.getDisplayedNotifications();
+    await Promise.all(
+      displayed
+        .map(({ notification }) => decodeNotification(notification))
+        .filter(isMatch)
+        .map(({ id }) => notifyKit.cancelDisplayedNotification(id)),
+    );
+  },
   onPress(handler) {
     // A press that starts the app is both an event and the initial notification.
     const reportedIds = new Set<string | undefined>();

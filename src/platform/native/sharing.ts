@@ -1,22 +1,14 @@
-import Share, { type ShareOptions } from 'react-native-share';
-import type { SharedFile, Sharing } from '../Sharing';
-
-function getFileOptions(file: SharedFile): ShareOptions {
-  if ('uri' in file) {
-    return { url: file.uri };
-  }
-  // With `url` and `filename`, Android would append a second extension.
-  return {
-    urls: [`data:${file.mimeType};base64,${file.base64}`],
-    filenames: [file.name],
-  };
-}
+import Share from 'react-native-share';
+import type { Sharing } from '../Sharing';
+import NativeSharedFiles from './specs/NativeSharedFiles';
 
 export const sharing: Sharing = {
-  async shareFile(file) {
+  async shareFile({ name, mimeType, base64 }) {
     await Share.open({
-      ...getFileOptions(file),
-      type: file.mimeType,
+      // With `url` and `filename`, Android would append a second extension.
+      urls: [`data:${mimeType};base64,${base64}`],
+      filenames: [name],
+      type: mimeType,
       // On Android, the library's FileProvider omits the external cache.
       useInternalStorage: true,
       failOnCancel: false,
@@ -25,4 +17,5 @@ export const sharing: Sharing = {
   async shareMessage({ url, text }) {
     await Share.open({ url, message: text, failOnCancel: false });
   },
+  deleteSharedFiles: () => NativeSharedFiles.deleteFiles(),
 };

@@ -121,3 +121,18 @@ test('reports the press that started the app once', async () => {
 
   expect(handler).toHaveBeenCalledTimes(1);
 });
+
+test('dismisses only the displayed notifications that match', async () => {
+  notifyKit.getDisplayedNotifications.mockResolvedValue([
+    { notification: { id: 'drop-1', data: PROPERTY } },
+    { notification: { id: 'daily-1' } },
+  ]);
+
+  await notifications.dismissNotifications(
+    ({ property }) => property?.accountId === 'account-1',
+  );
+
+  expect(notifyKit.cancelDisplayedNotification.mock.calls).toEqual([
+    ['drop-1'],
+  ]);
+});

@@ -1,8 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { IndexScreen } from '../../../src/screens/Index/IndexScreen';
 import { SitemapPagesScreen } from '../../../src/screens/Index/SitemapPagesScreen';
-import type { Base64File, SharedFile } from '../../../src/platform/Sharing';
 import { pressButton, typeText } from '../../support/interactions';
+import type { SharedFile } from '../../../src/platform/Sharing';
 import { renderScreen } from '../../support/render';
 import {
   createCoverage,
@@ -15,7 +15,7 @@ import { startIndexRuntime } from './indexRuntime';
 async function exportRows({ files }: { files: SharedFile[] }) {
   await pressButton('Export as CSV');
   await waitFor(() => expect(files).toHaveLength(1));
-  const { base64 } = files[0] as Base64File;
+  const { base64 } = files[0];
   return Buffer.from(base64, 'base64').toString().split('\r\n').slice(1);
 }
 
