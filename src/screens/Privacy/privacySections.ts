@@ -14,17 +14,17 @@ export const PRIVACY_SECTIONS: PrivacySection[] = [
         icon: 'key-outline',
         title: 'Your Google sign-in',
         description:
-          'Kept in the phone’s keychain and never backed up. Our server uses it for one request at a time and doesn’t store it.',
+          'Locked in this phone’s keychain. Our server uses it for one request at a time and never stores it.',
       },
       {
         icon: 'chart-line',
-        title: 'History, watchlist and settings',
+        title: 'Your history and watchlist',
         description:
-          'Kept until you remove the account. Your phone’s own backup includes them.',
+          'Kept with your alerts and test results until you remove the account. Your phone’s own backup includes them, and your settings.',
       },
       {
         icon: 'cloud-off-outline',
-        title: 'Lists for reading offline',
+        title: 'Offline lists and copies of exports',
         description: 'Never backed up. Clear cache in Settings deletes them.',
       },
     ],
@@ -36,37 +36,54 @@ export const PRIVACY_SECTIONS: PrivacySection[] = [
         icon: 'link-variant',
         title: 'Which phones use your account',
         description:
-          'Google’s number for your account and a random code for this install. Nothing identifies your phone’s hardware.',
-      },
-      {
-        icon: 'timer-sand',
-        title: 'Your search reports',
-        description:
-          'Held in memory for 15 minutes so that lists sort quickly.',
+          'Google’s number for your account, a random code for this install and when it was last used. Nothing identifies your phone’s hardware.',
       },
       {
         icon: 'file-tree-outline',
-        title: 'Sitemap pages',
+        title: 'Sitemaps and inspections',
         description:
-          'Their addresses, and whether Google has indexed them, so that we can count them.',
+          'To count indexed pages, we download your sitemaps and keep their page addresses, which pages appear in search and what each inspection found.',
       },
       {
         icon: 'bell-outline',
         title: 'Alerts that you turn on',
         description:
-          'Your rules, watched queries, time zone and when Pro ends. Past alerts are kept for 90 days, your email address only while email alerts are on.',
+          'Your rules and their properties, watched queries, latest totals, time zone and when Pro ends. Past alerts are kept for 90 days.',
+      },
+      {
+        icon: 'email-outline',
+        title: 'Your email address',
+        description:
+          'Only while email alerts are on. Our mail provider delivers them.',
       },
       {
         icon: 'speedometer',
         title: 'Speed tests and report links',
         description:
-          'Kept for 7 days. Anyone with a report’s link can see it until you revoke it.',
+          'Kept for 7 days. Anyone with a report’s link can see it, unless you revoke it.',
       },
       {
         icon: 'delete-outline',
         title: 'Gone when you leave',
         description:
-          'All of this is deleted when you remove the account from your last phone, or after 90 days without Rankline.',
+          'All of this is deleted once you remove the account from every phone, or after 90 days without Rankline.',
+      },
+    ],
+  },
+  {
+    title: 'Passes through our server',
+    facts: [
+      {
+        icon: 'timer-sand',
+        title: 'Your search reports',
+        description:
+          'Held in memory for 15 minutes so that lists sort quickly, and their number of rows for 2 days.',
+      },
+      {
+        icon: 'account-check-outline',
+        title: 'Who is asking',
+        description:
+          'Your account’s email address stays in memory for up to an hour, your IP address for a few minutes. Our logs hold neither, nor your sites or queries.',
       },
     ],
   },
@@ -77,7 +94,13 @@ export const PRIVACY_SECTIONS: PrivacySection[] = [
         icon: 'eye-outline',
         title: 'Requests for your data',
         description:
-          'The property, dates and filters of each report. Access is read-only until you allow a sitemap change.',
+          'The property, dates, filters and watched queries of each report. Access is read-only until you allow a sitemap change.',
+      },
+      {
+        icon: 'cellphone-off',
+        title: 'Checks while your phone is off',
+        description:
+          'Only for a property where you add Rankline as a user in Search Console. You can remove it there at any time.',
       },
       {
         icon: 'web',
