@@ -17,6 +17,7 @@ import {
   createListPage,
   createListRow,
   getListRequests,
+  readExportedRows,
   startQueriesRuntime,
 } from './queriesRuntime';
 
@@ -52,6 +53,18 @@ describe('free tier', () => {
     await renderQueries({ isPro: false });
 
     expect(screen.queryByText('That’s your top 25')).toBeNull();
+  });
+
+  test('the export holds only the rows that are shown', async () => {
+    const { runtime } = await renderQueries({
+      isPro: false,
+      byQuery: ({ topRowCount }) =>
+        createListPage(topRowCount ? [TENTS] : [TENTS, STOVES]),
+    });
+
+    await pressButton('Export as CSV');
+
+    expect(readExportedRows(runtime)).toEqual(['tents,4,80,5,4.1']);
   });
 
   test('the star opens the paywall', async () => {

@@ -1,5 +1,4 @@
 import { screen } from '@testing-library/react-native';
-import { decode } from 'js-base64';
 import { BreakdownScreen } from '../../../src/screens/Queries/BreakdownScreen';
 import { DimensionDetailScreen } from '../../../src/screens/Queries/DimensionDetailScreen';
 import type { PerformanceRow } from '../../../src/types';
@@ -12,6 +11,7 @@ import {
   createListPage,
   createListRow,
   getListRequests,
+  readExportedRows,
   startQueriesRuntime,
 } from './queriesRuntime';
 
@@ -81,8 +81,7 @@ describe('breakdown', () => {
 
     await pressButton('Export as CSV');
 
-    const [file] = runtime.dependencies.sharing.files as { base64: string }[];
-    expect(decode(file!.base64)).toContain('Mobile,4,80,5,4.1');
+    expect(readExportedRows(runtime)).toEqual(['Mobile,4,80,5,4.1']);
     expect(getListRequests(runtime)).toHaveLength(1);
   });
 

@@ -4,6 +4,7 @@ import { refreshHistory } from '../../../src/repositories/historyRepository';
 import { DashboardScreen } from '../../../src/screens/Dashboard/DashboardScreen';
 import { DimensionDetailScreen } from '../../../src/screens/Queries/DimensionDetailScreen';
 import { QueriesScreen } from '../../../src/screens/Queries/QueriesScreen';
+import { ShareReportScreen } from '../../../src/screens/Sharing/ShareReportScreen';
 import { DEFAULT_PERIOD_CHOICE } from '../../../src/services/periodChoice';
 import { periodChosen } from '../../../src/store/reportOptionsSlice';
 import { pressButton } from '../../support/interactions';
@@ -90,6 +91,14 @@ test("the Dashboard's top queries name their earlier dates", async () => {
   expect(
     await screen.findByText('Top queries, Dec 10 – Jan 6'),
   ).toBeOnTheScreen();
+});
+
+test('a shared report leaves out the queries of earlier dates', async () => {
+  const runtime = await restartAfterPresetMoved(DashboardScreen);
+
+  await renderScreen(runtime, ShareReportScreen);
+
+  expect(await screen.findByText('Top queries are left out')).toBeOnTheScreen();
 });
 
 test("a detail's charts count only the days that they have", async () => {

@@ -1,3 +1,4 @@
+import { decode } from 'js-base64';
 import { entitlementChanged } from '../../../src/store/billingSlice';
 import type { ListRequest } from '../../../src/services/rowList';
 import type {
@@ -96,4 +97,10 @@ export function getListRequests(
     .getRequests(`POST ${path}`)
     .map(request => request.body)
     .filter(body => body.dimensions?.[0] !== 'date');
+}
+
+/** Returns the lines of the first shared file, without its headers. */
+export function readExportedRows({ dependencies }: TestRuntime) {
+  const [file] = dependencies.sharing.files as { base64: string }[];
+  return decode(file!.base64).split('\r\n').slice(1);
 }

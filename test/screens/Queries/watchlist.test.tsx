@@ -1,5 +1,4 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { decode } from 'js-base64';
 import { pinQueries } from '../../../src/repositories/watchlistRepository';
 import { QueriesScreen } from '../../../src/screens/Queries/QueriesScreen';
 import { DEFAULT_PERIOD_CHOICE } from '../../../src/services/periodChoice';
@@ -22,7 +21,11 @@ import {
   type TestRuntime,
   waitForStorage,
 } from '../../support/testRuntime';
-import { getListRequests, startQueriesRuntime } from './queriesRuntime';
+import {
+  getListRequests,
+  readExportedRows,
+  startQueriesRuntime,
+} from './queriesRuntime';
 
 const PATH = '/performance/query-histories';
 const REF = { ...TEST_PROPERTY, searchType: 'web' } as const;
@@ -171,12 +174,13 @@ describe('with a history that ends on Dec 20', () => {
   });
 
   test('after a failed update, the export names the days that it covers', async () => {
-    const { dependencies } = await renderFailedUpdate('last28Days');
+    const runtime = await renderFailedUpdate('last28Days');
 
     await pressButton('Export as CSV');
 
-    const [file] = dependencies.sharing.files as { base64: string }[];
-    expect(decode(file!.base64)).toMatch(/tents,110,.*,2026-12-10,2026-12-20$/);
+    expect(readExportedRows(runtime)).toEqual([
+      'tents,110,2200,5,5,,,,,2026-12-10,2026-12-20',
+    ]);
   });
 
   test('a later period has no figures, rather than no ranking', async () => {
