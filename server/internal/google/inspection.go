@@ -2,8 +2,11 @@ package google
 
 import (
 	"context"
+	"errors"
+	"net/http"
 	"strings"
 
+	"google.golang.org/api/googleapi"
 	"google.golang.org/api/searchconsole/v1"
 
 	"rankline/server/internal/domain"
@@ -25,11 +28,12 @@ var verdicts = map[string]sitemap.Verdict{
 func (c *Client) InspectURL(ctx context.Context, accessToken, siteURL, pageURL string) (sitemap.Inspection, error) {
 	request := &searchconsole.InspectUrlIndexRequest{SiteUrl: siteURL, InspectionUrl: pageURL, LanguageCode: inspectionLanguage}
 	reply, err := callAPI(ctx, accessToken, func(ctx context.Context) (*searchconsole.InspectUrlIndexResponse, error) {
-		return c.searchConsole.UrlInspection.Index.Inspect(request).Context(ctx).Do()
+		reply, err := c.searchConsole.UrlInspection.Index.Inspect(request).Context(ctx).Do()
+		if isPropertyQuotaError(err) {
+			return nil, domain.Errorf(domain.CodeInspectionLimitReached, "the inspection quota of siteUrl is used up")
+		}
+		return reply, err
 	})
-	if domain.CodeOf(err) == domain.CodeQuotaExceeded {
-		err = domain.Errorf(domain.CodeInspectionLimitReached, "the inspection quota of siteUrl is used up: %w", err)
-	}
 	if err != nil {
 		return sitemap.Inspection{}, err
 	}
@@ -51,6 +55,13 @@ func (c *Client) InspectURL(ctx context.Context, accessToken, siteURL, pageURL s
 		UserCanonical:    status.UserCanonical,
 		SearchConsoleURL: result.InspectionResultLink,
 	}, nil
+}
+
+// isPropertyQuotaError excludes the general per-minute limit, whose message
+// names a quota metric instead of the property.
+func isPropertyQuotaError(err error) bool {
+	apiError, ok := errors.AsType[*googleapi.Error](err)
+	return ok && apiError.Code == http.StatusTooManyRequests && !strings.Contains(apiError.Message, "quota metric")
 }
 
 func omitUnspecified(enumValue string) string {
