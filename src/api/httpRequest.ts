@@ -7,6 +7,8 @@ import { zErrorBody } from './generated/zod.gen';
 const DEFAULT_TIMEOUT_MS = 15_000;
 /** For requests that read all of Google's pages or inspect a batch. */
 export const LONG_TIMEOUT_MS = 60_000;
+/** The server times out this much earlier, so that its error names the cause. */
+const RESPONSE_MARGIN_MS = 2000;
 
 export interface HttpRequest {
   path: string;
@@ -76,7 +78,10 @@ export async function sendHttpRequest(
   const timer = setTimeout(() => controller.abort(), timeoutMs);
   try {
     const response = await fetch(apiBaseUrl + path + query, {
-      ...createFetchOptions(request, headers),
+      ...createFetchOptions(request, {
+        ...headers,
+        'X-Timeout-Ms': String(timeoutMs - RESPONSE_MARGIN_MS),
+      }),
       signal: controller.signal,
     });
     return readBody(response.status, await response.text());

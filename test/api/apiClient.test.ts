@@ -199,3 +199,12 @@ it('times out after 15 seconds', async () => {
 
   expect(await outcome).toBe('timeout');
 });
+
+it('asks the server to time out first', async () => {
+  const { runtime, server } = await startClient();
+
+  await requestProperties(runtime);
+
+  const [request] = server.getRequests('GET /properties');
+  expect(request?.headers.get('X-Timeout-Ms')).toBe('13000');
+});

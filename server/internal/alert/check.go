@@ -12,9 +12,9 @@ import (
 )
 
 const (
-	// checkTimeout leaves time to reply within the request's 15 s, and within
+	// checkTimeout leaves time to reply within the app's 13 s, and within
 	// the 30 s that iOS gives a background task.
-	checkTimeout     = 12 * time.Second
+	checkTimeout     = 10 * time.Second
 	checkConcurrency = 10
 )
 

@@ -4,7 +4,9 @@ import (
 	"context"
 	"fmt"
 	"net/http"
+	"strconv"
 	"strings"
+	"time"
 
 	"github.com/go-chi/chi/v5"
 	"github.com/go-chi/httprate"
@@ -42,7 +44,7 @@ func (g operationGuard) wrapHandler(next http.Handler) http.Handler {
 			return
 		}
 		if operation.Timeout > 0 {
-			ctx, cancel := context.WithTimeout(r.Context(), operation.Timeout)
+			ctx, cancel := context.WithTimeout(r.Context(), getTimeout(r, operation))
 			defer cancel()
 			r = r.WithContext(ctx)
 		}
@@ -55,6 +57,16 @@ func (g operationGuard) wrapHandler(next http.Handler) http.Handler {
 		}
 		handler.ServeHTTP(w, r)
 	})
+}
+
+// getTimeout lets X-Timeout-Ms shorten the operation's timeout, so that the
+// cause of a timeout reaches the client while it still waits.
+func getTimeout(r *http.Request, operation operationPolicy) time.Duration {
+	timeoutMs, err := strconv.ParseUint(r.Header.Get("X-Timeout-Ms"), 10, 32)
+	if err != nil {
+		return operation.Timeout
+	}
+	return min(operation.Timeout, time.Duration(timeoutMs)*time.Millisecond)
 }
 
 func (g operationGuard) requireAccount(next http.Handler) http.Handler {
