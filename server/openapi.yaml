@@ -7,7 +7,8 @@ info:
     `YYYY-MM-DD` string in Google's reporting time zone, America/Los_Angeles.
 
     An operation times out after 15 seconds and accepts a body of 1 MiB, unless
-    it sets `x-timeout-seconds` (0 for no timeout) or `x-max-body-bytes`.
+    it sets `x-timeout-seconds` (0 for no timeout) or `x-max-body-bytes`. The
+    request header `X-Timeout-Ms` can shorten the timeout.
 security:
   - accessToken: []
     accountId: []
@@ -16,7 +17,7 @@ paths:
   /healthz:
     get:
       operationId: getHealth
-      summary: Answers 200 once the migrations have run.
+      summary: Answers 200 once the server has started, also without PostgreSQL.
       security: []
       responses:
         '200':

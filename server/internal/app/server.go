@@ -10,9 +10,11 @@ import (
 	"net/http"
 	"time"
 
+	"github.com/cenkalti/backoff/v5"
 	"golang.org/x/sync/errgroup"
 
 	"rankline/server/internal/config"
+	"rankline/server/internal/domain"
 	"rankline/server/internal/jobs"
 	"rankline/server/internal/postgres"
 )
@@ -23,10 +25,11 @@ const (
 	transferTimeout = 90 * time.Second
 	idleTimeout     = 2 * time.Minute
 	drainTimeout    = 20 * time.Second
+	startRetryDelay = time.Second
 	maxHeaderBytes  = 32 << 10
 )
 
-// Server is a migrated and wired server that accepts no requests until Serve is called.
+// Server is a wired server that accepts no requests until Serve is called.
 type Server struct {
 	// Handler may be wrapped before Serve is called.
 	Handler http.Handler
@@ -38,10 +41,10 @@ type Server struct {
 	backgroundTasks []func(ctx context.Context) error
 }
 
-// NewServer connects to PostgreSQL, migrates it, wires the features and starts
-// the job workers.
+// NewServer wires the features and migrates the database. If PostgreSQL is
+// unreachable, Serve migrates it later, because reports work without it.
 func NewServer(ctx context.Context, settings config.Config, dependencies Dependencies) (*Server, error) {
-	database, err := postgres.Open(ctx, settings.DatabaseURL)
+	database, err := postgres.NewDatabase(ctx, settings.DatabaseURL)
 	if err != nil {
 		return nil, err
 	}
@@ -50,7 +53,7 @@ func NewServer(ctx context.Context, settings config.Config, dependencies Depende
 		database.Close()
 		return nil, err
 	}
-	if err := server.jobRunner.Start(ctx); err != nil {
+	if err := database.MigrateSchema(ctx); err != nil && domain.CodeOf(err) != domain.CodeDatabaseUnavailable {
 		database.Close()
 		return nil, err
 	}
@@ -72,6 +75,7 @@ func (s *Server) Serve(ctx context.Context, listener net.Listener) error {
 	}
 	taskContext, stopTasks := context.WithCancel(context.WithoutCancel(ctx))
 	group, ctx := errgroup.WithContext(ctx)
+	group.Go(func() error { return s.startJobs(taskContext) })
 	for _, runTask := range s.backgroundTasks {
 		group.Go(func() error { return runTask(taskContext) })
 	}
@@ -86,7 +90,30 @@ func (s *Server) Serve(ctx context.Context, listener net.Listener) error {
 	<-ctx.Done()
 	s.drainRequests(httpServer)
 	stopTasks()
-	return errors.Join(s.jobRunner.Stop(), group.Wait())
+	return errors.Join(group.Wait(), s.jobRunner.Stop())
+}
+
+// startJobs starts the job workers as soon as the database is migrated.
+func (s *Server) startJobs(ctx context.Context) error {
+	attemptStart := func() (struct{}, error) {
+		err := s.database.MigrateSchema(ctx)
+		if domain.CodeOf(err) == domain.CodeDatabaseUnavailable {
+			return struct{}{}, err
+		}
+		if err != nil {
+			return struct{}{}, backoff.Permanent(err)
+		}
+		return struct{}{}, s.jobRunner.Start(ctx)
+	}
+	_, err := backoff.Retry(ctx, attemptStart,
+		backoff.WithBackOff(backoff.NewConstantBackOff(startRetryDelay)),
+		backoff.WithMaxElapsedTime(0),
+		backoff.WithNotify(func(err error, _ time.Duration) { s.logger.Warn("waiting for PostgreSQL", "error", err) }),
+	)
+	if errors.Is(err, context.Canceled) {
+		return nil
+	}
+	return err
 }
 
 func (s *Server) drainRequests(httpServer *http.Server) {

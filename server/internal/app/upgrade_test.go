@@ -29,7 +29,7 @@ func startUpgradedServer(t *testing.T) (*apptest.Server, *apptest.Client) {
 	t.Helper()
 	databaseURL := postgrestest.CreateDatabase(t)
 	postgrestest.LoadFixtures(t, databaseURL, "testdata/database")
-	server := apptest.StartServerOnDatabase(t, databaseURL)
+	server := apptest.StartServerOnDatabase(t, postgrestest.OpenDatabase(t, databaseURL))
 	return server, server.NewClient("ana", "phone")
 }
 

@@ -7,11 +7,13 @@ import (
 	"context"
 	"fmt"
 	"strings"
+	"sync/atomic"
 	"time"
 
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgxpool"
 
+	"rankline/server/internal/domain"
 	"rankline/server/internal/postgres/sqlc"
 )
 
@@ -22,12 +24,14 @@ const (
 
 // Database is the connection pool that all stores share.
 type Database struct {
-	Pool    *pgxpool.Pool
-	queries *sqlc.Queries
+	Pool       *pgxpool.Pool
+	queries    *sqlc.Queries
+	isMigrated atomic.Bool
 }
 
-// Open connects to databaseURL and applies the pending migrations.
-func Open(ctx context.Context, databaseURL string) (*Database, error) {
+// NewDatabase makes no connection. Every query fails with
+// domain.CodeDatabaseUnavailable until MigrateSchema has succeeded.
+func NewDatabase(ctx context.Context, databaseURL string) (*Database, error) {
 	poolConfig, err := pgxpool.ParseConfig(databaseURL)
 	if err != nil {
 		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
@@ -36,15 +40,20 @@ func Open(ctx context.Context, databaseURL string) (*Database, error) {
 	if !strings.Contains(databaseURL, "pool_max_conns") {
 		poolConfig.MaxConns = defaultPoolSize
 	}
-	pool, err := pgxpool.NewWithConfig(ctx, poolConfig)
-	if err != nil {
+	database := &Database{}
+	poolConfig.BeforeConnect = database.requireMigration
+	if database.Pool, err = pgxpool.NewWithConfig(ctx, poolConfig); err != nil {
 		return nil, fmt.Errorf("create connection pool: %w", err)
 	}
-	if err := migrateSchema(ctx, pool); err != nil {
-		pool.Close()
-		return nil, fmt.Errorf("migrate database: %w", err)
+	database.queries = sqlc.New(database.Pool)
+	return database, nil
+}
+
+func (d *Database) requireMigration(context.Context, *pgx.ConnConfig) error {
+	if !d.isMigrated.Load() {
+		return domain.Errorf(domain.CodeDatabaseUnavailable, "the migrations have not run yet")
 	}
-	return &Database{Pool: pool, queries: sqlc.New(pool)}, nil
+	return nil
 }
 
 // Close waits for the connections in use, then closes the pool.

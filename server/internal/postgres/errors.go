@@ -4,6 +4,7 @@ import (
 	"errors"
 	"io"
 	"net"
+	"slices"
 	"strings"
 
 	"github.com/jackc/pgx/v5"
@@ -16,6 +17,9 @@ const (
 	foreignKeyViolation      = "23503"
 	characterNotInRepertoire = "22021"
 	untranslatableCharacter  = "22P05"
+	invalidAuthorization     = "28000"
+	invalidPassword          = "28P01"
+	invalidCatalogName       = "3D000"
 )
 
 // translateError gives a pgx error its domain code. It returns nil and errors
@@ -53,6 +57,12 @@ func isConnectionFailure(err error) bool {
 	_, isConnectError := errors.AsType[*pgconn.ConnectError](err)
 	_, isNetworkError := errors.AsType[net.Error](err)
 	return isConnectError || isNetworkError || errors.Is(err, io.ErrUnexpectedEOF) || errors.Is(err, pgconn.ErrConnClosed)
+}
+
+// isConfigurationError reports a wrong role, password or database name.
+func isConfigurationError(err error) bool {
+	serverError, ok := errors.AsType[*pgconn.PgError](err)
+	return ok && slices.Contains([]string{invalidAuthorization, invalidPassword, invalidCatalogName}, serverError.Code)
 }
 
 // isOwnerConstraint relies on PostgreSQL's default name, <table>_<column>_fkey.

@@ -16,7 +16,7 @@ import (
 // linkTwoDevices links the account "ana" to the devices "phone" and "tablet".
 func linkTwoDevices(t *testing.T) (*account.LinkService, *postgres.Database) {
 	t.Helper()
-	database := postgrestest.OpenDatabase(t, postgrestest.CreateDatabase(t))
+	database := postgrestest.AcquireDatabase(t)
 	links := account.NewLinkService(postgres.NewLinkStore(database))
 	require.NoError(t, links.RenewLink(t.Context(), "phone", "ana"))
 	require.NoError(t, links.RenewLink(t.Context(), "tablet", "ana"))

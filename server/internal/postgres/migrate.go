@@ -17,9 +17,35 @@ import (
 // migrationLockID is an arbitrary advisory lock key.
 const migrationLockID = 7_261_001
 
-// migrateSchema applies River's migrations and ours. Replicas that start
+// MigrateSchema applies the pending migrations. It fails with
+// domain.CodeDatabaseUnavailable if another attempt may succeed.
+func (d *Database) MigrateSchema(ctx context.Context) error {
+	if d.isMigrated.Load() {
+		return nil
+	}
+	// d.Pool refuses to connect until the migrations have run.
+	poolConfig := d.Pool.Config()
+	poolConfig.BeforeConnect = nil
+	pool, err := pgxpool.NewWithConfig(ctx, poolConfig)
+	if err != nil {
+		return fmt.Errorf("create migration pool: %w", err)
+	}
+	defer pool.Close()
+
+	err = applyMigrations(ctx, pool)
+	if isConfigurationError(err) {
+		return fmt.Errorf("PostgreSQL refused DATABASE_URL: %w", err)
+	}
+	if err != nil {
+		return fmt.Errorf("migrate database: %w", translateError(err))
+	}
+	d.isMigrated.Store(true)
+	return nil
+}
+
+// applyMigrations applies River's migrations and ours. Replicas that start
 // together take turns, through a lock that ends with its connection.
-func migrateSchema(ctx context.Context, pool *pgxpool.Pool) error {
+func applyMigrations(ctx context.Context, pool *pgxpool.Pool) error {
 	lockConnection, err := pgx.ConnectConfig(ctx, pool.Config().ConnConfig)
 	if err != nil {
 		return err

@@ -8,9 +8,18 @@ import (
 	"github.com/stretchr/testify/require"
 	"golang.org/x/sync/errgroup"
 
+	"rankline/server/internal/domain"
 	"rankline/server/internal/postgres"
 	"rankline/server/internal/postgres/postgrestest"
 )
+
+func newUnmigratedDatabase(t *testing.T, databaseURL string) *postgres.Database {
+	t.Helper()
+	database, err := postgres.NewDatabase(t.Context(), databaseURL)
+	require.NoError(t, err)
+	t.Cleanup(database.Close)
+	return database
+}
 
 func TestReplicasCanMigrateOneDatabaseConcurrently(t *testing.T) {
 	t.Parallel()
@@ -18,23 +27,33 @@ func TestReplicasCanMigrateOneDatabaseConcurrently(t *testing.T) {
 
 	var replicas errgroup.Group
 	for range 3 {
-		replicas.Go(func() error {
-			database, err := postgres.Open(t.Context(), databaseURL)
-			if err != nil {
-				return err
-			}
-			database.Close()
-			return nil
-		})
+		database := newUnmigratedDatabase(t, databaseURL)
+		replicas.Go(func() error { return database.MigrateSchema(t.Context()) })
 	}
 
 	assert.NoError(t, replicas.Wait())
 }
 
+func TestQueriesAreUnavailableBeforeTheMigration(t *testing.T) {
+	t.Parallel()
+	database := newUnmigratedDatabase(t, postgrestest.BuildDatabaseURL("postgres"))
+
+	_, err := postgres.NewLinkStore(database).GetDeviceID(t.Context(), []byte("hash"))
+
+	assert.Equal(t, domain.CodeDatabaseUnavailable, domain.CodeOf(err))
+}
+
+func TestAMissingDatabaseIsNotAnOutage(t *testing.T) {
+	t.Parallel()
+	database := newUnmigratedDatabase(t, postgrestest.BuildDatabaseURL("rankline_test_missing"))
+
+	assert.Equal(t, domain.CodeInternal, domain.CodeOf(database.MigrateSchema(t.Context())))
+}
+
 // LinkStore deletes a device with its last link.
 func TestEveryTableButDevicesCascadesFromAccounts(t *testing.T) {
 	t.Parallel()
-	database := postgrestest.OpenDatabase(t, postgrestest.CreateDatabase(t))
+	database := postgrestest.AcquireDatabase(t)
 
 	rows, _ := database.Pool.Query(t.Context(), `
 		WITH RECURSIVE cascading (table_id) AS (

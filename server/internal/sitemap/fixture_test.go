@@ -45,7 +45,7 @@ type fixture struct {
 // newFixture lists target at Google, and serves pagePaths as its content.
 func newFixture(t testing.TB, pagePaths ...string) *fixture {
 	t.Helper()
-	f := &fixture{t: t, now: startTime, google: googletest.StartServer(t), database: postgrestest.OpenDatabase(t, postgrestest.CreateDatabase(t))}
+	f := &fixture{t: t, now: startTime, google: googletest.StartServer(t), database: postgrestest.AcquireDatabase(t)}
 	getNow := func() time.Time { return f.now }
 	store := postgres.NewSitemapStore(f.database, f)
 	client := f.google.NewClient(t)

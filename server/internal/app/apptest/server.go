@@ -7,6 +7,7 @@ import (
 	"log/slog"
 	"net"
 	"net/http"
+	"net/url"
 	"os"
 	"path/filepath"
 	"sync"
@@ -33,10 +34,9 @@ type Server struct {
 	// Stop shuts the server down before the test ends.
 	Stop func()
 
-	t           testing.TB
-	databaseURL string
-	logPath     string
-	transport   *http.Transport
+	t         testing.TB
+	logPath   string
+	transport *http.Transport
 }
 
 // Option changes the settings or dependencies before the server starts.
@@ -47,13 +47,13 @@ type Option func(settings *config.Config, dependencies *app.Dependencies)
 // account leaves a row behind.
 func StartServer(t testing.TB, options ...Option) *Server {
 	t.Helper()
-	return StartServerOnDatabase(t, postgrestest.CreateDatabase(t), options...)
+	return StartServerOnDatabase(t, postgrestest.AcquireDatabase(t), options...)
 }
 
 // StartServerOnDatabase is StartServer for a database that the test has prepared.
-func StartServerOnDatabase(t testing.TB, databaseURL string, options ...Option) *Server {
+func StartServerOnDatabase(t testing.TB, database *postgres.Database, options ...Option) *Server {
 	t.Helper()
-	server := &Server{Google: googletest.StartServer(t), Database: postgrestest.OpenDatabase(t, databaseURL), t: t, databaseURL: databaseURL}
+	server := &Server{Google: googletest.StartServer(t), Database: database, t: t}
 	server.UploadDirectory = t.TempDir()
 	t.Cleanup(func() {
 		server.assertTablesHaveNoCredentials()
@@ -116,7 +116,7 @@ func (s *Server) buildDefaults() (config.Config, app.Dependencies) {
 	s.t.Cleanup(func() { assert.NoError(s.t, logFile.Close()) })
 
 	settings := config.Config{
-		DatabaseURL:        s.databaseURL,
+		DatabaseURL:        s.buildDatabaseURL(),
 		PublicURL:          s.URL,
 		UploadDirectory:    s.UploadDirectory,
 		GoogleClientID:     googletest.ClientID,
@@ -128,4 +128,14 @@ func (s *Server) buildDefaults() (config.Config, app.Dependencies) {
 	dependencies.GoogleTransport = s.Google
 	dependencies.SiteTransport = s.Google
 	return settings, dependencies
+}
+
+// buildDatabaseURL asks for a small pool, because many servers run at once.
+func (s *Server) buildDatabaseURL() string {
+	databaseURL, err := url.Parse(s.Database.Pool.Config().ConnString())
+	require.NoError(s.t, err)
+	query := databaseURL.Query()
+	query.Set("pool_max_conns", "4")
+	databaseURL.RawQuery = query.Encode()
+	return databaseURL.String()
 }

@@ -1,4 +1,4 @@
-// Package postgrestest gives each test its own PostgreSQL database, on the
+// Package postgrestest gives each test a PostgreSQL database to itself, on the
 // server that DATABASE_URL names.
 package postgrestest
 
@@ -18,21 +18,24 @@ import (
 	"rankline/server/internal/postgres"
 )
 
-// CreateDatabase returns the URL of an empty database that ends with the test.
+const maintenanceDatabase = "postgres"
+
+// CreateDatabase returns the URL of a database without a schema, which ends with
+// the test. Tests that need no migration of their own use AcquireDatabase.
 func CreateDatabase(t testing.TB) string {
 	t.Helper()
-	name := "rankline_test_" + strings.ToLower(rand.Text())
-	executeOnServer(t, "CREATE DATABASE "+name)
-	t.Cleanup(func() { executeOnServer(t, "DROP DATABASE "+name+" WITH (FORCE)") })
-	return buildDatabaseURL(t, name)
+	name := createRandomDatabase(t)
+	t.Cleanup(func() { require.NoError(t, dropDatabase(name)) })
+	return BuildDatabaseURL(name)
 }
 
 // OpenDatabase migrates and opens databaseURL until the test ends.
 func OpenDatabase(t testing.TB, databaseURL string) *postgres.Database {
 	t.Helper()
-	database, err := postgres.Open(t.Context(), databaseURL)
+	database, err := postgres.NewDatabase(t.Context(), databaseURL)
 	require.NoError(t, err)
 	t.Cleanup(database.Close)
+	require.NoError(t, database.MigrateSchema(t.Context()))
 	return database
 }
 
@@ -76,21 +79,41 @@ func DumpOwnTables(t testing.TB, database *postgres.Database) map[string][]strin
 	return tables
 }
 
-func executeOnServer(t testing.TB, statement string, arguments ...any) {
-	t.Helper()
-	// t.Context is already cancelled when cleanup functions run.
-	ctx := context.Background()
-	connection, err := pgx.Connect(ctx, buildDatabaseURL(t, "postgres"))
-	require.NoError(t, err, "start PostgreSQL, or set DATABASE_URL to a server where the role may create databases")
-	defer connection.Close(ctx)
-	_, err = connection.Exec(ctx, statement, arguments...)
-	require.NoError(t, err)
-}
-
-func buildDatabaseURL(t testing.TB, name string) string {
-	t.Helper()
+// BuildDatabaseURL returns the URL of the database called name.
+func BuildDatabaseURL(name string) string {
 	databaseURL, err := url.Parse(cmp.Or(os.Getenv("DATABASE_URL"), "postgres:///postgres"))
-	require.NoError(t, err)
+	if err != nil {
+		panic("DATABASE_URL must have the form postgres://USER:PASSWORD@HOST:PORT/NAME")
+	}
 	databaseURL.Path = "/" + name
 	return databaseURL.String()
+}
+
+func createRandomDatabase(t testing.TB) (name string) {
+	t.Helper()
+	name = "rankline_test_" + strings.ToLower(rand.Text())
+	executeOnServer(t, "CREATE DATABASE "+name)
+	return name
+}
+
+func dropDatabase(name string) error {
+	return executeStatement(maintenanceDatabase, "DROP DATABASE "+name+" WITH (FORCE)")
+}
+
+func executeOnServer(t testing.TB, statement string, arguments ...any) {
+	t.Helper()
+	err := executeStatement(maintenanceDatabase, statement, arguments...)
+	require.NoError(t, err, "start PostgreSQL, or set DATABASE_URL to a server where the role may create databases")
+}
+
+func executeStatement(databaseName, statement string, arguments ...any) error {
+	// t.Context is already cancelled when cleanup functions run.
+	ctx := context.Background()
+	connection, err := pgx.Connect(ctx, BuildDatabaseURL(databaseName))
+	if err != nil {
+		return err
+	}
+	defer connection.Close(ctx)
+	_, err = connection.Exec(ctx, statement, arguments...)
+	return err
 }

@@ -1,0 +1,9 @@
+package reportlink_test
+
+import (
+	"testing"
+
+	"rankline/server/internal/postgres/postgrestest"
+)
+
+func TestMain(m *testing.M) { postgrestest.RunTests(m) }
