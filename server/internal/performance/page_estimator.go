@@ -36,11 +36,16 @@ func newPageEstimator() *pageEstimator {
 	})}
 }
 
-// estimatePageCount returns 1 for a list of unknown size, since most lists fit on
-// one page and an empty page also costs quota. The size of a property's query
-// list is usually known from the Dashboard's top queries.
+// estimatePageCount returns 1 for a property of unknown size, since most lists fit
+// on one page and an empty page also costs quota.
 func (e *pageEstimator) estimatePageCount(query domain.ReportQuery) int {
 	size, isKnown := e.sizes.GetIfPresent(buildSizeKey(query))
+	if !isKnown {
+		// The Dashboard has usually read the top queries, and many queries suggest many pages.
+		queryList := query
+		queryList.Dimensions = []domain.Dimension{domain.DimensionQuery}
+		size, isKnown = e.sizes.GetIfPresent(buildSizeKey(queryList))
+	}
 	if !isKnown || !isUnboundedList(query) {
 		return 1
 	}

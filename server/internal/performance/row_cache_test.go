@@ -39,6 +39,19 @@ func TestAComparisonOfAPropertyKnownToBeLargeTakesOneRoundTrip(t *testing.T) {
 	})
 }
 
+func TestThePagesOfAPropertyWithManyQueriesTakeOneRoundTrip(t *testing.T) {
+	runOnVirtualClock(t, &fakeSource{current: buildRows(60_000)}, func(t *testing.T, service *Service) {
+		getPage(t, service, buildRequest())
+		request := buildSortedRequest()
+		request.Query.Dimensions = []domain.Dimension{domain.DimensionPage}
+		startTime := time.Now()
+
+		getPage(t, service, request)
+
+		assert.Equal(t, roundTrip, time.Since(startTime))
+	})
+}
+
 func TestIdenticalConcurrentReadsShareOneCall(t *testing.T) {
 	source := &fakeSource{current: buildRows(300)}
 	runOnVirtualClock(t, source, func(t *testing.T, service *Service) {
