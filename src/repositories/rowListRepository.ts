@@ -65,7 +65,7 @@ function createApiRequest(request: ListRequest, page: PageOptions): ApiRequest {
   };
 }
 
-const rowListRepository = baseApi.injectEndpoints({
+export const rowListRepository = baseApi.injectEndpoints({
   endpoints: build => ({
     getRowList: build.infiniteQuery<ListPage, ListRequest, PageOptions>({
       infiniteQueryOptions: {
