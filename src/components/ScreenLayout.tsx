@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useDeferredValue } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBottomInset, useScrollProps } from '../hooks/useScrollProps';
@@ -33,6 +33,8 @@ export function ScreenLayout({
   const topInset = useSafeAreaInsets().top;
   const bottomInset = useBottomInset();
   const { contentContainerStyle, ...scrollProps } = useScrollProps(onRefresh);
+  // The header paints and the transition starts before the content mounts.
+  const content = useDeferredValue(true, false) && children;
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       {header ?? <View style={{ height: topInset }} />}
@@ -46,10 +48,10 @@ export function ScreenLayout({
             Boolean(footer) && styles.contentAboveFooter,
           ]}
         >
-          {children}
+          {content}
         </ScrollView>
       ) : (
-        <View style={styles.fixedContent}>{children}</View>
+        <View style={styles.fixedContent}>{content}</View>
       )}
       {footer && (
         <View style={[styles.footer, { marginBottom: bottomInset }]}>

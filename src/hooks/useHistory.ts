@@ -16,9 +16,17 @@ export function useHistory(
 ): Resource<DailyHistory> {
   const dispatch = useAppDispatch();
   const ref = { accountId, siteUrl, searchType };
-  // The endpoint itself decides whether a request is due.
-  const query = useUpdateHistoryQuery(ref, { refetchOnMountOrArgChange: true });
   const stored = useAppSelector(state => selectStoredHistory(state, ref));
+  const query = useUpdateHistoryQuery(ref, {
+    // The endpoint itself decides whether a request is due.
+    refetchOnMountOrArgChange: true,
+    // Each screen that opens runs the query, which must not render the others.
+    selectFromResult: ({ error, isFetching, isUninitialized }) => ({
+      error,
+      isUninitialized,
+      isFetching: isFetching && stored === undefined,
+    }),
+  });
   const refetch = useCallback(
     () =>
       dispatch(
@@ -26,5 +34,9 @@ export function useHistory(
       ),
     [accountId, dispatch, searchType, siteUrl],
   );
-  return useResource({ ...query, refetch }, stored?.history, stored?.fetchedAt);
+  return useResource(
+    { ...query, originalArgs: ref, refetch },
+    stored?.history,
+    stored?.fetchedAt,
+  );
 }

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { DeferredContent } from '../../components/DeferredContent';
 import { FreshnessBanner } from '../../components/FreshnessBanner';
 import { PeriodPicker } from '../../components/PeriodPicker';
 import { PropertyHeader } from '../../components/PropertyHeader';
@@ -89,9 +90,11 @@ export function DashboardScreen(): ReactElement {
             onSegmentChange={viewModel.chooseSegment}
             stepper={stepper}
           />
-          <ResourceView resource={history} skeleton={<DashboardSkeleton />}>
-            {renderReport}
-          </ResourceView>
+          <DeferredContent>
+            <ResourceView resource={history} skeleton={<DashboardSkeleton />}>
+              {renderReport}
+            </ResourceView>
+          </DeferredContent>
         </>
       )}
       {viewModel.isPickerOpen && history.data && (

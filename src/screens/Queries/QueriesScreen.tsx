@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { CsvButton } from '../../components/CsvButton';
+import { DeferredContent } from '../../components/DeferredContent';
 import { IconButton } from '../../components/IconButton';
 import { PropertyHeader } from '../../components/PropertyHeader';
 import { ScreenLayout } from '../../components/ScreenLayout';
@@ -84,7 +85,7 @@ export function QueriesScreen(): ReactElement {
         }
         isScrollable={lockedSegment !== undefined}
       >
-        {renderContent()}
+        <DeferredContent>{renderContent()}</DeferredContent>
       </ScreenLayout>
       <KeywordSheet
         isVisible={isKeywordSheetVisible}

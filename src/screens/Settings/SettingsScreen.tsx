@@ -11,6 +11,7 @@ import { TabHeader } from '../../components/TabHeader';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { AccountRow } from './components/AccountRow';
 import { AppearanceRow } from './components/AppearanceRow';
+import { CacheRow } from './components/CacheRow';
 import { useAlertSummary } from './viewmodel/useAlertSummary';
 import { useSettingsViewModel } from './viewmodel/useSettingsViewModel';
 
@@ -18,7 +19,7 @@ export function SettingsScreen(): ReactElement {
   const viewModel = useSettingsViewModel();
   const alertSummary = useAlertSummary();
   const { navigate } = useAppNavigation();
-  const { proSummary, restore, cacheClearing } = viewModel;
+  const { proSummary, restore } = viewModel;
   return (
     <ScreenLayout header={<TabHeader title="Settings" />}>
       <SectionCard hasDividers tint="accent">
@@ -72,13 +73,7 @@ export function SettingsScreen(): ReactElement {
           appearance={viewModel.appearance}
           onChoose={viewModel.chooseAppearance}
         />
-        <ListRow
-          icon="delete-sweep-outline"
-          title="Clear cache"
-          value={viewModel.cacheSize}
-          isDisabled={cacheClearing.isPending}
-          onPress={cacheClearing.run}
-        />
+        <CacheRow />
         <ListRow
           icon="restore"
           title="Restore purchases"
