@@ -14,7 +14,7 @@ export const backgroundTask: BackgroundTask = {
       return handler().finally(() => finishTask(taskId));
     }
 
-    // Android starts this task while the app is closed.
+    // Android starts this task unless the app is visible. See MainActivity.onStop.
     BackgroundFetch.registerHeadlessTask(async ({ taskId, timeout }) =>
       timeout ? finishTask(taskId) : runTask(taskId),
     );
