@@ -1,3 +1,4 @@
+import { AppState, Platform } from 'react-native';
 import BackgroundFetch from 'react-native-background-fetch';
 import { backgroundTask } from '../../../src/platform/native/backgroundTask';
 import { createDeferred } from '../../support/deferred';
@@ -58,3 +59,27 @@ test.each([
     expect(BackgroundFetch.finish).toHaveBeenCalledWith('task-1');
   },
 );
+
+describe('when Android starts the process in the background', () => {
+  let platform;
+
+  beforeEach(() => {
+    platform = jest.replaceProperty(Platform, 'OS', 'android');
+    AppState.currentState = 'background';
+    backgroundTask.registerHandler(jest.fn());
+  });
+
+  afterEach(() => platform.restore());
+
+  test('the running job is not rescheduled', () => {
+    expect(BackgroundFetch.configure).not.toHaveBeenCalled();
+  });
+
+  test('opening the app schedules the task', () => {
+    const [, handleChange] = AppState.addEventListener.mock.lastCall;
+
+    handleChange('active');
+
+    expect(BackgroundFetch.configure).toHaveBeenCalledTimes(1);
+  });
+});
