@@ -596,6 +596,7 @@ paths:
       responses:
         '200': { $ref: '#/components/responses/HtmlPage' }
         '404': { $ref: '#/components/responses/HtmlPage' }
+        '503': { $ref: '#/components/responses/HtmlPage' }
         default: { $ref: '#/components/responses/Failure' }
 
   /reports/{id}/report.png:

@@ -1,7 +1,6 @@
 package httpapi
 
 import (
-	_ "embed"
 	"net/http"
 
 	"github.com/go-chi/chi/v5"
@@ -12,9 +11,6 @@ const AppRedirectPath = "/auth/app"
 
 // applicationID is the Android package name and the iOS bundle identifier.
 const applicationID = "app.rankline"
-
-//go:embed app_redirect.html
-var appRedirectPage []byte
 
 // AppLinks identifies the signed apps that may receive AppRedirectPath.
 type AppLinks struct {
@@ -28,7 +24,10 @@ func mountAppLinks(router chi.Router, links AppLinks) {
 	// A browser shows this page only if the system did not hand the link to the app.
 	router.Get(AppRedirectPath, func(w http.ResponseWriter, _ *http.Request) {
 		w.Header().Set("Content-Type", "text/html; charset=utf-8")
-		_, _ = w.Write(appRedirectPage)
+		_ = messageTemplate.Execute(w, messagePage{
+			Headline: "Sign-in didn’t reach the app",
+			Message:  "Return to Rankline and try again.",
+		})
 	})
 	if links.AppleTeamID != "" {
 		router.Get("/.well-known/apple-app-site-association", serveJSON(map[string]any{

@@ -11,6 +11,7 @@ import (
 	"rankline/server/internal/app/apptest"
 	"rankline/server/internal/httpapi/api"
 	"rankline/server/internal/postgres"
+	"rankline/server/internal/postgres/postgrestest"
 	"rankline/server/internal/reportlink"
 )
 
@@ -71,6 +72,25 @@ func TestAnExpiredLinkIsNotServed(t *testing.T) {
 
 	assert.Contains(t, openURL(server, link.URL).Body, "This report is no longer available")
 	assert.Equal(t, http.StatusNotFound, openURL(server, link.URL+"/report.png").Status)
+}
+
+func TestAMalformedLinkShowsTheNotFoundPage(t *testing.T) {
+	t.Parallel()
+	response := openURL(apptest.StartServer(t), "/reports/A%FF")
+
+	assert.Contains(t, response.Body, "This report is no longer available")
+}
+
+func TestThePageAsksToRetryDuringADatabaseOutage(t *testing.T) {
+	t.Parallel()
+	server := apptest.StartServer(t)
+	link := createLink(t, server.SignIn("ana", "phone"))
+	postgrestest.StartOutage(t, server.Database)
+
+	response := openURL(server, link.URL)
+
+	assert.Equal(t, http.StatusServiceUnavailable, response.Status)
+	assert.Contains(t, response.Body, "Try the same link again")
 }
 
 func TestRevokingDeletesOnlyThatLinkAndItsImage(t *testing.T) {
