@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { createContext, type ReactElement, useContext } from 'react';
 import { Text, type TextProps } from 'react-native';
 import { useThemedStyles } from '../hooks/useThemedStyles';
 import type { AppTheme, Tone } from '../theme';
@@ -6,6 +6,9 @@ import { createStyles } from './styles/AppText.styles';
 
 /** The `maxFontSizeMultiplier` of text in headers, tabs and segments. */
 export const COMPACT_FONT_SCALE_LIMIT = 1.3;
+
+/** False inside a view that is captured as an image for other readers. */
+export const FontScalingContext = createContext(true);
 
 export type TextColor =
   | Tone
@@ -31,8 +34,10 @@ export function AppText({
   ...textProps
 }: AppTextProps): ReactElement {
   const styles = useThemedStyles(createStyles);
+  const allowFontScaling = useContext(FontScalingContext);
   return (
     <Text
+      allowFontScaling={allowFontScaling}
       style={[
         styles[size],
         styles[weight],

@@ -54,6 +54,12 @@ test('the image is named after the property and the dates', async () => {
   ]);
 });
 
+test("the image's text ignores the phone's font scale", async () => {
+  await renderReport();
+
+  expect(screen.getByText('Impressions')).toHaveProp('allowFontScaling', false);
+});
+
 test('says that the image lacks the top queries when they fail to load', async () => {
   await renderReport({
     byQuery: () => createErrorResponse(429, 'quota_exceeded'),

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { AppText, COMPACT_FONT_SCALE_LIMIT } from '../../../components/AppText';
+import { AppText } from '../../../components/AppText';
 import { Skeleton } from '../../../components/Skeleton';
 import { useDependencies } from '../../../hooks/useDependencies';
 import { useThemedStyles } from '../../../hooks/useThemedStyles';
@@ -26,11 +26,6 @@ export function QueryTable({
   if (!isLoading && !data?.rows.length) {
     return null;
   }
-  const cellProps = {
-    size: 'caption',
-    maxFontSizeMultiplier: COMPACT_FONT_SCALE_LIMIT,
-    style: styles.numberCell,
-  } as const;
   return (
     <View style={styles.section}>
       <View style={[styles.tableRow, styles.tableHeader]}>
@@ -38,7 +33,12 @@ export function QueryTable({
           Top queries
         </AppText>
         {COLUMNS.map(({ label }) => (
-          <AppText key={label} {...cellProps} color="secondary">
+          <AppText
+            key={label}
+            size="caption"
+            style={styles.numberCell}
+            color="secondary"
+          >
             {label}
           </AppText>
         ))}
@@ -56,7 +56,8 @@ export function QueryTable({
           {COLUMNS.map(({ metric }) => (
             <AppText
               key={metric}
-              {...cellProps}
+              size="caption"
+              style={styles.numberCell}
               weight={metric === 'clicks' ? 'semibold' : 'regular'}
               isTabular
             >

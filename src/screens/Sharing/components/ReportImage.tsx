@@ -10,6 +10,7 @@ import { SEARCH_TYPE_LABELS } from '../../../services/searchTypes';
 import type { PerformanceReport, Resource } from '../../../types';
 import type { Report } from '../services/report';
 import { createStyles } from '../styles/ReportImage.styles';
+import { ComparisonLegend } from './ComparisonLegend';
 import { QueryTable } from './QueryTable';
 
 const CHART_HEIGHT = 132;
@@ -26,19 +27,14 @@ export function ReportImage({
   topQueries,
 }: ReportImageProps): ReactElement {
   const styles = useThemedStyles(createStyles);
-  const { width, fontScale } = useWindowDimensions();
-  const isChangeInline = width >= INLINE_CHANGE_MIN_WIDTH * fontScale;
+  const isChangeInline = useWindowDimensions().width >= INLINE_CHANGE_MIN_WIDTH;
   const { series, searchType } = report;
   const chartHeader = (
     <View style={styles.spreadRow}>
       <AppText size="label" weight="semibold">
         Clicks by {series.grouping}
       </AppText>
-      {series.comparison && (
-        <AppText aria-hidden size="caption" color="secondary">
-          - - - Comparison
-        </AppText>
-      )}
+      {series.comparison && <ComparisonLegend />}
     </View>
   );
   return (

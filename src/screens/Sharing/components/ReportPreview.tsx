@@ -1,5 +1,6 @@
 import type { ComponentProps, ReactElement, RefObject } from 'react';
 import { View } from 'react-native';
+import { FontScalingContext } from '../../../components/AppText';
 import { SectionCard } from '../../../components/SectionCard';
 import { ThemeContext } from '../../../hooks/useAppTheme';
 import { lightTheme } from '../../../theme';
@@ -9,7 +10,7 @@ interface ReportPreviewProps extends ComponentProps<typeof ReportImage> {
   imageRef: RefObject<View | null>;
 }
 
-/** Frames the view that is captured. That view is light in both themes. */
+/** Frames the view that is captured. That view ignores the theme and the font scale. */
 export function ReportPreview({
   imageRef,
   ...imageProps
@@ -18,7 +19,9 @@ export function ReportPreview({
     <SectionCard hasDividers>
       <View ref={imageRef} collapsable={false}>
         <ThemeContext value={lightTheme}>
-          <ReportImage {...imageProps} />
+          <FontScalingContext value={false}>
+            <ReportImage {...imageProps} />
+          </FontScalingContext>
         </ThemeContext>
       </View>
     </SectionCard>
