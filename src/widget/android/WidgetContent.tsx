@@ -67,7 +67,7 @@ export function NoPropertyContent({ styles }: StyleProps): ReactElement {
     <FlexWidget style={styles.centeredContent}>
       <SvgWidget svg={LOGO_SVG} style={styles.logo} />
       <WidgetText text="No property yet" style={styles.title} />
-      <WidgetText text="Open Rankline to choose one." style={styles.caption} maxLines={2} />
+      <WidgetText text={'Open Rankline\nto choose one.'} style={styles.caption} maxLines={2} />
     </FlexWidget>
   );
 }

@@ -125,7 +125,7 @@ export function WidgetPreview({
           <AppLogo size={styles.logo.width} />
           <FixedText style={styles.title}>No property yet</FixedText>
           <FixedText numberOfLines={2} style={styles.caption}>
-            Open Rankline to choose one.
+            {'Open Rankline\nto choose one.'}
           </FixedText>
         </View>
       )}

@@ -3,8 +3,8 @@ import type { AppTheme, Tone } from '../../../theme';
 import type { WidgetLayout } from '../widgetLayout';
 
 // headerHeight covers the medium layout's title and metrics, above the chart.
-const FULL_SIZES = { padding: 14, title: 14, caption: 12, value: 22, badge: 12, metricGap: 20, headerHeight: 78 };
-const COMPACT_SIZES = { padding: 10, title: 12, caption: 11, value: 16, badge: 10, metricGap: 10, headerHeight: 70 };
+const FULL_SIZES = { padding: 14, title: 14, caption: 12, value: 22, badge: 12, metricGap: 20, headerHeight: 88 };
+const COMPACT_SIZES = { padding: 10, title: 12, caption: 11, value: 16, badge: 10, metricGap: 10, headerHeight: 74 };
 
 /** Narrows a `#rrggbb` theme colour to the type that the library requires. */
 function toHexColor(color: string): HexColor {
