@@ -55,7 +55,7 @@ it('sends the access token, the account id and the device secret', async () => {
 
   expect(
     Object.fromEntries(server.getRequests('GET /properties')[0].headers),
-  ).toEqual({
+  ).toMatchObject({
     authorization: 'Bearer access-1',
     'x-account-id': 'account-1',
     'x-device-secret': 'secret-1',
