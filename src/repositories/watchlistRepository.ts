@@ -3,6 +3,7 @@ import pLimit from 'p-limit';
 import { baseApi } from '../api/baseApi';
 import { zQueryHistoryList } from '../api/generated/zod.gen';
 import { LONG_TIMEOUT_MS } from '../api/httpRequest';
+import { createPropertyKey } from '../services/account';
 import { getFetchRange, mergeHistory } from '../services/dailyHistory';
 import { type Day, getReportingDay } from '../services/days';
 import {
@@ -12,6 +13,7 @@ import {
 } from '../services/watchlist';
 import type { AppThunk } from '../store/appStore';
 import type { HistoryRef } from '../store/historySlice';
+import { createRecordKey } from '../store/recordKeys';
 import {
   selectWatchHistories,
   selectWatchHistory,
@@ -56,10 +58,15 @@ function storeHistories(
         getReportingDay(time),
       ),
     }));
+    // An unreadable watchlist may hold any of the queries.
+    const isWatchlistUnreadable = state.storage.unreadableKeys.includes(
+      createRecordKey('watchlist', createPropertyKey(args)),
+    );
     const retained = selectWatchHistories(state, args)
       .filter(({ query }) => !reports.some(report => report.query === query))
       .filter(
         ({ query, fetchedAt }) =>
+          isWatchlistUnreadable ||
           time - fetchedAt < UNPINNED_RETENTION_MS ||
           selectWatchItem(state, args, query) !== undefined,
       );
