@@ -98,6 +98,7 @@ export const ALLOWED_HOSTS: Allowlist = {
   'support.google.com': "Google's help, opened in the system browser.",
   'www.googleapis.com': 'The names of OAuth scopes. Never requested.',
   'example.com': 'An example address in text. Never requested.',
+  www: "The prefix of the user's own domain in a URL field. Never requested.",
   'clients3.google.com':
     "netinfo's default reachability URL. Our adapter turns that check off.",
   'json-schema.org': 'A schema identifier in zod. Never requested.',
