@@ -9,6 +9,7 @@ import (
 	"rankline/server/internal/config"
 	"rankline/server/internal/google"
 	"rankline/server/internal/httpapi"
+	"rankline/server/internal/jobs"
 	"rankline/server/internal/logging"
 	"rankline/server/internal/mail"
 	"rankline/server/internal/sitemap/sitemapfile"
@@ -25,6 +26,7 @@ type Dependencies struct {
 	ConsentURL        string
 	GetAppRedirectURL func(state string) string
 	RateLimits        httpapi.RateLimits
+	JobTiming         jobs.Timing
 	// MailSender defaults to the SMTP server of the settings, if there is one.
 	MailSender mail.Sender
 }
@@ -38,5 +40,6 @@ func NewDependencies(settings config.Config) Dependencies {
 		SiteTransport:     sitemapfile.NewPublicTransport(),
 		GetAppRedirectURL: func(string) string { return appRedirectURL },
 		RateLimits:        httpapi.DefaultRateLimits,
+		JobTiming:         jobs.DefaultTiming,
 	}
 }

@@ -30,7 +30,7 @@ func (s *Server) wireFeatures(ctx context.Context, settings config.Config, depen
 	if err != nil {
 		return err
 	}
-	jobRunner, err := jobs.NewRunner(s.database.Pool, s.logger)
+	jobRunner, err := jobs.NewRunner(s.database.Pool, s.logger, dependencies.JobTiming)
 	if err != nil {
 		return err
 	}

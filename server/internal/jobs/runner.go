@@ -20,14 +20,23 @@ import (
 
 const (
 	defaultWorkerCount = 10
-	// softStopTimeout is how long a shutdown waits before it cancels running
-	// jobs, which then run again.
-	softStopTimeout = 5 * time.Second
 	// rescueDelay is when the job of a crashed replica runs again, unless its
 	// worker has a longer timeout.
 	rescueDelay       = 2 * time.Minute
 	finishedRetention = 24 * time.Hour
 )
+
+// Timing holds the waits that tests shorten.
+type Timing struct {
+	// PollInterval is how often a queue looks for jobs that have become due.
+	PollInterval time.Duration
+	// SoftStopTimeout is how long a shutdown waits before it cancels running
+	// jobs, which then run again.
+	SoftStopTimeout time.Duration
+}
+
+// DefaultTiming is the timing of a release.
+var DefaultTiming = Timing{PollInterval: time.Second, SoftStopTimeout: 5 * time.Second}
 
 // Runner inserts and works jobs. Register every worker before calling Start.
 type Runner struct {
@@ -36,14 +45,15 @@ type Runner struct {
 }
 
 // NewRunner returns a runner that has River's default queue and no workers.
-func NewRunner(pool *pgxpool.Pool, logger *slog.Logger) (*Runner, error) {
+func NewRunner(pool *pgxpool.Pool, logger *slog.Logger, timing Timing) (*Runner, error) {
 	workers := river.NewWorkers()
 	client, err := river.NewClient(riverpgxv5.New(pool), &river.Config{
 		Logger:                      logger,
 		Workers:                     workers,
 		Queues:                      map[string]river.QueueConfig{river.QueueDefault: {MaxWorkers: defaultWorkerCount}},
 		Middleware:                  []rivertype.Middleware{river.WorkerMiddlewareFunc(redactJobError)},
-		SoftStopTimeout:             softStopTimeout,
+		SoftStopTimeout:             timing.SoftStopTimeout,
+		FetchPollInterval:           timing.PollInterval,
 		RescueStuckJobsAfter:        rescueDelay,
 		CancelledJobRetentionPeriod: finishedRetention,
 		CompletedJobRetentionPeriod: finishedRetention,

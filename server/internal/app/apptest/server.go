@@ -12,6 +12,7 @@ import (
 	"path/filepath"
 	"sync"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
@@ -19,6 +20,7 @@ import (
 	"rankline/server/internal/app"
 	"rankline/server/internal/config"
 	"rankline/server/internal/google/googletest"
+	"rankline/server/internal/jobs"
 	"rankline/server/internal/logging"
 	"rankline/server/internal/postgres"
 	"rankline/server/internal/postgres/postgrestest"
@@ -127,6 +129,7 @@ func (s *Server) buildDefaults() (config.Config, app.Dependencies) {
 	dependencies.Logger = logging.NewLogger(logFile, slog.LevelInfo)
 	dependencies.GoogleTransport = s.Google
 	dependencies.SiteTransport = s.Google
+	dependencies.JobTiming = jobs.Timing{PollInterval: 100 * time.Millisecond, SoftStopTimeout: 200 * time.Millisecond}
 	return settings, dependencies
 }
 

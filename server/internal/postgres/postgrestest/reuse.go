@@ -15,8 +15,9 @@ import (
 // 100 connections, however many cores the machine has.
 const parallelTestCount = "2"
 
-const truncateTablesStatement = `DO $$ BEGIN EXECUTE (
-	SELECT 'TRUNCATE ' || string_agg(quote_ident(tablename), ', ') || ' RESTART IDENTITY'
+// emptyTablesStatement avoids TRUNCATE, which is slower on small tables.
+const emptyTablesStatement = `DO $$ BEGIN EXECUTE (
+	SELECT string_agg(format('DELETE FROM %I', tablename), '; ')
 	FROM pg_tables
 	WHERE schemaname = 'public' AND tablename NOT IN ('goose_db_version', 'river_migration')
 ); END $$`
@@ -54,7 +55,7 @@ func AcquireDatabase(t testing.TB) *postgres.Database {
 	}
 	t.Cleanup(func() { releaseDatabase(name) })
 	database := OpenDatabase(t, BuildDatabaseURL(name))
-	_, err := database.Pool.Exec(t.Context(), truncateTablesStatement)
+	_, err := database.Pool.Exec(t.Context(), emptyTablesStatement)
 	require.NoError(t, err)
 	return database
 }
