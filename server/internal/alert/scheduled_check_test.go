@@ -140,25 +140,48 @@ func TestQuotaErrorPostponesAScheduledCheck(t *testing.T) {
 	waitForRow(t, server, "SELECT FROM river_job WHERE tags = '{test}' AND scheduled_at > now() + interval '14 minutes'")
 }
 
-func TestCheckOfAStoppedServerIsFinishedOnceByAnother(t *testing.T) {
-	t.Parallel()
-	mailServer := startSMTPServer(t)
-	options := []apptest.Option{mailServer.applySettings, withServiceAccount(t)}
-	first := startServer(t, options...)
+// startServerMidCheck returns a server whose scheduled check waits for Google.
+// Later reads report a drop.
+func startServerMidCheck(t *testing.T, options ...apptest.Option) *apptest.Server {
+	t.Helper()
+	server := startServer(t, options...)
 	startedReads := make(chan struct{}, 10)
-	first.Google.Handle(googletest.SearchAnalyticsRoute, func(_ http.ResponseWriter, r *http.Request) {
+	server.Google.Handle(googletest.SearchAnalyticsRoute, func(_ http.ResponseWriter, r *http.Request) {
 		_, _ = io.Copy(io.Discard, r.Body)
 		startedReads <- struct{}{}
 		<-r.Context().Done()
 	})
-	subscribeDevice(first, "ana", "phone", enableEmail(createDropSettings()))
-	setProofAge(t, first, time.Hour)
-	startScheduledChecks(t, first)
+	subscribeDevice(server, "ana", "phone", enableEmail(createDropSettings()))
+	setProofAge(t, server, time.Hour)
+	startScheduledChecks(t, server)
 	receiveValue(t, startedReads)
-	first.Google.Handle(googletest.SearchAnalyticsRoute, replyWithDrop)
+	server.Google.Handle(googletest.SearchAnalyticsRoute, replyWithDrop)
+	return server
+}
+
+func TestCheckOfAStoppedServerIsFinishedOnceByAnother(t *testing.T) {
+	t.Parallel()
+	mailServer := startSMTPServer(t)
+	options := []apptest.Option{mailServer.applySettings, withServiceAccount(t)}
+	first := startServerMidCheck(t, options...)
 	second := first.StartReplica(options...)
 
 	first.Stop()
+	waitForInsertedJobs(t, second)
+	waitForEmailJobs(t, second)
+
+	assert.Len(t, listEvents(second.NewClient("ana", "phone")), 1)
+	assert.Len(t, mailServer.messages, 1)
+}
+
+func TestCheckOfACrashedServerIsFinishedOnceByAnother(t *testing.T) {
+	t.Parallel()
+	mailServer := startSMTPServer(t)
+	options := []apptest.Option{mailServer.applySettings, withServiceAccount(t)}
+	first := startServerMidCheck(t, options...)
+
+	first.SimulateCrash()
+	second := first.StartReplica(options...)
 	waitForInsertedJobs(t, second)
 	waitForEmailJobs(t, second)
 

@@ -132,3 +132,16 @@ func TestASecondServerFinishesTheRunOfAStoppedOneExactlyOnce(t *testing.T) {
 	assert.Len(t, postgrestest.DumpTables(t, secondServer.Database)["speed_runs"], 1)
 	assert.Equal(t, 2, countGoogleCalls(secondServer))
 }
+
+func TestASecondServerFinishesTheRunOfACrashedOneExactlyOnce(t *testing.T) {
+	t.Parallel()
+	firstServer, client := startServer(t, delayReply(t.Context().Done()), replyScore)
+	runID := startRun(client)
+	waitUntil(t, func() bool { return countGoogleCalls(firstServer) == 1 })
+
+	firstServer.SimulateCrash()
+	secondServer := firstServer.StartReplica()
+
+	assert.Equal(t, new(84), waitForOutcome(t, secondServer.NewClient("ana", "phone"), runID).Score)
+	assert.Equal(t, 2, countGoogleCalls(secondServer))
+}
