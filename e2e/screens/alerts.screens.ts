@@ -1,5 +1,5 @@
 import { TEST_SITES } from '../../dev/testLogins';
-import type { Alert } from '../../src/types';
+import type { Alert, AlertCheckResult } from '../../src/types';
 import {
   emitAlert,
   enableFirstRule,
@@ -114,4 +114,31 @@ test('notices', async ({ app, createAccount, page, capture }) => {
   await runBackgroundTask(app);
   await app.setOffline(true);
   await capture('offline-lost-access');
+});
+
+test('owner and paused', async ({ app, account, page, capture }) => {
+  await app.signIn(account, { plan: 'yearly' });
+  await openAlertsScreen(page);
+  await enableFirstRule(page, 'Weekly digest');
+  await openServiceAccountSheet(page);
+  await capture('service-account-owner');
+
+  // A proof lapses only after 14 days of the server's clock.
+  await page.route('**/alerts/check', async route => {
+    const response = await route.fetch();
+    const json: AlertCheckResult = await response.json();
+    for (const property of json.status.properties) {
+      property.serviceAccountState = 'lapsed';
+    }
+    await route.fulfill({ response, json });
+  });
+  await runBackgroundTask(app);
+  await capture('service-account-paused');
+});
+
+test('unverified', async ({ app, createAccount, page, capture }) => {
+  const account = await createAccount('agency');
+  await app.signIn(account, { plan: 'yearly', siteUrl: TEST_SITES.unverified });
+  await openAlertsScreen(page);
+  await capture('unverified');
 });
