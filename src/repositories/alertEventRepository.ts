@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { zAlertEventList } from '../api/generated/zod.gen';
 import type { NotificationRef } from '../platform/Notifications';
+import { selectPropertyToOpen } from '../store/alertSelectors';
 import type { AppThunk } from '../store/appStore';
 import { propertyListRequested } from '../store/navigationSlice';
 import {
@@ -26,24 +27,39 @@ function acknowledgeEvents(events: AlertEvent[]): AppThunk {
   };
 }
 
+function addPastAlerts(events: AlertEvent[]): AppThunk<void> {
+  return (dispatch, getState) => {
+    const state = getState();
+    const listedIds = new Set(selectPastAlerts(state).map(({ id }) => id));
+    const newEvents = events.filter(({ id }) => !listedIds.has(id));
+    dispatch(alertEventsAdded(newEvents));
+
+    // A scheduled summary that opens the app is pressed before its event arrives.
+    const openedEvent = newEvents.find(
+      ({ alert }) =>
+        alert.notificationId === state.navigation.openedNotificationId,
+    );
+    if (openedEvent !== undefined) {
+      dispatch(alertOpened(openedEvent.alert.notificationId));
+    }
+  };
+}
+
 /**
  * Shows, lists and acknowledges the events of connected accounts. Never
  * rejects: the server repeats an event whose acknowledgement failed.
  */
 export function receiveAlertEvents(allEvents: AlertEvent[]): AppThunk {
   return async (dispatch, getState) => {
-    const state = getState();
-    const listedIds = new Set(selectPastAlerts(state).map(({ id }) => id));
-    const events = allEvents.filter(
-      ({ alert }) => alert.accountId in state.accounts,
-    );
+    const { accounts } = getState();
+    const events = allEvents.filter(({ alert }) => alert.accountId in accounts);
     const pendingEvents = events.filter(event => !event.isAcknowledged);
 
     // No await separates these, because a check and the WebSocket deliver the same event.
     const showing = dispatch(
       showAlerts(pendingEvents.map(({ alert }) => alert)),
     );
-    dispatch(alertEventsAdded(events.filter(({ id }) => !listedIds.has(id))));
+    dispatch(addPastAlerts(events));
 
     await Promise.allSettled([
       showing,
@@ -62,14 +78,16 @@ export function fetchAlertEvents(): AppThunk {
   };
 }
 
-/** Opens the alert's Dashboard, or the property list for a summary of several. */
-export function openAlert({ id, property }: NotificationRef): AppThunk {
+/**
+ * Opens the alert's Dashboard. A summary of several properties opens the
+ * property list, as does an alert whose property no account has any more.
+ */
+export function openAlert(notification: NotificationRef): AppThunk {
   return async (dispatch, getState) => {
-    if (property === undefined) {
-      dispatch(propertyListRequested());
-    } else if (property.accountId in getState().accounts) {
-      dispatch(propertyActivated(property));
-    }
-    dispatch(alertOpened(id));
+    const property =
+      notification.property &&
+      selectPropertyToOpen(getState(), notification.property);
+    dispatch(property ? propertyActivated(property) : propertyListRequested());
+    dispatch(alertOpened(notification.id));
   };
 }

@@ -8,7 +8,7 @@ import { alertPreferencesChanged } from '../store/alertPreferencesSlice';
 import { alertEmailsChosen, alertTypesChosen } from '../store/alertRulesSlice';
 import { selectAlertSettings } from '../store/alertSelectors';
 import { alertStatusReceived } from '../store/alertStatusSlice';
-import { alertSyncUpdated } from '../store/alertSyncSlice';
+import { type AlertSync, alertSyncUpdated } from '../store/alertSyncSlice';
 import type { AppThunk, StartListening, ThunkContext } from '../store/appStore';
 import { entitlementChanged } from '../store/billingSlice';
 import {
@@ -19,7 +19,7 @@ import {
 import { propertiesFetched } from '../store/propertiesSlice';
 import { queriesPinned, queryUnpinned } from '../store/watchlistSlice';
 import type { AlertSettings, AlertStatus, PropertyRef } from '../types';
-import { receiveAlertEvents } from './alertEventRepository';
+import { fetchAlertEvents, receiveAlertEvents } from './alertEventRepository';
 import { liveMessageReceived } from './liveRepository';
 import { updateScheduledSummaries } from './notificationRepository';
 
@@ -31,9 +31,12 @@ const getAccountQueue = weakMapMemoize(
   (_context: ThunkContext, _accountId: string) => pLimit(1),
 );
 
-interface SyncOptions {
-  /** Sends unchanged settings too, which a server that lost the link needs, and checks. */
-  isCheckDue?: boolean;
+/** When to check. A property that has never been checked is checked in any case. */
+type CheckCondition = 'always' | 'ifStale' | 'ifNew';
+
+function isLastCheckStale(sync: AlertSync, currentTime: number): boolean {
+  const checkAge = Math.abs(currentTime - (sync.checkedAt ?? 0));
+  return sync.failure !== undefined || checkAge >= MIN_CHECK_INTERVAL_MS;
 }
 
 function applyStatus(accountId: string, status: AlertStatus): AppThunk {
@@ -84,13 +87,17 @@ function checkProperties(accountId: string): AppThunk {
 
 function updateServer(
   accountId: string,
-  { isCheckDue }: SyncOptions,
+  checkCondition: CheckCondition,
 ): AppThunk {
   return async (dispatch, getState, { dependencies: { clock } }) => {
     const state = getState();
     const settings = selectAlertSettings(state, accountId, clock.getTimeZone());
-    const isSent =
-      JSON.stringify(settings) === state.alertSync[accountId]?.sentSettings;
+    const sync = state.alertSync[accountId] ?? {};
+    const isCheckDue =
+      checkCondition === 'always' ||
+      (checkCondition === 'ifStale' && isLastCheckStale(sync, clock.getTime()));
+    const isSent = JSON.stringify(settings) === sync.sentSettings;
+    // A check repeats unchanged settings, which a server that lost the link needs.
     if (settings === undefined || (isSent && !isCheckDue)) {
       return;
     }
@@ -105,17 +112,17 @@ function updateServer(
 }
 
 /**
- * Sends the account's changed settings, and checks if they add a property.
+ * Sends the account's changed settings, and checks if `checkCondition` is met.
  * Never rejects: a failure is in the alertSync slice.
  */
 export function syncAlerts(
   accountId: string,
-  options: SyncOptions = {},
+  checkCondition: CheckCondition = 'ifNew',
 ): AppThunk {
   return async (dispatch, getState, context) => {
     const runInOrder = getAccountQueue(context, accountId);
     try {
-      await runInOrder(() => dispatch(updateServer(accountId, options)));
+      await runInOrder(() => dispatch(updateServer(accountId, checkCondition)));
     } catch (error) {
       if (accountId in getState().accounts) {
         dispatch(alertSyncUpdated({ accountId, failure: toFailure(error) }));
@@ -124,13 +131,18 @@ export function syncAlerts(
   };
 }
 
+/** Delivers the alerts of an app that has no WebSocket. */
 export function checkAllAlerts(): AppThunk {
   return async (dispatch, getState) => {
     await Promise.all(
       Object.keys(getState().alertRules).map(accountId =>
-        dispatch(syncAlerts(accountId, { isCheckDue: true })),
+        dispatch(syncAlerts(accountId, 'always')),
       ),
     );
+    // A failed check returns no events, but the service account may have found some.
+    if (Object.values(getState().alertSync).some(sync => sync.failure)) {
+      await dispatch(fetchAlertEvents());
+    }
   };
 }
 
@@ -182,15 +194,10 @@ export function registerAlertEffects(startListening: StartListening): void {
 
   startListening({
     matcher: isAnyOf(appOpened, connectionRestored, accountConnected),
-    effect(_action, { dispatch, getState, extra: { dependencies } }) {
-      const { alertRules, alertSync } = getState();
-      for (const accountId of Object.keys(alertRules)) {
-        const { checkedAt = 0, failure } = alertSync[accountId] ?? {};
-        const checkAge = Math.abs(dependencies.clock.getTime() - checkedAt);
-        const isCheckDue =
-          failure !== undefined || checkAge >= MIN_CHECK_INTERVAL_MS;
-        dispatch(syncAlerts(accountId, { isCheckDue }));
-      }
+    effect(_action, { dispatch, getState }) {
+      Object.keys(getState().alertRules).forEach(id =>
+        dispatch(syncAlerts(id, 'ifStale')),
+      );
     },
   });
 
@@ -200,7 +207,7 @@ export function registerAlertEffects(startListening: StartListening): void {
       if (type === 'alert' && events !== undefined) {
         dispatch(receiveAlertEvents(events));
       } else if (type === 'checkRequested' && accountId !== undefined) {
-        dispatch(syncAlerts(accountId, { isCheckDue: true }));
+        dispatch(syncAlerts(accountId, 'ifStale'));
       }
     },
   });

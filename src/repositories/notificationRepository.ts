@@ -16,24 +16,21 @@ import type { AppThunk, StartListening, ThunkContext } from '../store/appStore';
 import { entitlementChanged } from '../store/billingSlice';
 import { alertEventsAdded } from '../store/pastAlertsSlice';
 import { selectAllProperties } from '../store/propertiesSlice';
-import {
-  summaryCancelled,
-  summaryScheduled,
-} from '../store/scheduledSummariesSlice';
+import { summaryScheduled } from '../store/scheduledSummariesSlice';
 import type { Alert } from '../types';
 import { runQueryThunk } from './queryThunk';
 
 /** Updates run in order, so a cancellation cannot precede the scheduling that it undoes. */
 const getScheduleQueue = weakMapMemoize((_context: ThunkContext) => pLimit(1));
 
-/** Shows those of `alerts` that are not muted, superseded or already shown. */
+/** Shows those of `alerts` that are not muted, superseded, cancelled or already shown. */
 export function showAlerts(alerts: Alert[]): AppThunk {
   return async (_dispatch, getState, { dependencies }) => {
     const { clock, locale, notifications } = dependencies;
     const state = getState();
     const receivedIds = selectReceivedNotificationIds(state);
 
-    function isShown({ notificationId }: Alert): boolean {
+    function isHandled({ notificationId }: Alert): boolean {
       const fireTime = state.scheduledSummaries[notificationId] ?? Infinity;
       return receivedIds.has(notificationId) || fireTime <= clock.getTime();
     }
@@ -41,7 +38,7 @@ export function showAlerts(alerts: Alert[]): AppThunk {
     const dueAlerts = alerts.filter(
       alert =>
         !alert.isMuted &&
-        !isShown(alert) &&
+        !isHandled(alert) &&
         !isSupersededSummary(alert, alerts),
     );
     await Promise.all(
@@ -70,10 +67,7 @@ function replaceScheduledSummaries(): AppThunk {
       .map(([id]) => id);
 
     await Promise.allSettled([
-      ...obsoleteIds.map(async id => {
-        await notifications.cancelScheduledNotification(id);
-        dispatch(summaryCancelled(id));
-      }),
+      ...obsoleteIds.map(id => notifications.cancelScheduledNotification(id)),
       ...upcoming.map(async ({ notification, fireTime }) => {
         await notifications.scheduleNotification(notification, fireTime);
         dispatch(summaryScheduled({ id: notification.id, fireTime }));

@@ -80,7 +80,7 @@ function describeSummary(
     detail: [
       formatSummaryMetric(summary, 'clicks', locale),
       formatSummaryMetric(summary, 'impressions', locale),
-    ].join(' · '),
+    ].join(', '),
   };
 }
 

@@ -1,14 +1,16 @@
 import { isProActive } from '../services/entitlement';
 import { findDashboardAlert, type PastAlert } from '../services/pastAlerts';
+import { isReportExpected } from '../services/property';
 import type {
   Alert,
   AlertSettings,
+  Property,
   PropertyAlertRules,
   PropertyRef,
 } from '../types';
 import { selectAlertTypes } from './alertRulesSlice';
 import { selectPastAlerts } from './pastAlertsSlice';
-import { selectProperty } from './propertiesSlice';
+import { selectAllProperties, selectProperty } from './propertiesSlice';
 import { selectIsPro } from './selectors';
 import type { RootState } from './slices';
 import { selectWatchItems } from './watchlistSlice';
@@ -17,7 +19,7 @@ function formatInstant(time: number | null | undefined): string | undefined {
   return typeof time === 'number' ? new Date(time).toISOString() : undefined;
 }
 
-/** Omits a property that Google no longer lists, since the user cannot turn it off. */
+/** Omits a property that is no longer listed or readable, since it has no switches. */
 function selectAlertedProperties(
   state: RootState,
   accountId: string,
@@ -25,9 +27,10 @@ function selectAlertedProperties(
   const hasPropertyList = accountId in state.properties;
   return Object.keys(state.alertRules[accountId]?.types ?? {})
     .map(siteUrl => ({ accountId, siteUrl }))
-    .filter(
-      ref => !hasPropertyList || selectProperty(state, ref) !== undefined,
-    );
+    .filter(ref => {
+      const property = selectProperty(state, ref);
+      return property ? isReportExpected(property) : !hasPropertyList;
+    });
 }
 
 export function selectAlertedPropertyCount(state: RootState): number {
@@ -92,6 +95,20 @@ export function selectUpcomingSummaries(
         !receivedIds.has(summary.notificationId)
       );
     });
+}
+
+/** Prefers the alert's own account, unless only another can read the property. */
+export function selectPropertyToOpen(
+  state: RootState,
+  { accountId, siteUrl }: PropertyRef,
+): Property | undefined {
+  const candidates = selectAllProperties(state).filter(
+    property => property.siteUrl === siteUrl && isReportExpected(property),
+  );
+  return (
+    candidates.find(property => property.accountId === accountId) ??
+    candidates[0]
+  );
 }
 
 export function selectDashboardAlert(

@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Failure } from '../types';
 import { accountRemoved } from './accountsSlice';
 
-interface AlertSync {
+export interface AlertSync {
   /** The JSON of the settings that the server is known to have. */
   sentSettings?: string;
   /** The time of the last successful check, in epoch milliseconds. */

@@ -8,7 +8,8 @@ const initialState: Record<string, number> = {};
 
 /**
  * Holds the fire time of each summary that the system was given, by
- * notificationId. One in the past was shown, so its event must not be.
+ * notificationId. One in the past was shown or cancelled, so its event must
+ * not be shown.
  */
 export const scheduledSummariesSlice = createSlice({
   name: 'scheduledSummaries',
@@ -25,11 +26,7 @@ export const scheduledSummariesSlice = createSlice({
         }
       }
     },
-    summaryCancelled(fireTimes, { payload: id }: PayloadAction<string>) {
-      delete fireTimes[id];
-    },
   },
 });
 
-export const { summaryScheduled, summaryCancelled } =
-  scheduledSummariesSlice.actions;
+export const { summaryScheduled } = scheduledSummariesSlice.actions;

@@ -3,6 +3,7 @@ import {
   receiveAlertEvents,
 } from '../../src/repositories/alertEventRepository';
 import { selectPastAlerts } from '../../src/store/pastAlertsSlice';
+import { propertyActivated } from '../../src/store/settingsSlice';
 import {
   createEvent,
   SECOND_PROPERTY,
@@ -146,7 +147,28 @@ describe('a press on a notification', () => {
     expect(selectPastAlerts(store.getState())[0].isRead).toBe(true);
   });
 
-  test('of a removed account keeps the active property', async () => {
+  test('marks an alert that arrives afterwards as read', async () => {
+    const { store, notifications } = await startAlertRuntime();
+    const event = createEvent({ type: 'daily', notificationId: 'daily-1' });
+
+    await notifications.pressNotification({ id: 'daily-1' });
+    await store.dispatch(receiveAlertEvents([event]));
+
+    expect(selectPastAlerts(store.getState())[0].isRead).toBe(true);
+  });
+
+  test('activates its own account when two have the property', async () => {
+    const { runtime, store, notifications } = await startAlertRuntime();
+    await addTestAccount(runtime, { accountId: 'account-2' });
+    store.dispatch(propertyActivated(SECOND_PROPERTY));
+    const property = { ...TEST_PROPERTY, accountId: 'account-2' };
+
+    await notifications.pressNotification({ id: 'drop-1', property });
+
+    expect(store.getState().settings.activeProperty).toEqual(property);
+  });
+
+  test("of a removed account activates another account's same property", async () => {
     const { store, notifications } = await startAlertRuntime();
 
     await notifications.pressNotification({
@@ -154,6 +176,18 @@ describe('a press on a notification', () => {
       property: { ...SECOND_PROPERTY, accountId: 'account-9' },
     });
 
+    expect(store.getState().settings.activeProperty).toEqual(SECOND_PROPERTY);
+  });
+
+  test('of an unlisted property opens the list above the active property', async () => {
+    const { store, notifications } = await startAlertRuntime();
+
+    await notifications.pressNotification({
+      id: 'drop-1',
+      property: { ...TEST_PROPERTY, siteUrl: 'sc-domain:sold.example' },
+    });
+
     expect(store.getState().settings.activeProperty).toEqual(TEST_PROPERTY);
+    expect(store.getState().navigation.isPropertyListRequested).toBe(true);
   });
 });

@@ -101,6 +101,18 @@ test('a summary that could not be scheduled is shown when its event arrives', as
   expect(notifications.shown).toHaveLength(1);
 });
 
+test('a summary that was turned off offline is not shown when its event arrives', async () => {
+  const { runtime, clock, network, notifications } =
+    await startWithScheduledSummary();
+  network.setOnline(false);
+  await setAlertTypes(runtime, []);
+  clock.advance(21 * HOUR_MS);
+
+  await runtime.runTask(receiveAlertEvents([createEvent(SUMMARY)]));
+
+  expect(notifications.shown).toEqual([]);
+});
+
 test('of several missed summaries, only the newest is shown', async () => {
   const { runtime, notifications } = await startAlertRuntime();
 

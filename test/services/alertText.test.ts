@@ -34,12 +34,12 @@ test.each<[Partial<Alert>, string, string]>([
   [
     { type: 'daily' },
     'Daily summary for Wed, Jan 6',
-    '336 clicks (↑ 12.0%) · 8,400 impressions (↑ 12.0%)',
+    '336 clicks (↑ 12.0%), 8,400 impressions (↑ 12.0%)',
   ],
   [
     { type: 'weekly' },
     'Weekly digest for Dec 31 – Jan 6',
-    '2,352 clicks (↑ 12.0%) · 58,800 impressions (↑ 12.0%)',
+    '2,352 clicks (↑ 12.0%), 58,800 impressions (↑ 12.0%)',
   ],
 ])('describes %j', (overrides, expectedTitle, expectedDetail) => {
   const { title, detail } = describeAlert(createAlert(overrides), 'en-US');

@@ -4,6 +4,7 @@ import { useIsPro } from '../../../hooks/useIsPro';
 import { useTimeFormatter } from '../../../hooks/useTimeFormatter';
 import { syncAlerts } from '../../../repositories/alertRepository';
 import type { PastAlert } from '../../../services/pastAlerts';
+import { isReportExpected } from '../../../services/property';
 import { selectAlertTypes } from '../../../store/alertRulesSlice';
 import { selectPropertyAlertStatus } from '../../../store/alertStatusSlice';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
@@ -40,7 +41,9 @@ export function useAlertsViewModel(): AlertsViewModel {
   const property =
     useAppSelector(state => selectProperty(state, chosenRef)) ?? activeProperty;
   const hasRules = useAppSelector(
-    state => selectAlertTypes(state, property).length > 0,
+    state =>
+      isReportExpected(property) &&
+      selectAlertTypes(state, property).length > 0,
   );
   const status = useAppSelector(state =>
     hasRules ? selectPropertyAlertStatus(state, property) : undefined,
@@ -66,8 +69,7 @@ export function useAlertsViewModel(): AlertsViewModel {
     statusText: describeStatus(),
     syncFailure: sync?.failure,
     hasSentSettings: sync?.sentSettings !== undefined,
-    checkAlerts: () =>
-      dispatch(syncAlerts(property.accountId, { isCheckDue: true })),
+    checkAlerts: () => dispatch(syncAlerts(property.accountId, 'always')),
     recentAlerts: useAppSelector(selectPastAlerts)
       .filter(({ alert }) => alert.siteUrl === property.siteUrl)
       .slice(0, RECENT_ALERT_COUNT),
