@@ -49,7 +49,11 @@ export function AlertsScreen(): ReactElement {
         <StatusMessage
           icon="bell-off-outline"
           title="No alerts for this property"
-          message="Google doesn’t share its figures with Rankline. Choose another property above."
+          message={
+            property.permissionLevel === 'unverified'
+              ? 'They work once you verify it, or an owner adds you in Search Console.'
+              : 'Google doesn’t share its figures with Rankline. Choose another property above.'
+          }
         />
       )}
     </ScreenLayout>

@@ -31,8 +31,8 @@ export function ServiceAccountSteps({
   return (
     <View style={styles.steps}>
       <AppText size="label" color="secondary">
-        Only this phone keeps your Google sign-in, so checks wait for it. Give
-        Rankline read-only access of its own, and they don’t have to.
+        Checks normally need the Google sign-in on your phone. With read-only
+        access of its own, Rankline can check at any time.
       </AppText>
       <NumberedStep
         number={1}
