@@ -12,6 +12,8 @@ interface ScreenLayoutProps {
   toolbar?: ReactNode;
   /** Stays visible below the content and above the keyboard. */
   footer?: ReactNode;
+  /** Draws a line above `footer`, for content that scrolls behind it. */
+  hasFooterDivider?: boolean;
   /**
    * When false, `children` fill the screen without gutters. A FlashList gets
    * gutters and pull to refresh from `useScrollProps`.
@@ -25,6 +27,7 @@ export function ScreenLayout({
   header,
   toolbar,
   footer,
+  hasFooterDivider = false,
   isScrollable = true,
   onRefresh,
   children,
@@ -54,7 +57,13 @@ export function ScreenLayout({
         <View style={styles.fixedContent}>{content}</View>
       )}
       {footer && (
-        <View style={[styles.footer, { marginBottom: bottomInset }]}>
+        <View
+          style={[
+            styles.footer,
+            hasFooterDivider && styles.footerDivider,
+            { marginBottom: bottomInset },
+          ]}
+        >
           {footer}
         </View>
       )}

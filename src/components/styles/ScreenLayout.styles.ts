@@ -18,4 +18,9 @@ export const createStyles = ({ colors, spacing }: AppTheme) =>
       paddingHorizontal: spacing.lg,
       paddingVertical: spacing.sm,
     },
+    footerDivider: {
+      borderTopWidth: 1,
+      borderTopColor: colors.border,
+      paddingTop: spacing.md,
+    },
   });

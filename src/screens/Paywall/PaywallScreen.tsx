@@ -96,7 +96,8 @@ export function PaywallScreen(): ReactElement {
           actions={!proSummary && restoreButton}
         />
       }
-      footer={!proSummary && footer}
+      footer={!proSummary && (outcome || selectedOffer) && footer}
+      hasFooterDivider={isShortScreen}
     >
       <AppText
         role="heading"
