@@ -90,7 +90,9 @@ export function PickerList({ viewModel }: PickerListProps): ReactElement {
           message="Check the spelling, or add the account that has this site."
         />
       }
-      ListFooterComponent={<PickerFooter onExport={viewModel.exportCsv} />}
+      ListFooterComponent={
+        <PickerFooter onExport={viewModel.sharePropertyTable} />
+      }
     />
   );
 }

@@ -37,7 +37,7 @@ export interface PropertyPickerViewModel {
   propertyActions: PropertyActions;
   setVisibleKeys: (keys: string[]) => void;
   /** Undefined while the list shows no property. */
-  exportCsv: (() => void) | undefined;
+  sharePropertyTable: (() => void) | undefined;
   refresh: () => Promise<void>;
 }
 
@@ -59,7 +59,7 @@ export function usePropertyPickerViewModel(): PropertyPickerViewModel {
     [accounts, overviews, searchText, sort],
   );
 
-  function exportCsv(): void {
+  function sharePropertyTable(): void {
     csvSharing.run({
       subject: 'properties',
       title: searchType,
@@ -82,8 +82,8 @@ export function usePropertyPickerViewModel(): PropertyPickerViewModel {
     setIsEditingPins,
     propertyActions,
     setVisibleKeys: queue.setVisibleKeys,
-    exportCsv: items.some(item => item.type === 'property')
-      ? exportCsv
+    sharePropertyTable: items.some(item => item.type === 'property')
+      ? sharePropertyTable
       : undefined,
     async refresh() {
       await refreshPropertyLists();
