@@ -2,7 +2,7 @@ import {
   MaterialDesignIcons,
   type MaterialDesignIconsIconName,
 } from '@react-native-vector-icons/material-design-icons';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import type { StyleProp, TextStyle } from 'react-native';
 import { useThemedStyles } from '../hooks/useThemedStyles';
 import type { TextColor } from './AppText';
@@ -18,7 +18,7 @@ interface AppIconProps {
 }
 
 /** Decorative: screen readers skip it, so its parent carries the label. */
-export function AppIcon({
+export const AppIcon = memo(function AppIconView({
   name,
   size = 20,
   color = 'secondary',
@@ -33,4 +33,4 @@ export function AppIcon({
       style={[styles[color], style]}
     />
   );
-}
+});

@@ -3,6 +3,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Provider as StoreProvider } from 'react-redux';
 import type { AppRuntime } from '../appRuntime';
 import { DependenciesContext } from '../hooks/useDependencies';
+import { ShownPeriodProvider } from './ShownPeriodProvider';
 import { ThemeProvider } from './ThemeProvider';
 import { useAppProvidersViewModel } from './viewmodel/useAppProvidersViewModel';
 
@@ -17,7 +18,9 @@ function ViewProviders({ children }: PropsWithChildren): ReactElement | null {
   }
   return (
     <GestureHandlerRootView>
-      <ThemeProvider theme={theme}>{children}</ThemeProvider>
+      <ThemeProvider theme={theme}>
+        <ShownPeriodProvider>{children}</ShownPeriodProvider>
+      </ThemeProvider>
     </GestureHandlerRootView>
   );
 }

@@ -1,4 +1,4 @@
-import { createContext, type ReactElement, useContext } from 'react';
+import { createContext, memo, type ReactElement, useContext } from 'react';
 import { Text, type TextProps } from 'react-native';
 import { useThemedStyles } from '../hooks/useThemedStyles';
 import type { AppTheme, Tone } from '../theme';
@@ -25,7 +25,7 @@ interface AppTextProps extends TextProps {
   isTabular?: boolean;
 }
 
-export function AppText({
+export const AppText = memo(function AppTextView({
   size = 'body',
   weight = 'regular',
   color = 'primary',
@@ -48,4 +48,4 @@ export function AppText({
       {...textProps}
     />
   );
-}
+});

@@ -1,28 +1,30 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useDependencies } from '../hooks/useDependencies';
 import { useThemedStyles } from '../hooks/useThemedStyles';
 import { formatDay } from '../services/dayFormat';
 import { type Day, getDayOfMonth } from '../services/days';
-import type { ReportPeriod } from '../types';
 import { AppPressable } from './AppPressable';
 import { AppText, COMPACT_FONT_SCALE_LIMIT, type TextColor } from './AppText';
 import { createStyles } from './styles/DayButton.styles';
 
 interface DayButtonProps {
   day: Day;
-  /** The chosen period that contains `day`, if one does. */
-  selection: ReportPeriod | undefined;
-  /** Draws `selection` in grey, like the chart's comparison line. */
+  isSelected: boolean;
+  isStart: boolean;
+  isEnd: boolean;
+  /** Draws the selection in grey, like the chart's comparison line. */
   isComparison: boolean;
   isDisabled: boolean;
   isUnfinished: boolean;
-  onPress: () => void;
+  onPress: (day: Day) => void;
 }
 
-export function DayButton({
+export const DayButton = memo(function DayButtonView({
   day,
-  selection,
+  isSelected,
+  isStart,
+  isEnd,
   isComparison,
   isDisabled,
   isUnfinished,
@@ -30,13 +32,11 @@ export function DayButton({
 }: DayButtonProps): ReactElement {
   const styles = useThemedStyles(createStyles);
   const { locale } = useDependencies();
-  const isStart = day === selection?.startDate;
-  const isEnd = day === selection?.endDate;
   const isEdge = isStart || isEnd;
   const label = [
     formatDay(day, locale, 'full'),
     isUnfinished && 'still counting',
-    selection && (isComparison ? 'in the comparison' : 'selected'),
+    isSelected && (isComparison ? 'in the comparison' : 'selected'),
   ];
 
   function getTextColor(): TextColor {
@@ -46,17 +46,17 @@ export function DayButton({
     if (isDisabled) {
       return 'disabled';
     }
-    return selection && !isComparison ? 'accent' : 'primary';
+    return isSelected && !isComparison ? 'accent' : 'primary';
   }
 
   return (
     <AppPressable
       aria-label={label.filter(Boolean).join(', ')}
       disabled={isDisabled}
-      onPress={() => onPress()}
+      onPress={() => onPress(day)}
       style={styles.cell}
     >
-      {selection && (
+      {isSelected && (
         <View
           style={[
             styles.band,
@@ -84,4 +84,4 @@ export function DayButton({
       </View>
     </AppPressable>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
 import { useDependencies } from '../hooks/useDependencies';
 import { useThemedStyles } from '../hooks/useThemedStyles';
@@ -19,6 +19,7 @@ export interface DayGridProps {
   latestFinalDate: Day;
   range: ReportPeriod | undefined;
   compareRange: ReportPeriod | undefined;
+  /** Memoize it: a new function renders every day again. */
   onDayPress: (day: Day) => void;
 }
 
@@ -33,7 +34,10 @@ export function DayGrid({
   const styles = useThemedStyles(createStyles);
   const { locale } = useDependencies();
   const month = getMonthPeriod(visibleDay);
-  const weeks = listCalendarWeeks(visibleDay, locale);
+  const weeks = useMemo(
+    () => listCalendarWeeks(visibleDay, locale),
+    [locale, visibleDay],
+  );
   const hasUnfinishedDays =
     clampDay(month.endDate, available) > latestFinalDate;
 
@@ -45,15 +49,18 @@ export function DayGrid({
     const selection = [range, compareRange].find(
       period => period && containsDay(period, day),
     );
+    const isSelected = selection !== undefined;
     return (
       <DayButton
         key={day}
         day={day}
-        selection={selection}
-        isComparison={selection !== range}
+        isSelected={isSelected}
+        isStart={day === selection?.startDate}
+        isEnd={day === selection?.endDate}
+        isComparison={isSelected && selection !== range}
         isDisabled={!isAvailable}
         isUnfinished={isAvailable && day > latestFinalDate}
-        onPress={() => onDayPress(day)}
+        onPress={onDayPress}
       />
     );
   }

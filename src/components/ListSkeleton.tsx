@@ -1,8 +1,8 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { type DimensionValue, View } from 'react-native';
 import { useThemedStyles } from '../hooks/useThemedStyles';
+import { PulseView } from './PulseView';
 import { SectionCard } from './SectionCard';
-import { Skeleton } from './Skeleton';
 import { createStyles } from './styles/Skeleton.styles';
 
 const TITLE_WIDTHS: DimensionValue[] = ['70%', '55%', '80%', '62%'];
@@ -12,7 +12,7 @@ interface ListSkeletonProps {
   hasAvatars?: boolean;
 }
 
-export function ListSkeleton({
+export const ListSkeleton = memo(function ListSkeletonView({
   rowCount = 6,
   hasAvatars = false,
 }: ListSkeletonProps): ReactElement {
@@ -20,18 +20,21 @@ export function ListSkeleton({
   return (
     <SectionCard hasDividers accessible role="progressbar" aria-label="Loading">
       {Array.from({ length: rowCount }, (_, index) => (
-        <View key={index} style={styles.row}>
-          {hasAvatars && <Skeleton width={32} height={32} />}
+        <PulseView key={index} style={styles.row}>
+          {hasAvatars && <View style={[styles.block, styles.avatar]} />}
           <View style={styles.texts}>
-            <Skeleton
-              width={TITLE_WIDTHS[index % TITLE_WIDTHS.length]}
-              height={14}
+            <View
+              style={[
+                styles.block,
+                styles.title,
+                { width: TITLE_WIDTHS[index % TITLE_WIDTHS.length] },
+              ]}
             />
-            <Skeleton width="40%" height={10} />
+            <View style={[styles.block, styles.subtitle]} />
           </View>
-          <Skeleton width={44} height={16} />
-        </View>
+          <View style={[styles.block, styles.value]} />
+        </PulseView>
       ))}
     </SectionCard>
   );
-}
+});

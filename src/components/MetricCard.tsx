@@ -1,9 +1,10 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useAppTheme } from '../hooks/useAppTheme';
 import { useThemedStyles } from '../hooks/useThemedStyles';
 import { METRIC_LABELS } from '../services/metricFormat';
 import type { MetricSummary } from '../services/metricSummary';
+import type { MetricName } from '../types';
 import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
 import { Badge } from './Badge';
@@ -19,11 +20,11 @@ interface MetricCardProps {
   isUnfinished?: boolean;
   isSelected?: boolean;
   /** When defined, the card has the role `radio`. */
-  onPress?: () => void;
+  onPress?: (metric: MetricName) => void;
 }
 
 /** Grows to share a wrapping row with one other card. */
-export function MetricCard({
+export const MetricCard = memo(function MetricCardView({
   summary: { metric, valueText, change, sparklineValues },
   isUnfinished = false,
   isSelected = false,
@@ -71,10 +72,10 @@ export function MetricCard({
       aria-label={[METRIC_LABELS[metric], valueText, status]
         .filter(Boolean)
         .join(', ')}
-      onPress={() => onPress()}
+      onPress={() => onPress(metric)}
       style={styles.cell}
     >
       {card}
     </AppPressable>
   );
-}
+});

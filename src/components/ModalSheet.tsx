@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useDeferredValue } from 'react';
 import { ScrollView, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, {
@@ -37,6 +37,8 @@ function SheetPanel({
 }: SheetPanelProps): ReactElement {
   const styles = useThemedStyles(createStyles);
   const insets = useSafeAreaInsets();
+  // The sheet starts to slide in from below the screen before its content mounts.
+  const content = useDeferredValue(true, false) && children;
   const dragOffset = useSharedValue(0);
   const dragStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: dragOffset.get() }],
@@ -104,7 +106,7 @@ function SheetPanel({
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}
         >
-          {children}
+          {content}
         </ScrollView>
         {footer && <View style={styles.footer}>{footer}</View>}
       </Animated.View>

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { usePeriodFormatter } from '../hooks/usePeriodFormatter';
-import { usePeriodChoice } from '../hooks/useReportOptions';
+import { useShownPeriodChoice } from '../hooks/useReportOptions';
 import type { DailyHistory } from '../services/dailyHistory';
 import { resolvePeriod } from '../services/periodChoice';
 import { ALL_PRESETS } from '../services/periodPresets';
@@ -19,7 +19,7 @@ export function PeriodButton({
   history,
   style,
 }: PeriodButtonProps): ReactElement | null {
-  const [choice] = usePeriodChoice();
+  const choice = useShownPeriodChoice();
   const formatPeriod = usePeriodFormatter();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   if (history === undefined) {

@@ -1,4 +1,9 @@
-import { type ReactElement, useState } from 'react';
+import {
+  type ReactElement,
+  startTransition,
+  useDeferredValue,
+  useState,
+} from 'react';
 import { View } from 'react-native';
 import { useDependencies } from '../hooks/useDependencies';
 import { useThemedStyles } from '../hooks/useThemedStyles';
@@ -33,6 +38,8 @@ export function RangeCalendar({
   const [unit, setUnit] = useState<'month' | 'year'>('month');
   const { available } = gridProps;
   const visibleDay = clampDay(gridProps.visibleDay, available);
+  // The title of a new month paints before its days mount.
+  const gridDay = useDeferredValue(visibleDay);
   const isMonthShown = unit === 'month';
 
   function formatTitle(day: Day): string {
@@ -73,14 +80,15 @@ export function RangeCalendar({
       </View>
       <View style={styles.grid}>
         {isMonthShown ? (
-          <DayGrid {...gridProps} visibleDay={visibleDay} />
+          <DayGrid {...gridProps} visibleDay={gridDay} />
         ) : (
           <MonthGrid
             visibleDay={visibleDay}
             available={available}
             onMonthPress={month => {
               onVisibleDayChange(month);
-              setUnit('month');
+              // Commits together with `gridDay`, so that the old month does not flash.
+              startTransition(() => setUnit('month'));
             }}
           />
         )}

@@ -5,7 +5,7 @@ import { createReportScope, type ReportScope } from '../services/reportScope';
 import type { Resource, SearchType } from '../types';
 import { useActivePropertyRef } from './useActiveProperty';
 import { useHistory } from './useHistory';
-import { usePeriodChoice, useSearchType } from './useReportOptions';
+import { useSearchType, useShownPeriodChoice } from './useReportOptions';
 import { useToday } from './useToday';
 
 interface ActiveReport {
@@ -21,7 +21,7 @@ interface ActiveReport {
 export function useActiveReport(): ActiveReport {
   const property = useActivePropertyRef();
   const [searchType] = useSearchType();
-  const [choice] = usePeriodChoice();
+  const choice = useShownPeriodChoice();
   const today = useToday();
   const history = useHistory(property, searchType);
   const periods = useMemo(

@@ -1,8 +1,23 @@
-import type { PeriodChoice } from '../services/periodChoice';
+import { createContext, useContext } from 'react';
+import {
+  DEFAULT_PERIOD_CHOICE,
+  type PeriodChoice,
+} from '../services/periodChoice';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { periodChosen, searchTypeChosen } from '../store/reportOptionsSlice';
 import type { SearchType } from '../types';
 
+export const ShownPeriodContext = createContext(DEFAULT_PERIOD_CHOICE);
+
+/**
+ * For figures and the dates that label them. It follows `usePeriodChoice` once
+ * the controls have painted, and changes for all its readers in one commit.
+ */
+export function useShownPeriodChoice(): PeriodChoice {
+  return useContext(ShownPeriodContext);
+}
+
+/** The latest choice, for the controls that change it. */
 export function usePeriodChoice(): [
   PeriodChoice,
   (choice: PeriodChoice) => void,

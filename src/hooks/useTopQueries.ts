@@ -8,13 +8,13 @@ import type { ReportScope } from '../services/reportScope';
 import { getSupportedDimensions } from '../services/searchTypes';
 import type { PerformanceReport, Resource } from '../types';
 import { useCachedResult } from './useCachedResult';
-import { usePeriodChoice } from './useReportOptions';
+import { useShownPeriodChoice } from './useReportOptions';
 
 /** Undefined without a `scope`, and for a search type that has no queries. */
 export function useTopQueries(
   scope: ReportScope | undefined,
 ): Resource<PerformanceReport> | undefined {
-  const [choice] = usePeriodChoice();
+  const choice = useShownPeriodChoice();
   const hasQueries =
     scope !== undefined &&
     getSupportedDimensions(scope.searchType).includes('query');

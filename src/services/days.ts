@@ -1,6 +1,6 @@
 import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { millisecondsInDay } from 'date-fns/constants';
 import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
 import { endOfMonth } from 'date-fns/endOfMonth';
 import { formatISO } from 'date-fns/formatISO';
@@ -43,7 +43,8 @@ export function shiftByMonths(day: Day, monthCount: number): Day {
 
 /** Negative when `day` precedes `origin`. */
 export function getDayOffset(origin: Day, day: Day): number {
-  return differenceInCalendarDays(parseISO(day), parseISO(origin));
+  // Date.parse reads both as midnight UTC, which has no daylight saving time.
+  return (Date.parse(day) - Date.parse(origin)) / millisecondsInDay;
 }
 
 export function getMonthOffset(origin: Day, day: Day): number {

@@ -16,4 +16,8 @@ export const createStyles = ({
       padding: cardPadding,
     },
     texts: { flex: 1, gap: spacing.sm },
+    avatar: { width: 32, height: 32 },
+    title: { height: 14 },
+    subtitle: { width: '40%', height: 10 },
+    value: { width: 44, height: 16 },
   });

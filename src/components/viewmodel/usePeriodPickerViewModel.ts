@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useDependencies } from '../../hooks/useDependencies';
 import { usePeriodChoice } from '../../hooks/useReportOptions';
@@ -13,6 +13,7 @@ import {
   formatDayCount,
   formatPeriod,
 } from '../../services/dayFormat';
+import type { Day } from '../../services/days';
 import {
   type PeriodChoice,
   resolvePeriod,
@@ -75,8 +76,11 @@ export function usePeriodPickerViewModel(
   // A half-typed date is not an error yet.
   const [isTyping, setIsTyping] = useState(false);
 
-  const available = getAvailablePeriod(history);
-  const context = { available, locale, today };
+  const context = useMemo(
+    () => ({ available: getAvailablePeriod(history), locale, today }),
+    [history, locale, today],
+  );
+  const { available } = context;
   const results = {
     range: readPeriodInput(draft.range, context),
     compareRange: readPeriodInput(draft.compareRange, context),
@@ -84,6 +88,14 @@ export function usePeriodPickerViewModel(
   const range = results.range.period;
   const choice = toPeriodChoice(draft, context);
   const periods = choice && resolvePeriods(choice, history);
+
+  const chooseDay = useCallback(
+    (day: Day) => {
+      Keyboard.dismiss();
+      setDraft(current => pickDay(current, day, context));
+    },
+    [context],
+  );
 
   function chooseBase(base: PeriodChoice['base']): void {
     Keyboard.dismiss();
@@ -162,10 +174,7 @@ export function usePeriodPickerViewModel(
           ? results.compareRange.period
           : undefined,
       onVisibleDayChange: setVisibleDay,
-      onDayPress: day => {
-        Keyboard.dismiss();
-        setDraft(pickDay(draft, day, context));
-      },
+      onDayPress: chooseDay,
     },
     comparisonMode: draft.comparisonMode,
     chooseComparisonMode: mode =>

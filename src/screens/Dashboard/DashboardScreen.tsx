@@ -1,22 +1,17 @@
 import type { ReactElement } from 'react';
-import { DeferredContent } from '../../components/DeferredContent';
 import { FreshnessBanner } from '../../components/FreshnessBanner';
-import { PeriodPicker } from '../../components/PeriodPicker';
-import { PropertyHeader } from '../../components/PropertyHeader';
 import { ResourceView } from '../../components/ResourceView';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { StatusMessage } from '../../components/StatusMessage';
 import type { DailyHistory } from '../../services/dailyHistory';
-import { CALENDAR_PRESETS } from '../../services/periodPresets';
-import { AlertBell } from './components/AlertBell';
 import { BreakdownChips } from './components/BreakdownChips';
 import { ClickChangesRow } from './components/ClickChangesRow';
+import { DashboardHeader } from './components/DashboardHeader';
 import { DashboardSkeleton } from './components/DashboardSkeleton';
+import { NoPeriodDataMessage } from './components/NoPeriodDataMessage';
 import { NoTrafficMessage } from './components/NoTrafficMessage';
 import { PerformanceSection } from './components/PerformanceSection';
-import { PeriodStepper } from './components/PeriodStepper';
 import { ReportControls } from './components/ReportControls';
-import { ShareButton } from './components/ShareButton';
 import { SilenceBanner } from './components/SilenceBanner';
 import { TopQueries } from './components/TopQueries';
 import { TrafficAlertCard } from './components/TrafficAlertCard';
@@ -27,30 +22,27 @@ export function DashboardScreen(): ReactElement {
   const viewModel = useDashboardViewModel();
   const { history, periods, topQueries } = viewModel;
 
-  const stepper = history.data && periods && (
-    <PeriodStepper
-      history={history.data}
-      range={periods.range}
-      onDatesPress={viewModel.openPicker}
-    />
-  );
-
   function renderReport(data: DailyHistory): ReactElement {
     if (periods === undefined) {
       return <NoTrafficMessage onRefresh={history.refresh} />;
     }
     return (
       <>
-        <PerformanceSection history={data} periods={periods}>
-          <BreakdownChips />
-          <ClickChangesRow />
-          {topQueries && (
-            <TopQueries
-              resource={topQueries}
-              isAgeShown={history.failure === undefined}
-            />
-          )}
-        </PerformanceSection>
+        {viewModel.hasPeriodData ? (
+          <>
+            <PerformanceSection history={data} periods={periods} />
+            <BreakdownChips />
+            <ClickChangesRow />
+            {topQueries && (
+              <TopQueries
+                resource={topQueries}
+                isAgeShown={history.failure === undefined}
+              />
+            )}
+          </>
+        ) : (
+          <NoPeriodDataMessage history={data} />
+        )}
         <UnfinishedDays history={data} />
       </>
     );
@@ -58,16 +50,7 @@ export function DashboardScreen(): ReactElement {
 
   return (
     <ScreenLayout
-      header={
-        <PropertyHeader
-          actions={
-            <>
-              <AlertBell />
-              <ShareButton />
-            </>
-          }
-        />
-      }
+      header={<DashboardHeader />}
       onRefresh={viewModel.refreshReport}
     >
       {viewModel.isUnsupported ? (
@@ -85,24 +68,11 @@ export function DashboardScreen(): ReactElement {
           <FreshnessBanner resource={history} />
           <SilenceBanner resource={history} />
           <TrafficAlertCard />
-          <ReportControls
-            segment={viewModel.segment}
-            onSegmentChange={viewModel.chooseSegment}
-            stepper={stepper}
-          />
-          <DeferredContent>
-            <ResourceView resource={history} skeleton={<DashboardSkeleton />}>
-              {renderReport}
-            </ResourceView>
-          </DeferredContent>
+          <ReportControls history={history.data} range={periods?.range} />
+          <ResourceView resource={history} skeleton={<DashboardSkeleton />}>
+            {renderReport}
+          </ResourceView>
         </>
-      )}
-      {viewModel.isPickerOpen && history.data && (
-        <PeriodPicker
-          history={history.data}
-          presets={CALENDAR_PRESETS}
-          onClose={viewModel.closePicker}
-        />
       )}
     </ScreenLayout>
   );

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import type { IconName } from '../../../components/AppIcon';
 import { Chip } from '../../../components/Chip';
 import { ChipRow } from '../../../components/ChipRow';
@@ -15,7 +15,7 @@ const CHIPS: Record<
   device: { label: 'Device', icon: 'cellphone' },
 };
 
-export function BreakdownChips(): ReactElement {
+export const BreakdownChips = memo(function BreakdownChipsView(): ReactElement {
   const { dimensions, isPro, openBreakdown } = useDrillDownViewModel();
   return (
     <ChipRow>
@@ -36,4 +36,4 @@ export function BreakdownChips(): ReactElement {
       })}
     </ChipRow>
   );
-}
+});

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { MenuButton } from '../../../components/MenuButton';
@@ -24,7 +24,7 @@ interface ChartCardProps {
   onGroupingChange: (grouping: Grouping) => void;
 }
 
-export function ChartCard({
+export const ChartCard = memo(function ChartCardView({
   series,
   onGroupingChange,
 }: ChartCardProps): ReactElement {
@@ -73,4 +73,4 @@ export function ChartCard({
       />
     </SectionCard>
   );
-}
+});

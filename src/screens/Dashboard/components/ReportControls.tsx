@@ -1,14 +1,22 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { PeriodPicker } from '../../../components/PeriodPicker';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { useThemedStyles } from '../../../hooks/useThemedStyles';
+import type { DailyHistory } from '../../../services/dailyHistory';
 import {
+  CALENDAR_PRESETS,
   PRESET_LABELS,
   TRAILING_PRESETS,
 } from '../../../services/periodPresets';
+import type { ReportPeriod } from '../../../types';
 import { createStyles } from '../styles/ReportControls.styles';
-import type { PeriodSegment } from '../viewmodel/useDashboardViewModel';
+import {
+  type PeriodSegment,
+  useReportControlsViewModel,
+} from '../viewmodel/useReportControlsViewModel';
 import { ComparisonSwitch } from './ComparisonSwitch';
+import { PeriodStepper } from './PeriodStepper';
 import { SearchTypeBanner } from './SearchTypeBanner';
 
 /** At the default text size, a narrower screen needs a third row. */
@@ -20,18 +28,17 @@ const SEGMENTS: { value: PeriodSegment; label: string }[] = [
 ];
 
 interface ReportControlsProps {
-  segment: PeriodSegment;
-  onSegmentChange: (segment: PeriodSegment) => void;
-  /** A PeriodStepper. Undefined while there is no report to step or compare. */
-  stepper: ReactElement | undefined;
+  history: DailyHistory | undefined;
+  /** Undefined while there is no report to step or compare. */
+  range: ReportPeriod | undefined;
 }
 
-export function ReportControls({
-  segment,
-  onSegmentChange,
-  stepper,
+export const ReportControls = memo(function ReportControlsView({
+  history,
+  range,
 }: ReportControlsProps): ReactElement {
   const styles = useThemedStyles(createStyles);
+  const viewModel = useReportControlsViewModel();
   const { width, fontScale } = useWindowDimensions();
   const isNarrow = width / fontScale < TWO_ROW_MIN_WIDTH;
   return (
@@ -40,17 +47,28 @@ export function ReportControls({
       <SegmentedControl
         label="Period"
         options={SEGMENTS}
-        value={segment}
-        onChange={onSegmentChange}
+        value={viewModel.segment}
+        onChange={viewModel.chooseSegment}
       />
-      {stepper && (
+      {history && range && (
         <View style={[styles.periodControls, !isNarrow && styles.row]}>
           <View style={[styles.stepper, !isNarrow && styles.stepperInRow]}>
-            {stepper}
+            <PeriodStepper
+              history={history}
+              range={range}
+              onDatesPress={viewModel.openPicker}
+            />
           </View>
           <ComparisonSwitch isCompact={!isNarrow} />
         </View>
       )}
+      {viewModel.isPickerOpen && history && (
+        <PeriodPicker
+          history={history}
+          presets={CALENDAR_PRESETS}
+          onClose={viewModel.closePicker}
+        />
+      )}
     </>
   );
-}
+});

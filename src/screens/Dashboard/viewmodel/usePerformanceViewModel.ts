@@ -1,37 +1,29 @@
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { useDependencies } from '../../../hooks/useDependencies';
 import {
-  usePeriodChoice,
   useSearchType,
+  useShownPeriodChoice,
 } from '../../../hooks/useReportOptions';
 import { useToday } from '../../../hooks/useToday';
 import type { Grouping } from '../../../services/buckets';
 import type { ChartSeries } from '../../../services/chartSeries';
-import {
-  type DailyHistory,
-  getAvailablePeriod,
-} from '../../../services/dailyHistory';
-import { formatPeriod } from '../../../services/dayFormat';
+import type { DailyHistory } from '../../../services/dailyHistory';
 import {
   buildTrendSeries,
   type MetricSummary,
   summarizeMetric,
 } from '../../../services/metricSummary';
 import type { ResolvedPeriods } from '../../../services/periodChoice';
-import { hasOverlap } from '../../../services/periods';
 import { getSupportedMetrics } from '../../../services/searchTypes';
 import type { MetricName } from '../../../types';
 import { getPeriodNote } from '../services/dashboardSummary';
 
 interface PerformanceViewModel {
-  /** False when the chosen dates lie wholly outside the property's data. */
-  hasData: boolean;
-  availableDates: string;
-  showLatestDays: () => void;
   summaries: MetricSummary[];
   isUnfinished: boolean;
   note: string | undefined;
   series: ChartSeries;
+  metric: MetricName;
   chooseMetric: (metric: MetricName) => void;
   chooseGrouping: (grouping: Grouping) => void;
 }
@@ -43,13 +35,17 @@ export function usePerformanceViewModel(
   const { locale } = useDependencies();
   const today = useToday();
   const [searchType] = useSearchType();
-  const [choice, choosePeriod] = usePeriodChoice();
+  const { isComparing } = useShownPeriodChoice();
   const [chosenMetric, chooseMetric] = useState<MetricName>('clicks');
   const [chosenGrouping, chooseGrouping] = useState<Grouping>();
   const { range } = periods;
-  const metric = getSupportedMetrics(searchType).includes(chosenMetric)
-    ? chosenMetric
-    : 'clicks';
+
+  function resolveMetric(metric: MetricName): MetricName {
+    return getSupportedMetrics(searchType).includes(metric) ? metric : 'clicks';
+  }
+
+  // The selected card paints before the chart, which names its own metric.
+  const chartMetric = resolveMetric(useDeferredValue(chosenMetric));
 
   const summaries = useMemo(
     () =>
@@ -60,21 +56,16 @@ export function usePerformanceViewModel(
   );
 
   const series = useMemo(
-    () => buildTrendSeries(history, metric, periods, chosenGrouping),
-    [chosenGrouping, history, metric, periods],
+    () => buildTrendSeries(history, chartMetric, periods, chosenGrouping),
+    [chartMetric, chosenGrouping, history, periods],
   );
 
-  const available = getAvailablePeriod(history);
-  const { isComparing } = choice;
   return {
-    hasData: hasOverlap(range, available),
-    availableDates: formatPeriod(available, locale, today),
-    showLatestDays: () =>
-      choosePeriod({ ...choice, base: 'last28Days', stepCount: 0 }),
     summaries,
     isUnfinished: range.endDate > history.latestFinalDate,
     note: getPeriodNote(history, periods, { isComparing, locale, today }),
     series,
+    metric: resolveMetric(chosenMetric),
     chooseMetric,
     chooseGrouping,
   };

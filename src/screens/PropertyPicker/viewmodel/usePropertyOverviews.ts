@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { shallowEqual } from 'react-redux';
 import { useDependencies } from '../../../hooks/useDependencies';
 import {
-  usePeriodChoice,
+  useShownPeriodChoice,
   useSearchType,
 } from '../../../hooks/useReportOptions';
 import { createPropertyKey } from '../../../services/account';
@@ -27,7 +27,7 @@ interface PropertyOverviews {
 /** Summarizes the stored history of every property for the chosen period. */
 export function usePropertyOverviews(): PropertyOverviews {
   const { locale } = useDependencies();
-  const [choice] = usePeriodChoice();
+  const choice = useShownPeriodChoice();
   const [searchType] = useSearchType();
   const properties = useAppSelector(selectAllProperties);
   const activeProperty = useAppSelector(selectActiveProperty);

@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import { useCsvSharing } from '../../../hooks/useCsvSharing';
 import {
-  usePeriodChoice,
+  useShownPeriodChoice,
   useSearchType,
 } from '../../../hooks/useReportOptions';
 import type { DailyHistory } from '../../../services/dailyHistory';
@@ -45,7 +45,7 @@ export function usePropertyPickerViewModel(): PropertyPickerViewModel {
   const dispatch = useAppDispatch();
   const accounts = useAppSelector(selectAccounts);
   const sort = useAppSelector(state => state.settings.propertySort);
-  const [choice] = usePeriodChoice();
+  const choice = useShownPeriodChoice();
   const [searchType] = useSearchType();
   const csvSharing = useCsvSharing();
   const [searchText, setSearchText] = useState('');

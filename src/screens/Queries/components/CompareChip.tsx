@@ -1,7 +1,10 @@
 import type { ReactElement } from 'react';
 import { Chip } from '../../../components/Chip';
 import { useDependencies } from '../../../hooks/useDependencies';
-import { usePeriodChoice } from '../../../hooks/useReportOptions';
+import {
+  usePeriodChoice,
+  useShownPeriodChoice,
+} from '../../../hooks/useReportOptions';
 import { useToday } from '../../../hooks/useToday';
 import type { ComparedPeriods } from '../../../types';
 import { formatComparisonCaption } from '../services/listNotes';
@@ -16,17 +19,18 @@ export function CompareChip({
   periods,
 }: CompareChipProps): ReactElement | null {
   const [choice, choosePeriod] = usePeriodChoice();
+  const { isComparing } = useShownPeriodChoice();
   const { locale } = useDependencies();
   const today = useToday();
 
   function toggleComparison(): void {
-    choosePeriod({ ...choice, isComparing: !choice.isComparing });
+    choosePeriod({ ...choice, isComparing: !isComparing });
   }
 
   if (periods === undefined) {
     return null;
   }
-  if (!choice.isComparing) {
+  if (!isComparing) {
     return (
       <Chip icon="swap-horizontal" label="Compare" onPress={toggleComparison} />
     );

@@ -2,8 +2,8 @@ import { useMemo } from 'react';
 import { useActivePropertyRef } from '../../../hooks/useActiveProperty';
 import { useHistory } from '../../../hooks/useHistory';
 import {
-  usePeriodChoice,
   useSearchType,
+  useShownPeriodChoice,
 } from '../../../hooks/useReportOptions';
 import { useToday } from '../../../hooks/useToday';
 import type { FixedReport } from '../../../navigation/types';
@@ -50,7 +50,7 @@ export function useListReport({
 }: ListReportOptions): ListReport {
   const property = useActivePropertyRef();
   const today = useToday();
-  const [sharedChoice] = usePeriodChoice();
+  const sharedChoice = useShownPeriodChoice();
   const [chosenSearchType] = useSearchType();
   const searchType = fixedReport?.searchType ?? chosenSearchType;
   const history = useHistory(property, searchType);
