@@ -75,7 +75,7 @@ export function QueriesScreen(): ReactElement {
             <SegmentedControl
               label="List"
               options={SEGMENTS}
-              value={segment}
+              value={viewModel.chosenSegment}
               onChange={viewModel.chooseSegment}
             />
             {!lockedSegment && (

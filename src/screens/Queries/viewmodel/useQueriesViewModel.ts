@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useIsPro } from '../../../hooks/useIsPro';
 import type { ListSubject } from '../../../services/rowList';
 import { useListReport } from './useListReport';
@@ -20,9 +20,11 @@ const SEGMENT_SUBJECTS: Partial<Record<QueriesSegment, ListSubject>> = {
 };
 
 export interface QueriesViewModel {
+  chosenSegment: QueriesSegment;
+  /** The segment whose content is shown. It follows once the control has painted. */
   segment: QueriesSegment;
   chooseSegment: (segment: QueriesSegment) => void;
-  /** The chosen segment, if it needs Pro and the user has none. */
+  /** `segment`, if it needs Pro and the user has none. */
   lockedSegment: Exclude<QueriesSegment, 'all'> | undefined;
   /** Undefined for the watchlist. */
   subject: ListSubject | undefined;
@@ -33,7 +35,8 @@ export interface QueriesViewModel {
 
 export function useQueriesViewModel(): QueriesViewModel {
   const isPro = useIsPro();
-  const [segment, chooseSegment] = useState<QueriesSegment>('all');
+  const [chosenSegment, chooseSegment] = useState<QueriesSegment>('all');
+  const segment = useDeferredValue(chosenSegment);
   const lockedSegment = isPro || segment === 'all' ? undefined : segment;
   const report = useListReport({
     isAlwaysCompared: segment === 'movers' || segment === 'watchlist',
@@ -52,6 +55,7 @@ export function useQueriesViewModel(): QueriesViewModel {
     isVisible: isPro && segment === 'watchlist',
   });
   return {
+    chosenSegment,
     segment,
     chooseSegment,
     lockedSegment,
