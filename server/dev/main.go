@@ -27,7 +27,7 @@ type environment struct {
 }
 
 func main() {
-	app.ApplyDefaultMemoryLimit()
+	app.ConfigureGarbageCollector()
 	if err := runDevServer(); err != nil {
 		fmt.Fprintln(os.Stderr, err)
 		os.Exit(1)

@@ -14,7 +14,7 @@ import (
 )
 
 func main() {
-	app.ApplyDefaultMemoryLimit()
+	app.ConfigureGarbageCollector()
 	if err := runServer(); err != nil {
 		fmt.Fprintln(os.Stderr, err)
 		os.Exit(1)

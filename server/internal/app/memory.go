@@ -5,12 +5,20 @@ import (
 	"runtime/debug"
 )
 
-const defaultMemoryLimitBytes = 400 << 20
+const (
+	// defaultMemoryLimitBytes bounds the heap while large reports are in use.
+	defaultMemoryLimitBytes = 400 << 20
+	// defaultGCPercent is above Go's 100, at which a small heap is collected so
+	// often that small requests wait for it.
+	defaultGCPercent = 400
+)
 
-// ApplyDefaultMemoryLimit sets Go's soft memory limit unless GOMEMLIMIT does.
-// Without one, the heap grows to twice the size of the reports in use.
-func ApplyDefaultMemoryLimit() {
+// ConfigureGarbageCollector applies the defaults for GOMEMLIMIT and GOGC.
+func ConfigureGarbageCollector() {
 	if os.Getenv("GOMEMLIMIT") == "" {
 		debug.SetMemoryLimit(defaultMemoryLimitBytes)
+	}
+	if os.Getenv("GOGC") == "" {
+		debug.SetGCPercent(defaultGCPercent)
 	}
 }
