@@ -1,6 +1,6 @@
 import type { PushGateway } from '../src/platform/PushGateway';
-import { getReportingDay, shiftByDays } from '../src/services/days';
-import { getTrailingPeriod } from '../src/services/periods';
+import { getReportingDay, shiftByDays } from '../src/services/dates/days';
+import { getTrailingPeriod } from '../src/services/dates/periods';
 import type { Alert, AlertSummary, LiveMessage } from '../src/types';
 
 const REPORTING_LAG_DAYS = 3;

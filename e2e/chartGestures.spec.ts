@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { formatDay } from '../src/services/dayFormat';
+import { formatDay } from '../src/services/dates/dayFormat';
 import { getChart, getFirstTopQuery, getPastDay } from './support/dashboard';
 import { expect, test } from './support/fixtures';
 

@@ -1,6 +1,6 @@
 import type { AccountControl } from '../dev/fake-google/controlClient';
 import { TEST_SITES } from '../dev/testLogins';
-import { formatDay } from '../src/services/dayFormat';
+import { formatDay } from '../src/services/dates/dayFormat';
 import {
   applyPeriod,
   chooseOption,

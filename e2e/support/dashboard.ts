@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
-import { formatPeriod } from '../../src/services/dayFormat';
-import { getReportingDay, shiftByDays } from '../../src/services/days';
+import { formatPeriod } from '../../src/services/dates/dayFormat';
+import { getReportingDay, shiftByDays } from '../../src/services/dates/days';
 
 /** The fake Google's latest final day is `getPastDay(3)`. */
 export function getPastDay(daysAgo: number) {

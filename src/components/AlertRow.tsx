@@ -1,6 +1,6 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { useDependencies } from '../hooks/useDependencies';
-import { describeAlert } from '../services/alertText';
+import { describeAlert } from '../services/alerts/alertText';
 import type { Tone } from '../theme';
 import type { Alert, AlertType } from '../types';
 import type { IconName } from './AppIcon';

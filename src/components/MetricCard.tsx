@@ -9,9 +9,9 @@ import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
 import { Badge } from './Badge';
 import { ChangeBadge } from './ChangeBadge';
+import { Sparkline } from './chart/Sparkline';
 import { MetricLabel } from './MetricLabel';
 import { SectionCard } from './SectionCard';
-import { Sparkline } from './Sparkline';
 import { createStyles } from './styles/MetricCard.styles';
 
 interface MetricCardProps {

@@ -4,7 +4,7 @@ import { AppIcon } from './AppIcon';
 import { Avatar } from './Avatar';
 import { IconTile } from './IconTile';
 import { ListRow } from './ListRow';
-import { OptionSheet } from './OptionSheet';
+import { OptionSheet } from './overlay/OptionSheet';
 import { SectionCard } from './SectionCard';
 import { usePropertyOptions } from './viewmodel/usePropertyOptions';
 

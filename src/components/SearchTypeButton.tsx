@@ -5,7 +5,7 @@ import type { SearchType } from '../types';
 import type { IconName } from './AppIcon';
 import { Chip } from './Chip';
 import { MenuButton } from './MenuButton';
-import { OptionSheet } from './OptionSheet';
+import { OptionSheet } from './overlay/OptionSheet';
 
 const OPTION_DETAILS: Record<
   SearchType,

@@ -6,7 +6,7 @@ import {
 import { useFailureToast } from '../hooks/useToast';
 import { AppButton } from './AppButton';
 import { AppText } from './AppText';
-import { ModalSheet } from './ModalSheet';
+import { ModalSheet } from './overlay/ModalSheet';
 
 const PROBLEM_TEXTS: Record<
   StorageProblem,

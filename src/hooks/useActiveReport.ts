@@ -1,6 +1,9 @@
 import { useMemo } from 'react';
 import type { DailyHistory } from '../services/dailyHistory';
-import { type ResolvedPeriods, resolvePeriods } from '../services/periodChoice';
+import {
+  type ResolvedPeriods,
+  resolvePeriods,
+} from '../services/dates/periodChoice';
 import { createReportScope, type ReportScope } from '../services/reportScope';
 import type { Resource, SearchType } from '../types';
 import { useActivePropertyRef } from './useActiveProperty';

@@ -1,4 +1,4 @@
-import { formatPeriod } from '../services/dayFormat';
+import { formatPeriod } from '../services/dates/dayFormat';
 import type { ReportPeriod } from '../types';
 import { useDependencies } from './useDependencies';
 import { useToday } from './useToday';

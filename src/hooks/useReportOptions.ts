@@ -2,7 +2,7 @@ import { createContext, useContext } from 'react';
 import {
   DEFAULT_PERIOD_CHOICE,
   type PeriodChoice,
-} from '../services/periodChoice';
+} from '../services/dates/periodChoice';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { periodChosen, searchTypeChosen } from '../store/reportOptionsSlice';
 import type { SearchType } from '../types';

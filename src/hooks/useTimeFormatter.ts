@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import {
   createTimeFormatter,
   type TimeFormatter,
-} from '../services/timeFormat';
+} from '../services/dates/timeFormat';
 import { useCurrentTime } from './useCurrentTime';
 import { useDependencies } from './useDependencies';
 

@@ -1,5 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { type Day, getReportingDay } from '../services/days';
+import { type Day, getReportingDay } from '../services/dates/days';
 import { useAppSelector } from '../store/hooks';
 import type { RootState } from '../store/slices';
 

@@ -3,7 +3,7 @@ import {
   useGetTopQueriesQuery,
   zPerformanceReport,
 } from '../repositories/performanceRepository';
-import { createPeriodKey } from '../services/periodChoice';
+import { createPeriodKey } from '../services/dates/periodChoice';
 import type { ReportScope } from '../services/reportScope';
 import { getSupportedDimensions } from '../services/searchTypes';
 import type { PerformanceReport, Resource } from '../types';

@@ -1,7 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
-import { OverlayHost } from '../components/OverlayHost';
+import { OverlayHost } from '../components/overlay/OverlayHost';
 import { StorageNotice } from '../components/StorageNotice';
 import { ActivePropertyContext } from '../hooks/useActiveProperty';
 import { useAppLifecycle } from '../hooks/useAppLifecycle';

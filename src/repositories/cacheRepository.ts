@@ -2,7 +2,7 @@ import { isFulfilled } from '@reduxjs/toolkit';
 import { z } from 'zod';
 import { baseApi } from '../api/baseApi';
 import { createAccountKey } from '../services/account';
-import { areSamePeriods } from '../services/periods';
+import { areSamePeriods } from '../services/dates/periods';
 import { type CacheEntry, zComparedPeriods } from '../storage/responseCache';
 import type { AppThunk, StartListening } from '../store/appStore';
 import type { ComparedPeriods } from '../types';

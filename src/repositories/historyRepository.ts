@@ -2,7 +2,7 @@ import { millisecondsInMinute } from 'date-fns/constants';
 import { baseApi } from '../api/baseApi';
 import { zPerformanceReport } from '../api/generated/zod.gen';
 import { getFetchRange, mergeHistory } from '../services/dailyHistory';
-import { getReportingDay } from '../services/days';
+import { getReportingDay } from '../services/dates/days';
 import { toFailure } from '../services/failure';
 import type { AppThunk } from '../store/appStore';
 import {

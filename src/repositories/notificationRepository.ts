@@ -5,7 +5,7 @@ import type { NotificationPermission } from '../platform/Notifications';
 import {
   createAlertNotifications,
   isSupersededSummary,
-} from '../services/alertNotifications';
+} from '../services/alerts/alertNotifications';
 import { accountRemoved } from '../store/accountsSlice';
 import { alertTypesChosen } from '../store/alertRulesSlice';
 import {

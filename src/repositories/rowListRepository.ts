@@ -3,7 +3,7 @@ import type { ApiRequest } from '../api/apiClient';
 import { baseApi } from '../api/baseApi';
 import { zMoversReport, zPerformanceReport } from '../api/generated/zod.gen';
 import { LONG_TIMEOUT_MS } from '../api/httpRequest';
-import { getPreviousPeriod } from '../services/periods';
+import { getPreviousPeriod } from '../services/dates/periods';
 import type { ListPage, ListRequest } from '../services/rowList';
 import type { AppThunk } from '../store/appStore';
 import type {

@@ -1,7 +1,7 @@
 import { baseApi } from '../api/baseApi';
 import { zPerformanceReport } from '../api/generated/zod.gen';
 import { getFetchRange } from '../services/dailyHistory';
-import { type Day, getReportingDay } from '../services/days';
+import { type Day, getReportingDay } from '../services/dates/days';
 import type { AppThunk } from '../store/appStore';
 import type { HistoryRef } from '../store/historySlice';
 import type {

@@ -5,7 +5,7 @@ import { zQueryHistoryList } from '../api/generated/zod.gen';
 import { LONG_TIMEOUT_MS } from '../api/httpRequest';
 import { createPropertyKey } from '../services/account';
 import { getFetchRange, mergeHistory } from '../services/dailyHistory';
-import { type Day, getReportingDay } from '../services/days';
+import { type Day, getReportingDay } from '../services/dates/days';
 import {
   groupIntoBatches,
   type QueryBatch,

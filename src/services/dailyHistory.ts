@@ -7,8 +7,8 @@ import {
   getLaterDay,
   shiftByDays,
   shiftByMonths,
-} from './days';
-import { countDays } from './periods';
+} from './dates/days';
+import { countDays } from './dates/periods';
 
 const RETENTION_MONTHS = 16;
 /** Google's oldest day lies within this many days of RETENTION_MONTHS ago. */

@@ -1,16 +1,16 @@
 import type { MetricName, ReportPeriod } from '../types';
-import { getGroupings, type Grouping } from './buckets';
 import { type ChangeLabel, describeChange } from './changeFormat';
+import { getGroupings, type Grouping } from './chart/buckets';
 import {
   buildChartSeries,
   type ChartSeries,
   getSparklineValues,
-} from './chartSeries';
+} from './chart/chartSeries';
 import { aggregatePeriod, type DailyHistory } from './dailyHistory';
-import { getEarlierDay, getLaterDay } from './days';
+import { getEarlierDay, getLaterDay } from './dates/days';
+import { countDays, getTrailingPeriod } from './dates/periods';
 import { formatMetric } from './metricFormat';
 import { computePeriodChange } from './metrics';
-import { countDays, getTrailingPeriod } from './periods';
 
 const SINGLE_DAY_CONTEXT_DAYS = 14;
 

@@ -1,6 +1,6 @@
 import type { MetricName, Metrics, ReportPeriod } from '../types';
 import { aggregatePeriod, type DailyHistory } from './dailyHistory';
-import { countDays } from './periods';
+import { countDays } from './dates/periods';
 
 export interface MetricChange {
   metric: MetricName;

@@ -1,7 +1,7 @@
 import type { PropertyRef, ReportPeriod, SearchType } from '../types';
 import { getRetentionStart } from './dailyHistory';
-import type { Day } from './days';
-import type { ResolvedPeriods } from './periodChoice';
+import type { Day } from './dates/days';
+import type { ResolvedPeriods } from './dates/periodChoice';
 
 /** The arguments that every request for a list has in common. */
 export interface ReportScope extends PropertyRef {

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { ReportPeriod } from '../types';
-import { countDays, isSamePeriod } from './periods';
+import { countDays, isSamePeriod } from './dates/periods';
 
 const MAX_WATCHED_QUERIES = 500;
 /** The server's limit for a query whose history it reads. */

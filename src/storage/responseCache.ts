@@ -1,6 +1,6 @@
 import pLimit from 'p-limit';
 import { z } from 'zod';
-import { zFixedPeriod } from '../services/periodChoice';
+import { zFixedPeriod } from '../services/dates/periodChoice';
 import type { RecordStorage } from './recordStorage';
 
 const INDEX_KEY = 'index';

@@ -1,5 +1,8 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { AccountAlertRules, RuleType } from '../services/alertRules';
+import type {
+  AccountAlertRules,
+  RuleType,
+} from '../services/alerts/alertRules';
 import type { PropertyRef } from '../types';
 
 const NO_TYPES: RuleType[] = [];

@@ -1,5 +1,8 @@
+import {
+  findDashboardAlert,
+  type PastAlert,
+} from '../services/alerts/pastAlerts';
 import { isProActive } from '../services/entitlement';
-import { findDashboardAlert, type PastAlert } from '../services/pastAlerts';
 import { isReportExpected } from '../services/property';
 import type {
   Alert,

@@ -9,7 +9,7 @@ import {
   type PastAlert,
   prunePastAlerts,
   sortPastAlerts,
-} from '../services/pastAlerts';
+} from '../services/alerts/pastAlerts';
 import type { AlertEvent } from '../types';
 
 export const zPastAlert = z.object({

@@ -6,8 +6,8 @@ import {
   type PeriodChoice,
   zFixedPeriod,
   zPeriodChoice,
-} from '../services/periodChoice';
-import { isSamePeriod } from '../services/periods';
+} from '../services/dates/periodChoice';
+import { isSamePeriod } from '../services/dates/periods';
 import type { SearchType } from '../types';
 
 const MAX_RECENT_PERIODS = 5;

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { baseApi } from '../api/baseApi';
 import { zAlertStatus } from '../api/generated/zod.gen';
 import { zGoogleAccount } from '../services/account';
-import { zAccountAlertRules } from '../services/alertRules';
+import { zAccountAlertRules } from '../services/alerts/alertRules';
 import { zPageCheck } from '../services/pageCheck';
 import { zWatchItem } from '../services/watchlist';
 import { accountsSlice } from './accountsSlice';

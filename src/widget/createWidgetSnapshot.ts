@@ -1,20 +1,20 @@
 import { describeChange } from '../services/changeFormat';
-import { createSparklineScale } from '../services/chartPaths';
-import { getSparklineValues } from '../services/chartSeries';
+import { createSparklineScale } from '../services/chart/chartPaths';
+import { getSparklineValues } from '../services/chart/chartSeries';
 import {
   aggregatePeriod,
   type DailyHistory,
   hasTraffic,
 } from '../services/dailyHistory';
-import { formatDay } from '../services/dayFormat';
-import { createPropertyLink } from '../services/deepLink';
-import { formatMetric, METRIC_LABELS } from '../services/metricFormat';
-import { computePeriodChange } from '../services/metrics';
+import { formatDay } from '../services/dates/dayFormat';
 import {
   type PeriodChoice,
   type ResolvedPeriods,
   resolvePeriods,
-} from '../services/periodChoice';
+} from '../services/dates/periodChoice';
+import { createPropertyLink } from '../services/deepLink';
+import { formatMetric, METRIC_LABELS } from '../services/metricFormat';
+import { computePeriodChange } from '../services/metrics';
 import type { MetricName, Property } from '../types';
 import {
   WIDGET_SNAPSHOT_VERSION,

@@ -5,7 +5,7 @@ import type { ComponentType, PropsWithChildren } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import type { AppRuntime } from '../../src/appRuntime';
 import { AppProviders } from '../../src/components/AppProviders';
-import { OverlayHost } from '../../src/components/OverlayHost';
+import { OverlayHost } from '../../src/components/overlay/OverlayHost';
 import { ActivePropertyContext } from '../../src/hooks/useActiveProperty';
 import { selectActiveProperty } from '../../src/store/selectors';
 

@@ -1,6 +1,6 @@
 import { createSampleAlert } from '../../dev/fakePushGateway';
 import { syncAlerts } from '../../src/repositories/alertRepository';
-import type { RuleType } from '../../src/services/alertRules';
+import type { RuleType } from '../../src/services/alerts/alertRules';
 import { alertTypesChosen } from '../../src/store/alertRulesSlice';
 import type {
   Alert,

@@ -1,5 +1,5 @@
 import { createHistory } from '../../src/services/dailyHistory';
-import { getDayOffset, shiftByDays } from '../../src/services/days';
+import { getDayOffset, shiftByDays } from '../../src/services/dates/days';
 import type { Metrics, ReportPeriod } from '../../src/types';
 
 /** Google's day at the start time of the fake clock. */

@@ -3,7 +3,7 @@ import { isReportExpected } from '../../services/property';
 import { useAppSelector } from '../../store/hooks';
 import { selectAllProperties } from '../../store/propertiesSlice';
 import type { Property } from '../../types';
-import type { SheetOption } from '../OptionSheet';
+import type { SheetOption } from '../overlay/OptionSheet';
 
 const nameCollator = new Intl.Collator();
 

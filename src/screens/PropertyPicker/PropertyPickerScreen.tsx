@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { AppButton } from '../../components/AppButton';
 import { DetailHeader } from '../../components/DetailHeader';
 import { IconButton } from '../../components/IconButton';
-import { PeriodButton } from '../../components/PeriodButton';
+import { PeriodButton } from '../../components/periodPicker/PeriodButton';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { SearchField } from '../../components/SearchField';
 import { useThemedStyles } from '../../hooks/useThemedStyles';

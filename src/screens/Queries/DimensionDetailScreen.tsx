@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { AppText } from '../../components/AppText';
 import { DetailHeader } from '../../components/DetailHeader';
 import { FreshnessBanner } from '../../components/FreshnessBanner';
-import { PeriodButton } from '../../components/PeriodButton';
+import { PeriodButton } from '../../components/periodPicker/PeriodButton';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { UpgradeRow } from '../../components/UpgradeRow';
 import { DetailSection } from './components/DetailSection';

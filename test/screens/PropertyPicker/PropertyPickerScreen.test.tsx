@@ -1,6 +1,6 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 import { PropertyPickerScreen } from '../../../src/screens/PropertyPicker/PropertyPickerScreen';
-import { DEFAULT_PERIOD_CHOICE } from '../../../src/services/periodChoice';
+import { DEFAULT_PERIOD_CHOICE } from '../../../src/services/dates/periodChoice';
 import { periodChosen } from '../../../src/store/reportOptionsSlice';
 import { selectActiveProperty } from '../../../src/store/selectors';
 import { pressButton } from '../../support/interactions';

@@ -1,5 +1,5 @@
 import { summarizeClicks } from '../../../src/screens/PropertyPicker/services/clickSummary';
-import { DEFAULT_PERIOD_CHOICE } from '../../../src/services/periodChoice';
+import { DEFAULT_PERIOD_CHOICE } from '../../../src/services/dates/periodChoice';
 
 function summarizeFourWeeks(knownSince: string) {
   const clicks = new Array(28).fill(10);

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { shiftByDays } from '../../../src/services/days';
+import { shiftByDays } from '../../../src/services/dates/days';
 import type { PropertyEntry } from '../../../src/types';
 import { startSignedInRuntime } from '../../support/testRuntime';
 

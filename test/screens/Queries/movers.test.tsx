@@ -4,7 +4,7 @@ import { QueriesScreen } from '../../../src/screens/Queries/QueriesScreen';
 import {
   DEFAULT_PERIOD_CHOICE,
   type PeriodChoice,
-} from '../../../src/services/periodChoice';
+} from '../../../src/services/dates/periodChoice';
 import { periodChosen } from '../../../src/store/reportOptionsSlice';
 import { pressButton, pressControl } from '../../support/interactions';
 import { renderScreen } from '../../support/render';

@@ -5,7 +5,7 @@ import { DashboardScreen } from '../../../src/screens/Dashboard/DashboardScreen'
 import { DimensionDetailScreen } from '../../../src/screens/Queries/DimensionDetailScreen';
 import { QueriesScreen } from '../../../src/screens/Queries/QueriesScreen';
 import { ShareReportScreen } from '../../../src/screens/Sharing/ShareReportScreen';
-import { DEFAULT_PERIOD_CHOICE } from '../../../src/services/periodChoice';
+import { DEFAULT_PERIOD_CHOICE } from '../../../src/services/dates/periodChoice';
 import { periodChosen } from '../../../src/store/reportOptionsSlice';
 import { pressButton } from '../../support/interactions';
 import { renderScreen } from '../../support/render';

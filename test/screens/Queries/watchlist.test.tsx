@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { pinQueries } from '../../../src/repositories/watchlistRepository';
 import { QueriesScreen } from '../../../src/screens/Queries/QueriesScreen';
-import { DEFAULT_PERIOD_CHOICE } from '../../../src/services/periodChoice';
+import { DEFAULT_PERIOD_CHOICE } from '../../../src/services/dates/periodChoice';
 import { periodChosen } from '../../../src/store/reportOptionsSlice';
 import {
   selectWatchHistory,

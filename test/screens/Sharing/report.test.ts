@@ -1,13 +1,13 @@
 import {
-  DEFAULT_PERIOD_CHOICE,
-  type PeriodChoice,
-  resolvePeriods,
-} from '../../../src/services/periodChoice';
-import {
   createDailyTable,
   createReport,
   type ReportSource,
 } from '../../../src/screens/Sharing/services/report';
+import {
+  DEFAULT_PERIOD_CHOICE,
+  type PeriodChoice,
+  resolvePeriods,
+} from '../../../src/services/dates/periodChoice';
 import {
   createPeriod,
   createRow,

@@ -11,7 +11,7 @@ import {
   rateScore,
   rateValue,
 } from '../../../src/screens/Tools/services/speedMetrics';
-import { createTimeFormatter } from '../../../src/services/timeFormat';
+import { createTimeFormatter } from '../../../src/services/dates/timeFormat';
 import type { StoredSpeedRun } from '../../../src/types';
 import { DONE_RUN, EARLIER_RUN } from '../../support/testSpeedRuns';
 

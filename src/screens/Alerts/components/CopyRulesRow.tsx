@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { AppIcon } from '../../../components/AppIcon';
-import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { ListRow } from '../../../components/ListRow';
+import { ConfirmDialog } from '../../../components/overlay/ConfirmDialog';
 import type { AlertRules } from '../viewmodel/useAlertRules';
 
 interface CopyRulesRowProps {

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { AlertRow } from '../../../components/AlertRow';
 import { useThemedStyles } from '../../../hooks/useThemedStyles';
-import type { PastAlert } from '../../../services/pastAlerts';
+import type { PastAlert } from '../../../services/alerts/pastAlerts';
 import { createStyles } from '../styles/PastAlertRow.styles';
 import { useOpenAlert } from '../viewmodel/useOpenAlert';
 

@@ -3,7 +3,7 @@ import { AppButton } from '../../../components/AppButton';
 import { SectionCard } from '../../../components/SectionCard';
 import { SectionTitle } from '../../../components/SectionTitle';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import type { PastAlert } from '../../../services/pastAlerts';
+import type { PastAlert } from '../../../services/alerts/pastAlerts';
 import { PastAlertRow } from './PastAlertRow';
 
 interface RecentAlertsProps {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { SectionCard } from '../../../components/SectionCard';
-import type { RuleType } from '../../../services/alertRules';
+import type { RuleType } from '../../../services/alerts/alertRules';
 import type { Property } from '../../../types';
 import { useAlertRules } from '../viewmodel/useAlertRules';
 import { CopyRulesRow } from './CopyRulesRow';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { AppButton } from '../../../components/AppButton';
 import { AppText } from '../../../components/AppText';
-import { ModalSheet } from '../../../components/ModalSheet';
 import { NoticeBanner } from '../../../components/NoticeBanner';
+import { ModalSheet } from '../../../components/overlay/ModalSheet';
 import type { Property, ServiceAccountState } from '../../../types';
 import { useServiceAccountVerification } from '../viewmodel/useServiceAccountVerification';
 import { ServiceAccountSteps } from './ServiceAccountSteps';

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { AppButton } from '../../../components/AppButton';
 import { AppPressable } from '../../../components/AppPressable';
 import { AppText, COMPACT_FONT_SCALE_LIMIT } from '../../../components/AppText';
-import { ModalSheet } from '../../../components/ModalSheet';
+import { ModalSheet } from '../../../components/overlay/ModalSheet';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { useDependencies } from '../../../hooks/useDependencies';
 import { useThemedStyles } from '../../../hooks/useThemedStyles';

@@ -1,7 +1,7 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { isSameDay } from 'date-fns/isSameDay';
-import { createAlertPropertyNames } from '../../../services/alertNotifications';
-import type { PastAlert } from '../../../services/pastAlerts';
+import { createAlertPropertyNames } from '../../../services/alerts/alertNotifications';
+import type { PastAlert } from '../../../services/alerts/pastAlerts';
 import type { Property } from '../../../types';
 
 export interface PastAlertItem extends PastAlert {

@@ -1,5 +1,8 @@
 import { useToast } from '../../../hooks/useToast';
-import { type RuleType, setRuleType } from '../../../services/alertRules';
+import {
+  type RuleType,
+  setRuleType,
+} from '../../../services/alerts/alertRules';
 import { isReportExpected } from '../../../services/property';
 import {
   alertTypesChosen,

@@ -3,7 +3,7 @@ import { useActiveProperty } from '../../../hooks/useActiveProperty';
 import { useIsPro } from '../../../hooks/useIsPro';
 import { useTimeFormatter } from '../../../hooks/useTimeFormatter';
 import { syncAlerts } from '../../../repositories/alertRepository';
-import type { PastAlert } from '../../../services/pastAlerts';
+import type { PastAlert } from '../../../services/alerts/pastAlerts';
 import { isReportExpected } from '../../../services/property';
 import { selectAlertTypes } from '../../../store/alertRulesSlice';
 import { selectPropertyAlertStatus } from '../../../store/alertStatusSlice';

@@ -1,15 +1,15 @@
 import { memo, type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
+import { TrendChart } from '../../../components/chart/TrendChart';
 import { MenuButton } from '../../../components/MenuButton';
-import { OptionSheet } from '../../../components/OptionSheet';
+import { OptionSheet } from '../../../components/overlay/OptionSheet';
 import { SearchTypeButton } from '../../../components/SearchTypeButton';
 import { SectionCard } from '../../../components/SectionCard';
-import { TrendChart } from '../../../components/TrendChart';
 import { usePeriodFormatter } from '../../../hooks/usePeriodFormatter';
 import { useThemedStyles } from '../../../hooks/useThemedStyles';
-import { getGroupings, type Grouping } from '../../../services/buckets';
-import type { ChartSeries } from '../../../services/chartSeries';
+import { getGroupings, type Grouping } from '../../../services/chart/buckets';
+import type { ChartSeries } from '../../../services/chart/chartSeries';
 import { METRIC_LABELS } from '../../../services/metricFormat';
 import { createStyles } from '../styles/ChartCard.styles';
 

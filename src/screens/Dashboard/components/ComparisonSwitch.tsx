@@ -7,7 +7,7 @@ import { useThemedStyles } from '../../../hooks/useThemedStyles';
 import {
   type ComparisonKind,
   getComparisonKind,
-} from '../../../services/periodChoice';
+} from '../../../services/dates/periodChoice';
 import { createStyles } from '../styles/ComparisonSwitch.styles';
 
 const COMPARISON_NAMES: Record<ComparisonKind, string> = {

@@ -4,7 +4,7 @@ import { MetricCard } from '../../../components/MetricCard';
 import { NoticeBanner } from '../../../components/NoticeBanner';
 import { useThemedStyles } from '../../../hooks/useThemedStyles';
 import type { DailyHistory } from '../../../services/dailyHistory';
-import type { ResolvedPeriods } from '../../../services/periodChoice';
+import type { ResolvedPeriods } from '../../../services/dates/periodChoice';
 import { createStyles } from '../styles/PerformanceSection.styles';
 import { usePerformanceViewModel } from '../viewmodel/usePerformanceViewModel';
 import { ChartCard } from './ChartCard';

@@ -11,7 +11,7 @@ import {
   canStepChoice,
   type StepDirection,
   stepChoice,
-} from '../../../services/periodChoice';
+} from '../../../services/dates/periodChoice';
 import type { ReportPeriod } from '../../../types';
 import { createStyles } from '../styles/PeriodStepper.styles';
 

@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { PeriodPicker } from '../../../components/PeriodPicker';
+import { PeriodPicker } from '../../../components/periodPicker/PeriodPicker';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { useThemedStyles } from '../../../hooks/useThemedStyles';
 import type { DailyHistory } from '../../../services/dailyHistory';
@@ -8,7 +8,7 @@ import {
   CALENDAR_PRESETS,
   PRESET_LABELS,
   TRAILING_PRESETS,
-} from '../../../services/periodPresets';
+} from '../../../services/dates/periodPresets';
 import type { ReportPeriod } from '../../../types';
 import { createStyles } from '../styles/ReportControls.styles';
 import {

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { NoticeBanner } from '../../../components/NoticeBanner';
 import { useDependencies } from '../../../hooks/useDependencies';
 import type { DailyHistory } from '../../../services/dailyHistory';
-import { getReportingDay } from '../../../services/days';
+import { getReportingDay } from '../../../services/dates/days';
 import type { Resource } from '../../../types';
 import { describeSilence } from '../services/dashboardSummary';
 

@@ -4,7 +4,7 @@ import { SectionCard } from '../../../components/SectionCard';
 import { SectionTitle } from '../../../components/SectionTitle';
 import { useDependencies } from '../../../hooks/useDependencies';
 import type { DailyHistory } from '../../../services/dailyHistory';
-import { formatDay } from '../../../services/dayFormat';
+import { formatDay } from '../../../services/dates/dayFormat';
 import { listUnfinishedDays } from '../services/dashboardSummary';
 import { MetricsRow } from './MetricsRow';
 

@@ -1,14 +1,14 @@
-import { describeComparison } from '../../../services/comparisonText';
 import {
   aggregatePeriod,
   type DailyHistory,
   findLastDayBeforeSilence,
   getUnfinishedPeriod,
 } from '../../../services/dailyHistory';
-import { formatDay, isYearImplied } from '../../../services/dayFormat';
-import { type Day, shiftByDays } from '../../../services/days';
-import type { ResolvedPeriods } from '../../../services/periodChoice';
-import { countDays } from '../../../services/periods';
+import { describeComparison } from '../../../services/dates/comparisonText';
+import { formatDay, isYearImplied } from '../../../services/dates/dayFormat';
+import { type Day, shiftByDays } from '../../../services/dates/days';
+import type { ResolvedPeriods } from '../../../services/dates/periodChoice';
+import { countDays } from '../../../services/dates/periods';
 import type { Metrics } from '../../../types';
 
 export interface UnfinishedDay extends Metrics {

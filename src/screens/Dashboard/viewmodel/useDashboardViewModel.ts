@@ -6,8 +6,8 @@ import {
   getAvailablePeriod,
   hasTraffic,
 } from '../../../services/dailyHistory';
-import type { ResolvedPeriods } from '../../../services/periodChoice';
-import { hasOverlap } from '../../../services/periods';
+import type { ResolvedPeriods } from '../../../services/dates/periodChoice';
+import { hasOverlap } from '../../../services/dates/periods';
 import type { PerformanceReport, Resource } from '../../../types';
 
 interface DashboardViewModel {

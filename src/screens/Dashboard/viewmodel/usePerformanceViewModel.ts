@@ -5,15 +5,15 @@ import {
   useShownPeriodChoice,
 } from '../../../hooks/useReportOptions';
 import { useToday } from '../../../hooks/useToday';
-import type { Grouping } from '../../../services/buckets';
-import type { ChartSeries } from '../../../services/chartSeries';
+import type { Grouping } from '../../../services/chart/buckets';
+import type { ChartSeries } from '../../../services/chart/chartSeries';
 import type { DailyHistory } from '../../../services/dailyHistory';
+import type { ResolvedPeriods } from '../../../services/dates/periodChoice';
 import {
   buildTrendSeries,
   type MetricSummary,
   summarizeMetric,
 } from '../../../services/metricSummary';
-import type { ResolvedPeriods } from '../../../services/periodChoice';
 import { getSupportedMetrics } from '../../../services/searchTypes';
 import type { MetricName } from '../../../types';
 import { getPeriodNote } from '../services/dashboardSummary';

@@ -3,7 +3,7 @@ import { usePeriodChoice } from '../../../hooks/useReportOptions';
 import {
   type PeriodPreset,
   TRAILING_PRESETS,
-} from '../../../services/periodPresets';
+} from '../../../services/dates/periodPresets';
 
 export type PeriodSegment = PeriodPreset | 'custom';
 

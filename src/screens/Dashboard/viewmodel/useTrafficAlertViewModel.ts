@@ -1,7 +1,7 @@
 import { useActiveProperty } from '../../../hooks/useActiveProperty';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { DAYS_PER_WEEK, shiftByDays } from '../../../services/days';
-import { getTrailingPeriod } from '../../../services/periods';
+import { DAYS_PER_WEEK, shiftByDays } from '../../../services/dates/days';
+import { getTrailingPeriod } from '../../../services/dates/periods';
 import { selectDashboardAlert } from '../../../store/alertSelectors';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { alertDismissed, alertOpened } from '../../../store/pastAlertsSlice';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { NoticeBanner } from '../../../components/NoticeBanner';
+import { ConfirmDialog } from '../../../components/overlay/ConfirmDialog';
 import type { SitemapDeletion } from '../viewmodel/useSitemapDeletion';
 import { WriteConsentDialog } from './WriteConsentDialog';
 

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { Chip } from '../../../components/Chip';
 import { ChipRow } from '../../../components/ChipRow';
-import { OptionSheet } from '../../../components/OptionSheet';
+import { OptionSheet } from '../../../components/overlay/OptionSheet';
 import { useDependencies } from '../../../hooks/useDependencies';
 import type { CoverageReason } from '../../../types';
 import { formatCount } from '../services/countFormat';

@@ -1,6 +1,9 @@
 import { type ReactElement, useState } from 'react';
 import { IconButton } from '../../../components/IconButton';
-import { OptionSheet, type SheetOption } from '../../../components/OptionSheet';
+import {
+  OptionSheet,
+  type SheetOption,
+} from '../../../components/overlay/OptionSheet';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useOpenUrl } from '../../../hooks/useOpenUrl';
 import { NEEDS_CONNECTION } from '../services/actionFailures';

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ConfirmDialog } from '../../../components/ConfirmDialog';
+import { ConfirmDialog } from '../../../components/overlay/ConfirmDialog';
 import type { SitemapWriteState } from '../viewmodel/useSitemapWrite';
 
 interface WriteConsentDialogProps {

@@ -1,5 +1,5 @@
+import type { TimeFormatter } from '../../../services/dates/timeFormat';
 import { isSameUrl } from '../../../services/pageUrl';
-import type { TimeFormatter } from '../../../services/timeFormat';
 import type { Inspection } from '../../../types';
 import { formatCoverageState } from './coverageReasons';
 import type { Fact } from './fact';

@@ -1,6 +1,6 @@
 import { isSameDay } from 'date-fns/isSameDay';
+import type { TimeFormatter } from '../../../services/dates/timeFormat';
 import { formatInteger } from '../../../services/metricFormat';
-import type { TimeFormatter } from '../../../services/timeFormat';
 import type { Tone } from '../../../theme';
 import type { Sitemap } from '../../../types';
 import { formatCount } from './countFormat';

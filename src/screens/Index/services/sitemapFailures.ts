@@ -1,4 +1,4 @@
-import type { TimeFormatter } from '../../../services/timeFormat';
+import type { TimeFormatter } from '../../../services/dates/timeFormat';
 import type { SitemapFailureReason } from '../../../types';
 import type { Notice } from './actionFailures';
 import type { PageCounts } from './sitemapCounts';

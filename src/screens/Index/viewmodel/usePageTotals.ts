@@ -4,7 +4,7 @@ import { useCachedResult } from '../../../hooks/useCachedResult';
 import { useHistory } from '../../../hooks/useHistory';
 import { useGetPageTotalsQuery } from '../../../repositories/inspectionRepository';
 import { zPerformanceReport } from '../../../repositories/performanceRepository';
-import { getPresetPeriod } from '../../../services/periodPresets';
+import { getPresetPeriod } from '../../../services/dates/periodPresets';
 import type { Metrics, Resource } from '../../../types';
 
 const NO_TRAFFIC: Metrics = {

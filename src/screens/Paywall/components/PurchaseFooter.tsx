@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { AppButton } from '../../../components/AppButton';
 import { AppText } from '../../../components/AppText';
 import { type Benefit, BenefitList } from '../../../components/BenefitList';
-import { ModalSheet } from '../../../components/ModalSheet';
+import { ModalSheet } from '../../../components/overlay/ModalSheet';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useThemedStyles } from '../../../hooks/useThemedStyles';
 import type { PlanOffer } from '../services/planOffers';

@@ -4,7 +4,7 @@ import { Avatar } from '../../../components/Avatar';
 import { IconButton } from '../../../components/IconButton';
 import { ListRow } from '../../../components/ListRow';
 import { useDependencies } from '../../../hooks/useDependencies';
-import type { Day } from '../../../services/days';
+import type { Day } from '../../../services/dates/days';
 import type { PropertyOverview } from '../services/pickerItems';
 import { describeOverview, hasOwnFailure } from '../services/propertyLabels';
 import type { PropertyActions } from '../viewmodel/usePropertyActions';

@@ -1,6 +1,9 @@
 import { type ReactElement, useState } from 'react';
 import { Chip } from '../../../components/Chip';
-import { OptionSheet, type SheetOption } from '../../../components/OptionSheet';
+import {
+  OptionSheet,
+  type SheetOption,
+} from '../../../components/overlay/OptionSheet';
 import type { PropertySort } from '../../../types';
 
 const SORT_OPTIONS: Record<PropertySort, SheetOption<PropertySort>> = {

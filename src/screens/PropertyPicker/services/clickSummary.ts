@@ -4,17 +4,17 @@ import {
   type DailyHistory,
   getAvailablePeriod,
 } from '../../../services/dailyHistory';
+import {
+  type PeriodChoice,
+  resolvePeriods,
+} from '../../../services/dates/periodChoice';
+import { hasOverlap } from '../../../services/dates/periods';
 import { formatMetric } from '../../../services/metricFormat';
 import { computePeriodChange } from '../../../services/metrics';
 import {
   type MetricSummary,
   summarizeMetric,
 } from '../../../services/metricSummary';
-import {
-  type PeriodChoice,
-  resolvePeriods,
-} from '../../../services/periodChoice';
-import { hasOverlap } from '../../../services/periods';
 import type { ReportPeriod } from '../../../types';
 
 export interface ClickSummary extends MetricSummary {

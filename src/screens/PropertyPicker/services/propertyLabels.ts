@@ -1,5 +1,5 @@
-import { formatDay } from '../../../services/dayFormat';
-import type { Day } from '../../../services/days';
+import { formatDay } from '../../../services/dates/dayFormat';
+import type { Day } from '../../../services/dates/days';
 import { getPropertyKind, type PropertyKind } from '../../../services/property';
 import type { PermissionLevel, Property } from '../../../types';
 import type { PropertyOverview } from './pickerItems';

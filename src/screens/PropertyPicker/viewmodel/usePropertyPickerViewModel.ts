@@ -5,8 +5,8 @@ import {
   useSearchType,
 } from '../../../hooks/useReportOptions';
 import type { DailyHistory } from '../../../services/dailyHistory';
-import type { Day } from '../../../services/days';
-import { resolvePeriod } from '../../../services/periodChoice';
+import type { Day } from '../../../services/dates/days';
+import { resolvePeriod } from '../../../services/dates/periodChoice';
 import { selectAccounts } from '../../../store/accountsSlice';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { propertySortChosen } from '../../../store/settingsSlice';

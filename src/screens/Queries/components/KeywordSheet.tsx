@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { AppButton } from '../../../components/AppButton';
-import { ModalSheet } from '../../../components/ModalSheet';
+import { ModalSheet } from '../../../components/overlay/ModalSheet';
 import { TextField } from '../../../components/TextField';
 import { useKeywordForm } from '../viewmodel/useKeywordForm';
 

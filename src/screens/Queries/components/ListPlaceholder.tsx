@@ -4,7 +4,7 @@ import { ListSkeleton } from '../../../components/ListSkeleton';
 import { ResourceView } from '../../../components/ResourceView';
 import { StatusMessage } from '../../../components/StatusMessage';
 import { usePeriodChoice } from '../../../hooks/useReportOptions';
-import { countDays } from '../../../services/periods';
+import { countDays } from '../../../services/dates/periods';
 import type { ListRequest } from '../../../services/rowList';
 import type { RowListViewModel } from '../viewmodel/useRowListViewModel';
 import { NoMatchMessage } from './NoMatchMessage';

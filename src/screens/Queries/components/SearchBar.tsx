@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { Chip } from '../../../components/Chip';
 import { ChipRow } from '../../../components/ChipRow';
-import { PeriodButton } from '../../../components/PeriodButton';
+import { PeriodButton } from '../../../components/periodPicker/PeriodButton';
 import { SearchField } from '../../../components/SearchField';
 import { useThemedStyles } from '../../../hooks/useThemedStyles';
 import { describeFailure } from '../../../services/failure';

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { AppIcon } from '../../../components/AppIcon';
 import { AppPressable } from '../../../components/AppPressable';
 import { AppText } from '../../../components/AppText';
-import { OptionSheet } from '../../../components/OptionSheet';
+import { OptionSheet } from '../../../components/overlay/OptionSheet';
 import { useThemedStyles } from '../../../hooks/useThemedStyles';
 import { METRIC_LABELS } from '../../../services/metricFormat';
 import { getSupportedMetrics } from '../../../services/searchTypes';

@@ -3,10 +3,10 @@ import {
   type DailyHistory,
   getRetentionStart,
 } from '../../../services/dailyHistory';
-import { formatDay, formatPeriod } from '../../../services/dayFormat';
-import type { Day } from '../../../services/days';
+import { formatDay, formatPeriod } from '../../../services/dates/dayFormat';
+import type { Day } from '../../../services/dates/days';
+import { countDays } from '../../../services/dates/periods';
 import { formatInteger } from '../../../services/metricFormat';
-import { countDays } from '../../../services/periods';
 import type {
   ListDimension,
   ListRequest,

@@ -4,9 +4,9 @@ import {
   describeChange,
   describePositionMove,
 } from '../../../services/changeFormat';
+import { countDays } from '../../../services/dates/periods';
 import { formatMetric, formatRowDetails } from '../../../services/metricFormat';
 import { computeChange, isCountMetric } from '../../../services/metrics';
-import { countDays } from '../../../services/periods';
 import type { ListRequest } from '../../../services/rowList';
 import { getSupportedMetrics } from '../../../services/searchTypes';
 import type {

@@ -2,8 +2,12 @@ import {
   aggregatePeriod,
   type DailyHistory,
 } from '../../../services/dailyHistory';
-import { type Day, getEarlierDay, getLaterDay } from '../../../services/days';
-import { isSamePeriod } from '../../../services/periods';
+import {
+  type Day,
+  getEarlierDay,
+  getLaterDay,
+} from '../../../services/dates/days';
+import { isSamePeriod } from '../../../services/dates/periods';
 import type { ComparedPeriods, PerformanceRow } from '../../../types';
 
 /** The figures of a query or a filtered detail, for the days that its history has. */

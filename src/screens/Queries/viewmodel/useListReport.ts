@@ -12,8 +12,8 @@ import {
   createPeriodKey,
   type PeriodChoice,
   resolvePeriods,
-} from '../../../services/periodChoice';
-import { areSamePeriods } from '../../../services/periods';
+} from '../../../services/dates/periodChoice';
+import { areSamePeriods } from '../../../services/dates/periods';
 import {
   createReportScope,
   type ReportScope,

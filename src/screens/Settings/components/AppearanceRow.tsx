@@ -1,6 +1,9 @@
 import { type ReactElement, useState } from 'react';
 import { ListRow } from '../../../components/ListRow';
-import { OptionSheet, type SheetOption } from '../../../components/OptionSheet';
+import {
+  OptionSheet,
+  type SheetOption,
+} from '../../../components/overlay/OptionSheet';
 import type { Appearance } from '../../../theme';
 
 const OPTIONS: SheetOption<Appearance>[] = [

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
-import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { ListRow } from '../../../components/ListRow';
 import { NoticeBanner } from '../../../components/NoticeBanner';
+import { ConfirmDialog } from '../../../components/overlay/ConfirmDialog';
 import { SectionCard } from '../../../components/SectionCard';
 import { ToggleSwitch } from '../../../components/ToggleSwitch';
 import { describeFailure } from '../../../services/failure';

@@ -1,6 +1,6 @@
 import type { ComponentProps, ReactElement } from 'react';
-import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { NoticeBanner } from '../../../components/NoticeBanner';
+import { ConfirmDialog } from '../../../components/overlay/ConfirmDialog';
 import type { AsyncAction } from '../../../hooks/useAsyncAction';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { describeFailure } from '../../../services/failure';

@@ -2,7 +2,10 @@ import { type ReactElement, useState } from 'react';
 import { AppIcon } from '../../../components/AppIcon';
 import { Avatar } from '../../../components/Avatar';
 import { ListRow } from '../../../components/ListRow';
-import { OptionSheet, type SheetOption } from '../../../components/OptionSheet';
+import {
+  OptionSheet,
+  type SheetOption,
+} from '../../../components/overlay/OptionSheet';
 import { useOpenUrl } from '../../../hooks/useOpenUrl';
 import { useTimeFormatter } from '../../../hooks/useTimeFormatter';
 import type { ReportLink } from '../../../types';

@@ -1,4 +1,4 @@
-import type { ChartSeries } from '../../../services/chartSeries';
+import type { ChartSeries } from '../../../services/chart/chartSeries';
 import { createCsvTable, type CsvTable } from '../../../services/csv';
 import {
   aggregatePeriod,
@@ -6,16 +6,16 @@ import {
   getAvailablePeriod,
   hasTraffic,
 } from '../../../services/dailyHistory';
-import { formatDay, formatPeriod } from '../../../services/dayFormat';
-import { type Day, shiftByDays } from '../../../services/days';
+import { formatDay, formatPeriod } from '../../../services/dates/dayFormat';
+import { type Day, shiftByDays } from '../../../services/dates/days';
+import type { ResolvedPeriods } from '../../../services/dates/periodChoice';
+import { countDays, hasOverlap } from '../../../services/dates/periods';
 import { createMetricColumns } from '../../../services/metricColumns';
 import {
   buildTrendSeries,
   type MetricSummary,
   summarizeMetric,
 } from '../../../services/metricSummary';
-import type { ResolvedPeriods } from '../../../services/periodChoice';
-import { countDays, hasOverlap } from '../../../services/periods';
 import { getSupportedMetrics } from '../../../services/searchTypes';
 import type { ReportPeriod, SearchType } from '../../../types';
 

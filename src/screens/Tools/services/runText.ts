@@ -3,9 +3,9 @@ import {
   type ChangeLabel,
   createArrowLabel,
 } from '../../../services/changeFormat';
+import type { TimeFormatter } from '../../../services/dates/timeFormat';
 import { formatPageAddress, isSameUrl } from '../../../services/pageUrl';
 import { formatSize } from '../../../services/sizeFormat';
-import type { TimeFormatter } from '../../../services/timeFormat';
 import type { SpeedFix, SpeedStrategy, StoredSpeedRun } from '../../../types';
 import { formatDuration, formatSpeedValue } from './speedMetrics';
 

@@ -1,6 +1,6 @@
 import { getNextStep } from '../../../../src/screens/Index/services/coverageReasons';
 import { listInspectionFacts } from '../../../../src/screens/Index/services/inspectionFacts';
-import { createTimeFormatter } from '../../../../src/services/timeFormat';
+import { createTimeFormatter } from '../../../../src/services/dates/timeFormat';
 import type { Inspection } from '../../../../src/types';
 import { createInspection, PAGE_URL } from '../../../support/testSitemaps';
 

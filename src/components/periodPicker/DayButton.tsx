@@ -1,0 +1,87 @@
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { useDependencies } from '../../hooks/useDependencies';
+import { useThemedStyles } from '../../hooks/useThemedStyles';
+import { formatDay } from '../../services/dates/dayFormat';
+import { type Day, getDayOfMonth } from '../../services/dates/days';
+import { AppPressable } from '../AppPressable';
+import { AppText, COMPACT_FONT_SCALE_LIMIT, type TextColor } from '../AppText';
+import { createStyles } from './styles/DayButton.styles';
+
+interface DayButtonProps {
+  day: Day;
+  isSelected: boolean;
+  isStart: boolean;
+  isEnd: boolean;
+  /** Draws the selection in grey, like the chart's comparison line. */
+  isComparison: boolean;
+  isDisabled: boolean;
+  isUnfinished: boolean;
+  onPress: (day: Day) => void;
+}
+
+export const DayButton = memo(function DayButtonView({
+  day,
+  isSelected,
+  isStart,
+  isEnd,
+  isComparison,
+  isDisabled,
+  isUnfinished,
+  onPress,
+}: DayButtonProps): ReactElement {
+  const styles = useThemedStyles(createStyles);
+  const { locale } = useDependencies();
+  const isEdge = isStart || isEnd;
+  const label = [
+    formatDay(day, locale, 'full'),
+    isUnfinished && 'still counting',
+    isSelected && (isComparison ? 'in the comparison' : 'selected'),
+  ];
+
+  function getTextColor(): TextColor {
+    if (isEdge) {
+      return isComparison ? 'primary' : 'onPrimary';
+    }
+    if (isDisabled) {
+      return 'disabled';
+    }
+    return isSelected && !isComparison ? 'accent' : 'primary';
+  }
+
+  return (
+    <AppPressable
+      aria-label={label.filter(Boolean).join(', ')}
+      disabled={isDisabled}
+      onPress={() => onPress(day)}
+      style={styles.cell}
+    >
+      {isSelected && (
+        <View
+          style={[
+            styles.band,
+            isComparison && styles.comparisonBand,
+            isStart && styles.bandStart,
+            isEnd && styles.bandEnd,
+          ]}
+        />
+      )}
+      <View
+        style={[
+          styles.circle,
+          isEdge && (isComparison ? styles.comparisonEdge : styles.edge),
+        ]}
+      >
+        <AppText
+          size="item"
+          weight={isEdge ? 'semibold' : 'regular'}
+          color={getTextColor()}
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+        >
+          {getDayOfMonth(day)}
+        </AppText>
+        {isUnfinished && <View style={styles.unfinishedDot} />}
+      </View>
+    </AppPressable>
+  );
+});

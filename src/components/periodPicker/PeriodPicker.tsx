@@ -1,0 +1,111 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useThemedStyles } from '../../hooks/useThemedStyles';
+import type { DailyHistory } from '../../services/dailyHistory';
+import type {
+  ComparisonMode,
+  DraftPeriodName,
+} from '../../services/dates/periodDraft';
+import type { PeriodPreset } from '../../services/dates/periodPresets';
+import { AppButton } from '../AppButton';
+import { AppText } from '../AppText';
+import { Chip } from '../Chip';
+import { ChipRow } from '../ChipRow';
+import { ModalSheet } from '../overlay/ModalSheet';
+import { SectionTitle } from '../SectionTitle';
+import { SegmentedControl } from '../SegmentedControl';
+import { DateField } from './DateField';
+import { RangeCalendar } from './RangeCalendar';
+import { createStyles } from './styles/PeriodPicker.styles';
+import { usePeriodPickerViewModel } from './viewmodel/usePeriodPickerViewModel';
+
+const COMPARISON_OPTIONS: { value: ComparisonMode; label: string }[] = [
+  { value: 'none', label: 'Nothing' },
+  { value: 'previous', label: 'Previous' },
+  { value: 'lastYear', label: 'Last year' },
+  { value: 'custom', label: 'Custom' },
+];
+
+interface PeriodPickerProps {
+  /** Gives the days that can be chosen. */
+  history: DailyHistory;
+  presets: readonly PeriodPreset[];
+  onClose: () => void;
+}
+
+/** Edits the period that all tabs share. Mount it only while it is open. */
+export function PeriodPicker({
+  history,
+  presets,
+  onClose,
+}: PeriodPickerProps): ReactElement {
+  const styles = useThemedStyles(createStyles);
+  const viewModel = usePeriodPickerViewModel(history, presets, onClose);
+
+  function renderFields(
+    periodName: DraftPeriodName,
+    startLabel: string,
+    endLabel: string,
+  ): ReactElement {
+    return (
+      <View style={styles.fields}>
+        <DateField
+          label={startLabel}
+          {...viewModel.getFieldProps({ periodName, edge: 'startDate' })}
+        />
+        <DateField
+          label={endLabel}
+          {...viewModel.getFieldProps({ periodName, edge: 'endDate' })}
+        />
+      </View>
+    );
+  }
+
+  return (
+    <ModalSheet
+      isVisible
+      title="Date range"
+      subtitle={viewModel.subtitle}
+      onClose={onClose}
+      footer={
+        <>
+          <AppText
+            aria-live="polite"
+            size="caption"
+            color="secondary"
+            style={styles.summary}
+          >
+            {viewModel.summary}
+          </AppText>
+          <AppButton label="Apply" onPress={viewModel.applyChoice} />
+        </>
+      }
+    >
+      <ChipRow>
+        {viewModel.presets.map(preset => (
+          <Chip key={preset.label} {...preset} />
+        ))}
+      </ChipRow>
+      {viewModel.recentPeriods.length > 0 && (
+        <ChipRow>
+          {viewModel.recentPeriods.map(period => (
+            <Chip key={period.label} icon="history" {...period} />
+          ))}
+        </ChipRow>
+      )}
+      {renderFields('range', 'Start', 'End')}
+      {viewModel.comparisonMode === 'custom' &&
+        renderFields('compareRange', 'Compare from', 'Compare until')}
+      <RangeCalendar {...viewModel.calendar} />
+      <View style={styles.comparison}>
+        <SectionTitle title="Compare with" />
+        <SegmentedControl
+          label="Compare with"
+          options={COMPARISON_OPTIONS}
+          value={viewModel.comparisonMode}
+          onChange={viewModel.chooseComparisonMode}
+        />
+      </View>
+    </ModalSheet>
+  );
+}
