@@ -19,6 +19,8 @@ module.exports = {
   testMatch: ['**/*.test.{ts,tsx}'],
   // The first screen test of a cold run also transforms React Native.
   testTimeout: 60000,
+  // A process keeps the modules of every test file that it has run.
+  workerIdleMemoryLimit: '1GB',
   setupFiles: [
     'react-native-gesture-handler/jestSetup',
     '@shopify/flash-list/jestSetup',
