@@ -82,7 +82,7 @@ func (s *SignInService) SignIn(ctx context.Context, request SignInRequest) (Sign
 	if request.ExpectedAccountID != "" && request.ExpectedAccountID != identity.AccountID {
 		return SignInResult{}, domain.Errorf(domain.CodeAccountMismatch, "the account that consented is not expectedAccountId")
 	}
-	s.Verifier.rememberGrant(grant, identity)
+	s.Verifier.cacheIdentity(grant, identity)
 
 	result := SignInResult{Identity: identity, Grant: grant, DeviceSecret: cmp.Or(request.DeviceSecret, rand.Text())}
 	if !slices.Contains(grant.Scopes, domain.ScopeRead) && !slices.Contains(grant.Scopes, domain.ScopeWrite) {
@@ -99,7 +99,7 @@ func (s *SignInService) RefreshGrant(ctx context.Context, refreshToken string) (
 	}
 	// Without a valid ID token, the access token is checked on its first use.
 	if identity, err := s.Authorizer.VerifyIDToken(ctx, grant.IDToken); err == nil {
-		s.Verifier.rememberGrant(grant, identity)
+		s.Verifier.cacheIdentity(grant, identity)
 	}
 	return grant, nil
 }

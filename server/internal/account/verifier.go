@@ -25,7 +25,7 @@ type verifiedToken struct {
 	expiresIn time.Duration
 }
 
-// TokenVerifier checks each access token once, and remembers the answer by the
+// TokenVerifier checks each access token once, and caches the result by the
 // token's hash until the token expires.
 type TokenVerifier struct {
 	checker TokenChecker
@@ -65,8 +65,8 @@ func (v *TokenVerifier) VerifyCaller(ctx context.Context, accessToken, accountID
 	return domain.Caller{Identity: token.identity, AccessToken: accessToken}, nil
 }
 
-// rememberGrant spares the first request with a new token its call to Google.
-func (v *TokenVerifier) rememberGrant(grant domain.Grant, identity domain.Identity) {
+// cacheIdentity lets the first request with the access token of grant skip the call to Google.
+func (v *TokenVerifier) cacheIdentity(grant domain.Grant, identity domain.Identity) {
 	if grant.ExpiresIn > 0 {
 		v.tokens.Set(string(hashSecret(grant.AccessToken)), verifiedToken{identity: identity, expiresIn: grant.ExpiresIn})
 	}

@@ -7,8 +7,8 @@ const daysPerWeek = 7
 // History holds metrics by day. An absent day after the first had no traffic.
 type History map[domain.Date]domain.Metrics
 
-// covers reports whether the history starts on or before date.
-func (h History) covers(date domain.Date) bool {
+// coversDate reports whether the history starts on or before date.
+func (h History) coversDate(date domain.Date) bool {
 	for rowDate := range h {
 		if !rowDate.After(date) {
 			return true

@@ -20,7 +20,7 @@ func summarizeDays(data PropertyData, dayCount int) Summary {
 	period := getPeriodEnding(data.LatestFinalDate, dayCount)
 	summary := Summary{Period: period, Current: data.Totals.sumPeriod(period)}
 	weekBefore := getPeriodEnding(period.End.AddDays(-daysPerWeek), dayCount)
-	if data.Totals.covers(weekBefore.Start) {
+	if data.Totals.coversDate(weekBefore.Start) {
 		summary.WeekBefore = new(data.Totals.sumPeriod(weekBefore))
 	}
 	return summary

@@ -41,7 +41,7 @@ func findTrafficAlert(totals History, date domain.Date) (Alert, bool) {
 // isBelowFloor reports whether the seven days before date are incomplete or
 // average fewer than minAverageClicks.
 func isBelowFloor(totals History, date domain.Date) bool {
-	return !totals.covers(date.AddDays(-daysPerWeek)) ||
+	return !totals.coversDate(date.AddDays(-daysPerWeek)) ||
 		sumTrailingClicks(totals, date) < minAverageClicks*daysPerWeek
 }
 
@@ -67,7 +67,7 @@ func classifyClicks(clicks, dayCount, trailingClicks int) (Type, bool) {
 // weeks before, is itself an alertType, and date is within max(25% of m, 3√m)
 // of m. The second term allows for the random variation of small counts.
 func isWeeklyPattern(totals History, date domain.Date, alertType Type) bool {
-	if !totals.covers(date.AddDays(-patternWeekCount * daysPerWeek)) {
+	if !totals.coversDate(date.AddDays(-patternWeekCount * daysPerWeek)) {
 		return false
 	}
 	weekdayClicks := 0

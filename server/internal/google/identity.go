@@ -42,7 +42,7 @@ func (c *Client) CheckAccessToken(ctx context.Context, accessToken string) (doma
 	info, err := callAPI(ctx, accessToken, func(ctx context.Context) (tokenInfo, error) {
 		return fetchJSON[tokenInfo](ctx, c.httpClient, http.MethodPost, tokenInfoURL, nil)
 	})
-	// Google answers 400 for a dead token, which leaves info empty.
+	// Google answers 400 for an expired or revoked token, which leaves info empty.
 	if err != nil && domain.CodeOf(err) != domain.CodeInvalidRequest {
 		return domain.Identity{}, 0, err
 	}

@@ -53,7 +53,7 @@ func (c *Client) RefreshGrant(ctx context.Context, refreshToken string) (domain.
 	return grant, err
 }
 
-// RevokeGrant ends the account's grant on every device. A dead token is no error.
+// RevokeGrant ends the account's grant on every device. An invalid token is no error.
 func (c *Client) RevokeGrant(ctx context.Context, refreshToken string) error {
 	form := url.Values{"token": {refreshToken}}.Encode()
 	_, err := retryTransient(ctx, func(ctx context.Context) (struct{}, error) {

@@ -63,7 +63,7 @@ type session struct {
 	unsubscribeKey string
 }
 
-// startSession calls every route except those of deleteEverything.
+// startSession calls every route except those of callDeletionRoutes.
 func startSession(t *testing.T) *session {
 	t.Helper()
 	server := startServerWithGrant(t, readScopes, func(settings *config.Config, dependencies *app.Dependencies) {
@@ -97,7 +97,7 @@ func startSession(t *testing.T) *session {
 	return s
 }
 
-func (s *session) deleteEverything() {
+func (s *session) callDeletionRoutes() {
 	s.sendRequests(
 		"DELETE /sitemaps"+markedSitemapQuery, "DELETE /report-links/"+s.reportLinkID,
 		"POST /alerts/unsubscribe?key="+s.unsubscribeKey, "POST /auth/revoke", "DELETE /device/links/ana",

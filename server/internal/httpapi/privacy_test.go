@@ -51,7 +51,7 @@ func TestSessionSucceedsOnEveryRoute(t *testing.T) {
 	t.Parallel()
 	session := startSession(t)
 
-	session.deleteEverything()
+	session.callDeletionRoutes()
 	session.server.Stop()
 
 	var successfulRoutes []string
@@ -103,7 +103,7 @@ func TestDatabaseFailuresLeakNothing(t *testing.T) {
 	endOutage := postgrestest.StartOutage(t, session.server.Database)
 
 	session.sendRequests(session.requests...)
-	session.deleteEverything()
+	session.callDeletionRoutes()
 	endOutage()
 
 	require.Contains(t, session.server.ReadLog(), "database_unavailable")

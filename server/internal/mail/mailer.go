@@ -1,4 +1,4 @@
-// Package mail words alerts as emails and sends them with go-mail.
+// Package mail formats alerts as emails and sends them with go-mail.
 package mail
 
 import (

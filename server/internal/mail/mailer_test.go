@@ -77,16 +77,16 @@ func TestEmailNamesTheDaysThatItDescribes(t *testing.T) {
 }
 
 func TestSummaryFigures(t *testing.T) {
-	busy := domain.Metrics{Clicks: 3412, Impressions: 104_000, Position: 8.2}
-	quiet := domain.Metrics{Clicks: 3046, Impressions: 130_000, Position: 9.4}
+	current := domain.Metrics{Clicks: 3412, Impressions: 104_000, Position: 8.2}
+	previous := domain.Metrics{Clicks: 3046, Impressions: 130_000, Position: 9.4}
 	for expected, source := range map[string]alert.Alert{
-		"Clicks: 3,412 (↑ 12%)":         createDigest(busy, quiet),
-		"Impressions: 104,000 (↓ 20%)":  createDigest(busy, quiet),
-		"Average position: 8.2 (↑ 1.2)": createDigest(busy, quiet),
-		"Clicks: 3,412":                 createDigest(busy, busy),
-		"Clicks: 3,412 (new)":           createDigest(busy, domain.Metrics{}),
-		"CTR: —":                        createDigest(domain.Metrics{}, busy),
-		"Average position: —":           createDigest(domain.Metrics{}, busy),
+		"Clicks: 3,412 (↑ 12%)":         createDigest(current, previous),
+		"Impressions: 104,000 (↓ 20%)":  createDigest(current, previous),
+		"Average position: 8.2 (↑ 1.2)": createDigest(current, previous),
+		"Clicks: 3,412":                 createDigest(current, current),
+		"Clicks: 3,412 (new)":           createDigest(current, domain.Metrics{}),
+		"CTR: —":                        createDigest(domain.Metrics{}, current),
+		"Average position: —":           createDigest(domain.Metrics{}, current),
 	} {
 		assert.Contains(t, renderEmail(t, source).text, expected+"\r\n")
 	}

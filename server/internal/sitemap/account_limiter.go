@@ -18,8 +18,8 @@ type accountLimiter struct {
 	runningCounts map[string]int
 }
 
-// tryAcquire reports whether a count may start. If so, the caller must call release.
-func (l *accountLimiter) tryAcquire(accountID string) bool {
+// tryAcquireSlot reports whether a count may start. If so, the caller must call releaseSlot.
+func (l *accountLimiter) tryAcquireSlot(accountID string) bool {
 	l.mutex.Lock()
 	defer l.mutex.Unlock()
 	if l.runningCounts[accountID] == MaxCountsPerAccount {
@@ -32,7 +32,7 @@ func (l *accountLimiter) tryAcquire(accountID string) bool {
 	return true
 }
 
-func (l *accountLimiter) release(accountID string) {
+func (l *accountLimiter) releaseSlot(accountID string) {
 	l.mutex.Lock()
 	defer l.mutex.Unlock()
 	l.runningCounts[accountID]--

@@ -28,7 +28,7 @@ type Counter struct {
 }
 
 // CountSitemap finishes a pending snapshot. It returns only ErrAccountBusy and
-// faults of this server, which a retry may cure. If isLastAttempt, such a fault
+// faults of this server, which a retry may fix. If isLastAttempt, such a fault
 // also fails the snapshot, so that the app stops waiting.
 func (c *Counter) CountSitemap(ctx context.Context, snapshotID int64, isLastAttempt bool) error {
 	err := c.countSnapshot(ctx, snapshotID, isLastAttempt)
@@ -44,10 +44,10 @@ func (c *Counter) countSnapshot(ctx context.Context, snapshotID int64, isLastAtt
 	if err != nil {
 		return err
 	}
-	if !c.limiter.tryAcquire(accountID) {
+	if !c.limiter.tryAcquireSlot(accountID) {
 		return ErrAccountBusy
 	}
-	defer c.limiter.release(accountID)
+	defer c.limiter.releaseSlot(accountID)
 
 	snapshot, err := c.Store.StartSnapshot(ctx, snapshotID, c.Now().Add(runningLifetime))
 	if err != nil {

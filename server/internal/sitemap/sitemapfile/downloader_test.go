@@ -33,7 +33,7 @@ func TestDownloadReturnsAReadableFile(t *testing.T) {
 	for name, handler := range map[string]http.Handler{
 		"redirect":           http.RedirectHandler(target.URL, http.StatusMovedPermanently),
 		"wrong content type": serveContent(plainURLSet, map[string]string{"Content-Type": "application/gzip"}),
-		"gzipped twice":      serveContent(compress(compress(plainURLSet)), map[string]string{"Content-Encoding": "gzip"}),
+		"gzipped twice":      serveContent(gzipText(gzipText(plainURLSet)), map[string]string{"Content-Encoding": "gzip"}),
 	} {
 		t.Run(name, func(t *testing.T) {
 			site := startSite(t, handler)

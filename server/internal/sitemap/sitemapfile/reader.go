@@ -37,7 +37,7 @@ type Document struct {
 // format, because file names and content types are often wrong. Every error is
 // a Failure.
 func Read(file io.Reader) (Document, error) {
-	content, err := decompress(file)
+	content, err := decompressFile(file)
 	if err != nil {
 		return Document{}, Failure{Reason: ReasonMalformed}
 	}
@@ -59,7 +59,7 @@ func Read(file io.Reader) (Document, error) {
 	return builder.Document, nil
 }
 
-func decompress(file io.Reader) (io.Reader, error) {
+func decompressFile(file io.Reader) (io.Reader, error) {
 	buffered := bufio.NewReader(file)
 	if signature, _ := buffered.Peek(len(gzipSignature)); string(signature) != gzipSignature {
 		return buffered, nil

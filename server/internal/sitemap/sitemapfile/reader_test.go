@@ -21,7 +21,7 @@ const (
 // Each of these files lists firstPage and secondPage.
 var equivalentFiles = map[string]string{
 	"urlset":            plainURLSet,
-	"gzipped urlset":    compress(plainURLSet),
+	"gzipped urlset":    gzipText(plainURLSet),
 	"no namespace":      `<urlset>` + twoEntries + `</urlset>`,
 	"leading output":    "\ufeff\n\ufeff \r\n" + `<?xml version="1.0"?><?xml-stylesheet href="a.xsl"?><!-- plugin -->` + plainURLSet,
 	"trailing output":   plainURLSet + "<!-- cached -- 0.2 s --><script>1 < 2</script>\x00",
@@ -47,12 +47,12 @@ var equivalentFiles = map[string]string{
 		<entry><link rel="replies" href="https://example.com/comments"/><link rel="alternate" href="https://example.com/a"/></entry>
 		<entry><source><link href="https://other.test/"/></source><link href="https://example.com/b?x=1&amp;copy=2"/></entry></feed>`,
 	"text":              firstPage + "\n" + secondPage,
-	"gzipped text":      compress(firstPage + "\n" + secondPage + "\n"),
+	"gzipped text":      gzipText(firstPage + "\n" + secondPage + "\n"),
 	"text from Windows": "\ufeff" + firstPage + " \r\n\r\n\t" + secondPage + "\r\n",
 	"text with CR":      firstPage + "\r" + secondPage + "\r",
 }
 
-func compress(content string) string {
+func gzipText(content string) string {
 	var compressed bytes.Buffer
 	writer, _ := gzip.NewWriterLevel(&compressed, gzip.BestSpeed)
 	_, _ = writer.Write([]byte(content))
@@ -127,14 +127,14 @@ func TestReadNamesTheReasonForARefusal(t *testing.T) {
 		"robots.txt":     {"User-agent: *\nSitemap: https://example.com/sitemap.xml", ReasonNotSitemap},
 		"one long line":  {strings.Repeat("x", 100_000), ReasonNotSitemap},
 		"truncated XML":  {`<urlset>` + twoEntries, ReasonMalformed},
-		"truncated gzip": {compress(buildURLList(1000))[:500], ReasonMalformed},
+		"truncated gzip": {gzipText(buildURLList(1000))[:500], ReasonMalformed},
 		"stray end tag":  {`<urlset>` + twoEntries + `</url>` + twoEntries + `</urlset>`, ReasonMalformed},
 		"unclosed entry": {`<urlset><url><loc>https://example.com/c</loc>` + twoEntries + `</urlset>`, ReasonMalformed},
 		"deep nesting":   {`<urlset>` + strings.Repeat("<a>", 2000) + strings.Repeat("</a>", 2000) + `</urlset>`, ReasonMalformed},
 		"3 MB token":     {`<urlset note="` + strings.Repeat("x", 3<<20) + `"/>`, ReasonNotSitemap},
 		"relative URLs":  {`<urlset><url><loc>/about/</loc></url></urlset>`, ReasonInvalidURLs},
 		"50,001 URLs":    {buildURLList(50_001), ReasonTooManyURLs},
-		"51 MB unpacked": {strings.Repeat(compress(strings.Repeat(strings.Repeat("x", 4095)+"\n", 256)), 51), ReasonFileTooLarge},
+		"51 MB unpacked": {strings.Repeat(gzipText(strings.Repeat(strings.Repeat("x", 4095)+"\n", 256)), 51), ReasonFileTooLarge},
 	} {
 		t.Run(name, func(t *testing.T) {
 			_, err := Read(strings.NewReader(testCase.content))
