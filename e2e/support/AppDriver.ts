@@ -93,19 +93,10 @@ export class AppDriver {
     );
   }
 
-  setTheme(colorScheme: 'light' | 'dark'): Promise<void> {
-    return this.page.emulateMedia({ colorScheme });
-  }
-
   setOffline(isOffline: boolean): Promise<void> {
     return this.evaluate(
       ({ standIns }, value) => standIns.network.isAirplaneMode.setValue(value),
       isOffline,
     );
-  }
-
-  /** Returns the URLs that the app sent to the system browser. */
-  getOpenedUrls(): Promise<string[]> {
-    return this.evaluate(({ standIns }) => standIns.browser.openedUrls);
   }
 }

@@ -47,7 +47,7 @@ async function startWithStoredData() {
   return runtime;
 }
 
-async function watchStoves(runtime: TestRuntime) {
+async function addStovesKeyword(runtime: TestRuntime) {
   await renderScreen(runtime, QueriesScreen);
   await pressControl('radio', 'Watchlist');
   await pressButton('Add keywords');
@@ -79,7 +79,7 @@ describe.each([
       const { runtime, damagedText, getStoredText } =
         await restartWithDamagedRecord(sliceName);
 
-      await watchStoves(runtime);
+      await addStovesKeyword(runtime);
 
       expect(getStoredText()).toBe(damagedText);
     },
@@ -88,7 +88,7 @@ describe.each([
   test('of watchlist keeps the histories of its queries', async () => {
     const { runtime } = await restartWithDamagedRecord('watchlist');
 
-    await watchStoves(runtime);
+    await addStovesKeyword(runtime);
 
     const state = runtime.store.getState();
     expect(selectWatchHistory(state, REF, 'tents')).toBeDefined();
@@ -109,7 +109,7 @@ describe.each([
 test('a keyword added on a full disk is saved once there is space', async () => {
   const runtime = await startWithStoredData();
   runtime.dependencies.userStorage.isFull = true;
-  await watchStoves(runtime);
+  await addStovesKeyword(runtime);
 
   runtime.dependencies.userStorage.isFull = false;
   await waitForStorage(runtime);

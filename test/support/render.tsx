@@ -16,7 +16,7 @@ const PHONE_METRICS = {
   insets: { top: 47, right: 0, bottom: 34, left: 0 },
 };
 
-export function PhoneFrame({ children }: PropsWithChildren) {
+function PhoneFrame({ children }: PropsWithChildren) {
   return (
     <SafeAreaProvider initialMetrics={PHONE_METRICS}>
       {children}

@@ -5,7 +5,7 @@ export const CLIENT_ID = 'rankline-dev';
 /** Holds the ids of the accounts that the consent page offers, joined by `.`. */
 export const ACCOUNTS_COOKIE = 'fake_google_accounts';
 
-export const ENDPOINTS = [
+const ENDPOINTS = [
   'token',
   'refresh',
   'revoke',
@@ -22,7 +22,7 @@ export const ENDPOINTS = [
   'pageSpeed',
 ] as const;
 
-export const FAULTS = [
+const FAULTS = [
   'hang',
   'cutReply',
   'connectionReset',

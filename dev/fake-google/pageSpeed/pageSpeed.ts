@@ -13,7 +13,7 @@ import { MISSING_KEY_REPLY, PAGE_SPEED_ERRORS } from './pageSpeedErrors';
 const MIN_DAILY_CLICKS_FOR_FIELD_DATA = 20;
 /** The pages of this many top queries, and the home page, have their own data. */
 const FIELD_DATA_QUERY_COUNT = 10;
-const DESKTOP_ADVANTAGE = 0.7;
+const DESKTOP_SLOWNESS_OFFSET = 0.7;
 
 /** Hosts whose every run fails, for trying failures without the control API. */
 const FAILING_HOSTS = new Map<string, Reply>([
@@ -67,7 +67,7 @@ function createFieldData(
   };
 }
 
-/** A page keeps its character; its figures vary slightly from minute to minute. */
+/** `url` determines the base figures, and `fetchTime` adds a small variation. */
 function createLighthouseResult(
   seed: number,
   url: string,
@@ -77,7 +77,8 @@ function createLighthouseResult(
   const pageRandom = createRandom(seed, url);
   const runRandom = createRandom(seed, url, strategy, fetchTime);
   const slowness =
-    pageRandom(-0.2, 1.2) - (strategy === 'desktop' ? DESKTOP_ADVANTAGE : 0);
+    pageRandom(-0.2, 1.2) -
+    (strategy === 'desktop' ? DESKTOP_SLOWNESS_OFFSET : 0);
   const metrics = LAB_METRICS.map(metric => ({
     weight: metric.weight,
     audit: createMetricAudit(

@@ -29,12 +29,12 @@ function findPropertyHolder(
   if (!caller.publicKey) {
     return caller;
   }
-  const holders = [...state.accounts.values()].filter(account =>
+  const grantingAccounts = [...state.accounts.values()].filter(account =>
     account.properties
       .get(siteUrl)
       ?.serviceAccountEmails.has(caller.login.email),
   );
-  return holders.at(-1) ?? caller;
+  return grantingAccounts.at(-1) ?? caller;
 }
 
 export function listProperties(state: FakeState, caller: Account): Property[] {

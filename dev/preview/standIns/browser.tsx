@@ -9,8 +9,6 @@ import { showSheet } from './showSheet';
 const TOAST_DURATION_MS = 5000;
 
 export interface PreviewBrowser extends SystemBrowser {
-  /** The arguments of openUrl since the app started, oldest first. */
-  openedUrls: string[];
   /** While this is not empty, authorize returns its first item at once. */
   queuedAuthorizations: AuthorizationCode[];
 }
@@ -83,15 +81,12 @@ function showLinkToast(url: string): void {
 }
 
 export function createPreviewBrowser(apiBaseUrl: string): PreviewBrowser {
-  const openedUrls: string[] = [];
   const queuedAuthorizations: AuthorizationCode[] = [];
   return {
-    openedUrls,
     queuedAuthorizations,
     authorize: async request =>
       queuedAuthorizations.shift() ?? requestAuthorization(apiBaseUrl, request),
     async openUrl(url) {
-      openedUrls.push(url);
       showLinkToast(url);
     },
   };

@@ -5,7 +5,7 @@ import { startSignedInRuntime } from '../../support/testRuntime';
 
 const LATEST_FINAL_DATE = '2027-01-06';
 
-export const PROPERTIES: PropertyEntry[] = [
+const PROPERTIES: PropertyEntry[] = [
   { siteUrl: 'sc-domain:cedar.test', permissionLevel: 'restricted' },
   { siteUrl: 'https://www.birch.test/', permissionLevel: 'full' },
   { siteUrl: 'sc-domain:aspen.test', permissionLevel: 'owner' },
