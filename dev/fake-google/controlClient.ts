@@ -136,23 +136,9 @@ export class AccountControl extends TrafficControl {
     });
   }
 
-  /** Refresh tokens stay valid. */
-  expireAccessTokens(): Promise<void> {
-    return sendCommand(this.baseUrl, 'expireAccessTokens', {
-      accountId: this.id,
-    });
-  }
-
   /** Ends the whole grant: calls get 401 and a refresh gets `invalid_grant`. */
   revokeTokens(): Promise<void> {
     return sendCommand(this.baseUrl, 'revokeTokens', { accountId: this.id });
-  }
-
-  omitRefreshToken(isOmitted = true): Promise<void> {
-    return sendCommand(this.baseUrl, 'omitRefreshToken', {
-      accountId: this.id,
-      isOmitted,
-    });
   }
 
   /**
@@ -199,28 +185,12 @@ export class AccountControl extends TrafficControl {
     });
   }
 
-  removeServiceAccount(siteUrl: string, email: string): Promise<void> {
-    return sendCommand(this.baseUrl, 'removeServiceAccount', {
-      accountId: this.id,
-      siteUrl,
-      email,
-    });
-  }
-
   /** Leaves `count` of the property's 2,000 inspections per 24 hours. */
   setRemainingInspections(siteUrl: string, count: number): Promise<void> {
     return sendCommand(this.baseUrl, 'setRemainingInspections', {
       accountId: this.id,
       siteUrl,
       count,
-    });
-  }
-
-  /** Makes Google read the property's pending sitemaps. */
-  processSitemaps(siteUrl: string): Promise<void> {
-    return sendCommand(this.baseUrl, 'processSitemaps', {
-      accountId: this.id,
-      siteUrl,
     });
   }
 

@@ -170,14 +170,8 @@ export const COMMAND_HANDLERS: CommandHandlers = {
       refreshToken: state.tokens.refreshTokens.issue(grant),
     };
   },
-  expireAccessTokens(state, { accountId }) {
-    state.tokens.accessTokens.expireAll(getAccount(state, accountId));
-  },
   revokeTokens(state, { accountId }) {
     state.tokens.revokeGrant(getAccount(state, accountId));
-  },
-  omitRefreshToken(state, { accountId, isOmitted }) {
-    getAccount(state, accountId).isRefreshTokenOmitted = isOmitted;
   },
   scaleLatestClicks(state, input) {
     const property = getProperty(state, input);
@@ -204,14 +198,8 @@ export const COMMAND_HANDLERS: CommandHandlers = {
   addServiceAccount(state, input) {
     getProperty(state, input).serviceAccountEmails.add(input.email);
   },
-  removeServiceAccount(state, input) {
-    getProperty(state, input).serviceAccountEmails.delete(input.email);
-  },
   setRemainingInspections(state, input) {
     getProperty(state, input).inspectionsPerDay.setRemaining(input.count);
-  },
-  processSitemaps(state, input) {
-    getProperty(state, input).processSitemaps();
   },
   getIndexTruth(state, input) {
     return getIndexTruth(getProperty(state, input), input.sitemapUrl);

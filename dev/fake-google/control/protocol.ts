@@ -110,18 +110,14 @@ export const COMMAND_SCHEMAS = {
   claimUrl: account.extend({ urlPrefix: z.url() }),
   issueAuthorizationCode: grant,
   issueTokens: grant.extend({ clientId: z.string().default(CLIENT_ID) }),
-  expireAccessTokens: account,
   revokeTokens: account,
-  omitRefreshToken: account.extend({ isOmitted: z.boolean() }),
   scaleLatestClicks: property.extend({ factor: z.number().min(0) }),
   moveQueryToFirstPosition: property.extend({ query: z.string() }),
   setPermissionLevel: property.extend({
     permissionLevel: permissionLevelSchema,
   }),
   addServiceAccount: property.extend({ email: z.string() }),
-  removeServiceAccount: property.extend({ email: z.string() }),
   setRemainingInspections: property.extend({ count: z.int().min(0).max(2000) }),
-  processSitemaps: property,
   getIndexTruth: property.extend({ sitemapUrl: z.url() }),
 };
 

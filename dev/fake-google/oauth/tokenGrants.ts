@@ -97,12 +97,10 @@ const codeGrantHandler: EndpointHandler = {
       return createOAuthErrorReply('redirect_uri_mismatch', 'Bad Request');
     }
     grant.expiresAt = 0;
-    const hasRefreshToken =
-      grant.hasRefreshToken && !grant.account.isRefreshTokenOmitted;
     return createTokenReply(
       state,
       grant,
-      hasRefreshToken ? refreshTokens.issue(grant) : undefined,
+      grant.hasRefreshToken ? refreshTokens.issue(grant) : undefined,
       grant.nonce,
     );
   },

@@ -15,7 +15,6 @@ export class Account {
   resourceQuotas: Quota[] = [];
   /** Whether per-second and per-minute quotas apply. */
   hasRateLimits = true;
-  isRefreshTokenOmitted = false;
   /** Present only on a service account; verifies its assertions. */
   publicKey?: KeyLike;
 
@@ -28,7 +27,6 @@ export class Account {
 
   reset(): void {
     this.conditions.reset();
-    this.isRefreshTokenOmitted = false;
     this.queryQuotas = [new Quota(1200, MINUTE_MS)];
     this.resourceQuotas = [new Quota(20, 1000), new Quota(200, MINUTE_MS)];
     for (const property of this.createProperties()) {

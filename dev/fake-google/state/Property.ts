@@ -50,13 +50,4 @@ export class Property {
       ? this.changedWebModel
       : this.site.getModel(searchType, calendar);
   }
-
-  processSitemaps(): void {
-    for (const submission of this.submissions.values()) {
-      if (submission.isPending) {
-        submission.isPending = false;
-        submission.downloadedAt = new Date();
-      }
-    }
-  }
 }
