@@ -15,7 +15,7 @@ interface ScreenLayoutProps {
   /** Draws a line above `footer`, for content that scrolls behind it. */
   hasFooterDivider?: boolean;
   /**
-   * When false, `children` fill the screen without gutters. A FlashList gets
+   * When false, `children` fill the screen without gutters. A LongList gets
    * gutters and pull to refresh from `useScrollProps`.
    */
   isScrollable?: boolean;
@@ -37,7 +37,8 @@ export function ScreenLayout({
   const bottomInset = useBottomInset();
   const { contentContainerStyle, ...scrollProps } = useScrollProps(onRefresh);
   // The header paints and the transition starts before the content mounts.
-  const content = useDeferredValue(true, false) && children;
+  const isContentMounted = useDeferredValue(true, false);
+  const content = isContentMounted && children;
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       {header ?? <View style={{ height: topInset }} />}
@@ -56,7 +57,7 @@ export function ScreenLayout({
       ) : (
         <View style={styles.fixedContent}>{content}</View>
       )}
-      {footer && (
+      {isContentMounted && footer && (
         <View
           style={[
             styles.footer,
