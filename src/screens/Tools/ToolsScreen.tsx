@@ -1,7 +1,8 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useRef } from 'react';
 import { View } from 'react-native';
 import { CardRow } from '../../components/CardRow';
+import { LongList } from '../../components/LongList';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { SectionTitle } from '../../components/SectionTitle';
 import { TabHeader } from '../../components/TabHeader';
@@ -50,13 +51,11 @@ export function ToolsScreen(): ReactElement {
       header={<TabHeader title="Page speed" />}
       isScrollable={false}
     >
-      <FlashList
+      <LongList
         {...useScrollProps()}
         ref={listRef}
         data={runs}
         keyExtractor={run => run.id}
-        // By default, a new first row would scroll the form out of view.
-        maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={
           <ToolsOverview
             latestRun={runs[0]}

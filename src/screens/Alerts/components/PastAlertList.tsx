@@ -1,8 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { CardRow } from '../../../components/CardRow';
+import { LongList } from '../../../components/LongList';
 import { SectionTitle } from '../../../components/SectionTitle';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useScrollProps } from '../../../hooks/useScrollProps';
@@ -28,12 +28,10 @@ export function PastAlertList({
   const currentTime = useCurrentTime();
   const { formatDate, formatTime } = useTimeFormatter();
   return (
-    <FlashList
+    <LongList
       {...useScrollProps(onRefresh)}
       data={items}
       keyExtractor={item => item.id}
-      // The default would leave a new first item above the viewport.
-      maintainVisibleContentPosition={{ disabled: true }}
       renderItem={({ item }) => (
         <View style={item.isLastOfDay && styles.lastOfDay}>
           {item.isFirstOfDay && (

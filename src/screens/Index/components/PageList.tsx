@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { CardRow } from '../../../components/CardRow';
 import { FreshnessBanner } from '../../../components/FreshnessBanner';
 import { ListSkeleton } from '../../../components/ListSkeleton';
+import { LongList } from '../../../components/LongList';
 import { NoticeBanner } from '../../../components/NoticeBanner';
 import { ResourceView } from '../../../components/ResourceView';
 import { useScrollProps } from '../../../hooks/useScrollProps';
@@ -23,7 +23,7 @@ export function PageList({ viewModel }: PageListProps): ReactElement {
   const { pages, state, coverageState, search, fileUrl } = viewModel;
   const rows = pages.data ?? [];
   return (
-    <FlashList
+    <LongList
       {...useScrollProps(pages.refresh)}
       data={rows}
       keyExtractor={page => page.url}

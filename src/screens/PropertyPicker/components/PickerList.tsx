@@ -1,13 +1,10 @@
-import {
-  FlashList,
-  type FlashListRef,
-  type ListRenderItemInfo,
-} from '@shopify/flash-list';
+import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
 import { type ReactElement, useEffect, useRef } from 'react';
 import { View } from 'react-native';
 import { AppIcon } from '../../../components/AppIcon';
 import { AppText } from '../../../components/AppText';
 import { CardRow } from '../../../components/CardRow';
+import { LongList } from '../../../components/LongList';
 import { StatusMessage } from '../../../components/StatusMessage';
 import { useScrollProps } from '../../../hooks/useScrollProps';
 import { useThemedStyles } from '../../../hooks/useThemedStyles';
@@ -67,7 +64,7 @@ export function PickerList({ viewModel }: PickerListProps): ReactElement {
   }
 
   return (
-    <FlashList
+    <LongList
       {...scrollProps}
       ref={listRef}
       contentContainerStyle={[
@@ -78,7 +75,6 @@ export function PickerList({ viewModel }: PickerListProps): ReactElement {
       renderItem={renderItem}
       keyExtractor={item => item.key}
       getItemType={item => item.type}
-      maintainVisibleContentPosition={{ disabled: true }}
       viewabilityConfig={VIEWABILITY_CONFIG}
       onViewableItemsChanged={({ viewableItems }) =>
         viewModel.setVisibleKeys(viewableItems.map(token => token.key))

@@ -1,8 +1,4 @@
-import {
-  FlashList,
-  type FlashListRef,
-  type ListRenderItemInfo,
-} from '@shopify/flash-list';
+import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
 import {
   type ReactElement,
   type ReactNode,
@@ -13,6 +9,7 @@ import {
 import { View } from 'react-native';
 import { CardRow } from '../../../components/CardRow';
 import { FreshnessBanner } from '../../../components/FreshnessBanner';
+import { LongList } from '../../../components/LongList';
 import { NoticeBanner } from '../../../components/NoticeBanner';
 import { useDependencies } from '../../../hooks/useDependencies';
 import { useScrollProps } from '../../../hooks/useScrollProps';
@@ -111,12 +108,11 @@ export function RowListView({
   );
 
   return (
-    <FlashList
+    <LongList
       {...scrollProps}
       ref={listRef}
       data={list?.rows}
       renderItem={renderItem}
-      maintainVisibleContentPosition={{ disabled: true }}
       onEndReached={canLoadMore ? viewModel.loadMoreRows : undefined}
       onEndReachedThreshold={LOAD_MORE_THRESHOLD}
       ListHeaderComponent={header}

@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { ChipRow } from '../../../components/ChipRow';
 import { FailureBanner } from '../../../components/FailureBanner';
 import { FreshnessBanner } from '../../../components/FreshnessBanner';
+import { LongList } from '../../../components/LongList';
 import { SearchTypeButton } from '../../../components/SearchTypeButton';
 import { StatusMessage } from '../../../components/StatusMessage';
 import { useScrollProps } from '../../../hooks/useScrollProps';
@@ -48,7 +48,7 @@ export function WatchlistView({
   }
 
   return (
-    <FlashList
+    <LongList
       {...scrollProps}
       data={matches}
       keyExtractor={({ query }) => query}
@@ -59,7 +59,6 @@ export function WatchlistView({
           isLoading={viewModel.isLoading}
         />
       )}
-      maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={
         <View style={[styles.header, styles.headerWithoutRows]}>
           <ChipRow>
