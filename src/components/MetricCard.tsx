@@ -52,6 +52,7 @@ export const MetricCard = memo(function MetricCardView({
         <Sparkline
           values={sparklineValues}
           color={color}
+          height={20}
           isInverted={metric === 'position'}
           style={[
             styles.sparkline,

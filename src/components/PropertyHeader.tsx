@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useActiveProperty } from '../hooks/useActiveProperty';
 import { useAppNavigation } from '../hooks/useAppNavigation';
 import { useAppTheme } from '../hooks/useAppTheme';
+import { useTextWidth } from '../hooks/useTextWidth';
 import { useThemedStyles } from '../hooks/useThemedStyles';
 import { AppIcon } from './AppIcon';
 import { AppPressable } from './AppPressable';
@@ -9,6 +10,9 @@ import { AppText, COMPACT_FONT_SCALE_LIMIT } from './AppText';
 import { Avatar } from './Avatar';
 import { createStyles } from './styles/PropertyHeader.styles';
 import { TabHeader } from './TabHeader';
+
+/** Below this `textWidth`, an avatar and two actions would truncate the name. */
+const MIN_WIDTH_FOR_AVATAR = 360;
 
 interface PropertyHeaderProps {
   /** IconButtons with `color="onPrimary"`. */
@@ -21,6 +25,7 @@ export function PropertyHeader({ actions }: PropertyHeaderProps): ReactElement {
   const { colors } = useAppTheme();
   const navigation = useAppNavigation();
   const { name } = useActiveProperty();
+  const hasAvatar = useTextWidth().textWidth >= MIN_WIDTH_FOR_AVATAR;
   return (
     <TabHeader
       actions={actions}
@@ -30,14 +35,16 @@ export function PropertyHeader({ actions }: PropertyHeaderProps): ReactElement {
           onPress={() => navigation.navigate('PropertyPicker')}
           style={styles.button}
         >
-          <Avatar name={name} backgroundColor={colors.onPrimaryTint} />
+          {hasAvatar && (
+            <Avatar name={name} backgroundColor={colors.onPrimaryTint} />
+          )}
           <AppText
             size="title"
             weight="bold"
             color="onPrimary"
             numberOfLines={1}
             maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
-            style={styles.name}
+            style={[styles.name, hasAvatar && styles.nameAfterAvatar]}
           >
             {name}
           </AppText>

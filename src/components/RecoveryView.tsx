@@ -19,7 +19,7 @@ export function RecoveryView({
         icon="restart-alert"
         tone="negative"
         title="Something went wrong"
-        message="Rankline couldn’t show this screen. Your accounts and saved data are safe."
+        message="Rankline couldn’t show this screen. Your accounts and data are safe."
         action={{ label: 'Start again', onPress: resetErrorBoundary }}
       />
     </ScreenLayout>

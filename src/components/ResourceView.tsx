@@ -33,7 +33,7 @@ const HEADINGS: Partial<Record<FailureCode, FailureHeading>> = {
   quota_exceeded: {
     icon: 'timer-sand',
     tone: 'warning',
-    title: 'Google’s limit reached',
+    title: 'Not available right now',
   },
   reconnect_required: {
     icon: 'account-alert-outline',

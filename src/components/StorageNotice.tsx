@@ -57,7 +57,7 @@ export function StorageNotice(): ReactElement | null {
       <AppButton label={closeLabel} onPress={dismissProblem} />
       {problem === 'unreadable' && (
         <AppButton
-          variant="text"
+          variant="destructive"
           label="Discard unreadable data"
           isLoading={discardUnreadable.isPending}
           onPress={discardUnreadable.run}

@@ -123,3 +123,8 @@ export function formatRowDetails(
     })
     .join(' · ');
 }
+
+/** Breaks a `formatRowDetails` text after its first metric, so that no line ends in a separator. */
+export function wrapRowDetails(details: string): string {
+  return details.replace(' · ', '\n');
+}

@@ -1,5 +1,7 @@
 import { StyleSheet } from 'react-native';
+import type { AppTheme } from '../../theme';
 
-export const styles = StyleSheet.create({
-  notice: { textAlign: 'center' },
-});
+export const createStyles = ({ spacing }: AppTheme) =>
+  StyleSheet.create({
+    notice: { textAlign: 'center', paddingHorizontal: spacing.lg },
+  });

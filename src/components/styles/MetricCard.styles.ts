@@ -13,6 +13,6 @@ export const createStyles = ({ spacing, tones }: AppTheme) =>
       justifyContent: 'space-between',
       columnGap: 6,
     },
-    sparkline: { flexGrow: 1, flexBasis: 16 },
+    sparkline: { flexGrow: 1, flexBasis: 16, marginTop: spacing.xs },
     sparklineBesideBadge: { maxWidth: 64 },
   });

@@ -10,5 +10,6 @@ export const createStyles = ({ touchTargetSize }: AppTheme) =>
       flexDirection: 'row',
       alignItems: 'center',
     },
-    name: { flexShrink: 1, marginLeft: 10, marginRight: 2 },
+    name: { flexShrink: 1, marginRight: 2 },
+    nameAfterAvatar: { marginLeft: 10 },
   });

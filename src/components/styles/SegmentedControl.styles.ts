@@ -1,7 +1,13 @@
 import { StyleSheet } from 'react-native';
 import type { AppTheme } from '../../theme';
 
-export const createStyles = ({ colors, radii, shadows, spacing }: AppTheme) =>
+export const createStyles = ({
+  colors,
+  radii,
+  shadows,
+  spacing,
+  touchTargetSize,
+}: AppTheme) =>
   StyleSheet.create({
     track: {
       flexDirection: 'row',
@@ -19,7 +25,7 @@ export const createStyles = ({ colors, radii, shadows, spacing }: AppTheme) =>
     segment: {
       flexGrow: 1,
       minHeight: 32,
-      minWidth: 52,
+      minWidth: touchTargetSize,
       justifyContent: 'center',
       paddingHorizontal: spacing.xs,
       borderRadius: radii.chip - 2,

@@ -5,6 +5,7 @@ import { FreshnessBanner } from '../../components/FreshnessBanner';
 import { PeriodButton } from '../../components/periodPicker/PeriodButton';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { UpgradeRow } from '../../components/UpgradeRow';
+import { useTextWidth } from '../../hooks/useTextWidth';
 import { DetailSection } from './components/DetailSection';
 import { FilterChips } from './components/FilterChips';
 import { LockedScreen } from './components/LockedScreen';
@@ -13,7 +14,6 @@ import { TrendCards } from './components/TrendCards';
 import { UnsupportedMessage } from './components/UnsupportedMessage';
 import { WatchStar } from './components/WatchStar';
 import { useDetailViewModel } from './viewmodel/useDetailViewModel';
-import { useTextWidth } from './viewmodel/useTextWidth';
 
 const HEADER_BUTTONS_WIDTH = 100;
 const AVERAGE_TITLE_CHARACTER_WIDTH = 9.5;
@@ -77,8 +77,8 @@ export function DimensionDetailScreen(): ReactElement {
       ))}
       {!viewModel.isPro && (
         <UpgradeRow
-          title="See where it ranks"
-          message="Its pages, countries and devices, with Pro"
+          title="Where it ranks"
+          message="Pro lists its pages, countries and devices"
         />
       )}
     </ScreenLayout>

@@ -28,6 +28,7 @@ export function VerificationGuideScreen(): ReactElement {
           />
         )
       }
+      hasFooterDivider
       footer={
         <AppButton
           icon="open-in-new"

@@ -25,7 +25,7 @@ export const createStyles = ({ colors, radii, spacing }: AppTheme) =>
       paddingLeft: spacing.lg,
       paddingRight: spacing.xs,
     },
-    titles: { flex: 1, paddingVertical: spacing.xs },
+    titles: { flex: 1, paddingVertical: spacing.sm },
     content: {
       gap: spacing.md,
       paddingHorizontal: spacing.lg,

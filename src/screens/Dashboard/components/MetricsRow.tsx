@@ -3,8 +3,13 @@ import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { ListRow } from '../../../components/ListRow';
 import { useDependencies } from '../../../hooks/useDependencies';
+import { useTextWidth } from '../../../hooks/useTextWidth';
 import { useThemedStyles } from '../../../hooks/useThemedStyles';
-import { formatMetric, formatRowDetails } from '../../../services/metricFormat';
+import {
+  formatMetric,
+  formatRowDetails,
+  wrapRowDetails,
+} from '../../../services/metricFormat';
 import type { Metrics } from '../../../types';
 import { createStyles } from '../styles/MetricsRow.styles';
 
@@ -21,10 +26,12 @@ export function MetricsRow({
 }: MetricsRowProps): ReactElement {
   const styles = useThemedStyles(createStyles);
   const { locale } = useDependencies();
+  const { isNarrow } = useTextWidth();
+  const details = formatRowDetails(metrics, locale);
   return (
     <ListRow
       title={title}
-      subtitle={formatRowDetails(metrics, locale)}
+      subtitle={isNarrow ? wrapRowDetails(details) : details}
       trailing={
         <View style={styles.clicks}>
           <AppText size="item" weight="semibold" isTabular>

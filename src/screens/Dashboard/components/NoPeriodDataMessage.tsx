@@ -21,7 +21,7 @@ export function NoPeriodDataMessage({
     <StatusMessage
       icon="calendar-blank-outline"
       title="No data for these dates"
-      message={`This property has data for ${availableDates}.`}
+      message={`This property has data for\n${availableDates}.`}
       action={{
         label: 'Show the latest 28 days',
         onPress: () =>

@@ -1,7 +1,8 @@
 import { memo, type ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { PeriodPicker } from '../../../components/periodPicker/PeriodPicker';
 import { SegmentedControl } from '../../../components/SegmentedControl';
+import { useTextWidth } from '../../../hooks/useTextWidth';
 import { useThemedStyles } from '../../../hooks/useThemedStyles';
 import type { DailyHistory } from '../../../services/dailyHistory';
 import {
@@ -39,8 +40,7 @@ export const ReportControls = memo(function ReportControlsView({
 }: ReportControlsProps): ReactElement {
   const styles = useThemedStyles(createStyles);
   const viewModel = useReportControlsViewModel();
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < TWO_ROW_MIN_WIDTH;
+  const isNarrow = useTextWidth().textWidth < TWO_ROW_MIN_WIDTH;
   return (
     <>
       <SearchTypeBanner />

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { Avatar } from '../../../components/Avatar';
 import { IconButton } from '../../../components/IconButton';
 import { ListRow } from '../../../components/ListRow';
 import { useDependencies } from '../../../hooks/useDependencies';
+import { useTextWidth } from '../../../hooks/useTextWidth';
 import type { Day } from '../../../services/dates/days';
 import type { PropertyOverview } from '../services/pickerItems';
 import { describeOverview, hasOwnFailure } from '../services/propertyLabels';
@@ -27,7 +27,7 @@ export function PropertyRow({
   actions,
 }: PropertyRowProps): ReactElement {
   const { locale } = useDependencies();
-  const { width, fontScale } = useWindowDimensions();
+  const { textWidth } = useTextWidth();
   const {
     property: { name },
     isActive,
@@ -68,9 +68,7 @@ export function PropertyRow({
       titleEllipsizeMode="middle"
       subtitle={subtitle}
       accessibilityLabel={spokenText}
-      leading={
-        width / fontScale >= MIN_WIDTH_FOR_AVATAR && <Avatar name={name} />
-      }
+      leading={textWidth >= MIN_WIDTH_FOR_AVATAR && <Avatar name={name} />}
       trailing={<PropertyFigures overview={overview} hasSparkline={!action} />}
       action={action}
       hasChevron={false}

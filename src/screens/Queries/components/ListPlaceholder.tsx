@@ -92,7 +92,9 @@ export function ListPlaceholder({
         icon="regex"
         tone="warning"
         title="Check the expression"
-        message="Close every bracket, and leave out lookaheads and backreferences. For example: ^(how|why)"
+        message={
+          'Close every bracket, and leave out lookaheads and backreferences.\nFor example: ^(how|why)'
+        }
       />
     );
   }

@@ -44,7 +44,7 @@ const CONTENTS = {
       {
         icon: 'chart-line',
         title: 'Position over time',
-        description: 'Also for keywords that you don’t rank for yet',
+        description: 'Even before a keyword ranks',
       },
       {
         icon: 'history',
@@ -66,7 +66,7 @@ const CONTENTS = {
       {
         icon: 'filter-outline',
         title: 'Filters that stack',
-        description: 'Down to one page, in one country, on mobile',
+        description: 'One page, in one country, on mobile',
       },
     ],
   },

@@ -10,7 +10,7 @@ export function NoMatchMessage({ onClear }: NoMatchMessageProps): ReactElement {
     <StatusMessage
       icon="magnify"
       title="Nothing matches"
-      message="Check the spelling, or try a shorter filter."
+      message="Check the spelling, or type less."
       action={{ label: 'Clear filter', variant: 'tonal', onPress: onClear }}
     />
   );

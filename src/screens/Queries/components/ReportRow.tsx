@@ -2,8 +2,9 @@ import { memo, type ReactElement } from 'react';
 import { ListRow } from '../../../components/ListRow';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useDependencies } from '../../../hooks/useDependencies';
+import { useTextWidth } from '../../../hooks/useTextWidth';
 import type { FixedReport } from '../../../navigation/types';
-import { METRIC_LABELS } from '../../../services/metricFormat';
+import { METRIC_LABELS, wrapRowDetails } from '../../../services/metricFormat';
 import type { ListRequest } from '../../../services/rowList';
 import type { PerformanceRow } from '../../../types';
 import { formatRowKey } from '../services/dimensions';
@@ -12,9 +13,7 @@ import {
   type RowSummary,
   summarizeQuickWin,
   summarizeRow,
-  wrapDetails,
 } from '../services/rowSummary';
-import { useTextWidth } from '../viewmodel/useTextWidth';
 import { RowFigures } from './RowFigures';
 import { ShareBar } from './ShareBar';
 import { WatchStar } from './WatchStar';
@@ -60,7 +59,7 @@ export const ReportRow = memo(function ReportRowContent({
   return (
     <ListRow
       title={title}
-      subtitle={isNarrow ? wrapDetails(summary.details) : summary.details}
+      subtitle={isNarrow ? wrapRowDetails(summary.details) : summary.details}
       footer={shareScale && <ShareBar row={row} scale={shareScale} />}
       trailing={<RowFigures summary={summary} isQuickWin={isNearPageOne} />}
       action={

@@ -3,10 +3,10 @@ import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Badge } from '../../../components/Badge';
 import { ChangeBadge } from '../../../components/ChangeBadge';
+import { useTextWidth } from '../../../hooks/useTextWidth';
 import { useThemedStyles } from '../../../hooks/useThemedStyles';
 import type { RowSummary } from '../services/rowSummary';
 import { createStyles } from '../styles/RowFigures.styles';
-import { useTextWidth } from '../viewmodel/useTextWidth';
 
 interface RowFiguresProps {
   summary: RowSummary;

@@ -4,6 +4,7 @@ import { Chip } from '../../../components/Chip';
 import { ChipRow } from '../../../components/ChipRow';
 import { PeriodButton } from '../../../components/periodPicker/PeriodButton';
 import { SearchField } from '../../../components/SearchField';
+import { useTextWidth } from '../../../hooks/useTextWidth';
 import { useThemedStyles } from '../../../hooks/useThemedStyles';
 import { describeFailure } from '../../../services/failure';
 import type { ListDimension } from '../../../services/rowList';
@@ -12,7 +13,6 @@ import { getPluralNoun } from '../services/dimensions';
 import { hasSearchOperators } from '../services/listRequest';
 import { createStyles } from '../styles/SearchBar.styles';
 import type { RowListViewModel } from '../viewmodel/useRowListViewModel';
-import { useTextWidth } from '../viewmodel/useTextWidth';
 
 const OPERATORS: { value: RowSearch['operator']; label: string }[] = [
   { value: 'contains', label: 'Contains' },

@@ -28,8 +28,6 @@ export interface RowSummary {
   details: string;
 }
 
-const DETAIL_SEPARATOR = ' · ';
-
 const PRESENCE_LABELS: Record<RowPresence, ChangeLabel> = {
   new: { text: 'new', spokenText: 'new', tone: 'positive' },
   lost: { text: 'lost', spokenText: 'lost', tone: 'negative' },
@@ -101,14 +99,6 @@ export function summarizeQuickWin(
     ...summarizeRowMetric(row, 'position', request, locale),
     details: formatRowDetails(row, locale, ['impressions', 'ctr']),
   };
-}
-
-/** Puts the first of three details on its own line, so that no line ends in a separator. */
-export function wrapDetails(details: string): string {
-  const [firstPart, ...otherParts] = details.split(DETAIL_SEPARATOR);
-  return otherParts.length > 1
-    ? `${firstPart}\n${otherParts.join(DETAIL_SEPARATOR)}`
-    : details;
 }
 
 /** Leads with the metric that moved, or by which the list is sorted. */

@@ -28,8 +28,8 @@ export function createGuidePage(theme: AppTheme): string {
   <h2><span>1</span> Add your site</h2>
   <p>Open Search Console with the Google account you connected here, and choose a kind of property.</p>
   <div class="card">
-    <p><strong>Domain</strong> Every subdomain, on both http and https</p>
-    <p><strong>URL prefix</strong> Only pages under the address you enter</p>
+    <p><strong>Domain</strong> Every subdomain, http and https</p>
+    <p><strong>URL prefix</strong> Only pages under one address</p>
   </div>
   <h2><span>2</span> Show that it’s yours</h2>
   <p>One method is enough. Leave it in place afterwards, because Google checks again from time to time.</p>
