@@ -17,6 +17,7 @@ test('report', async ({ app, account, page, capture }) => {
   await capture('free');
   await app.setPlan('yearly');
   await page.getByRole('switch').click();
+  await page.getByText(/^vs /).first().waitFor();
   await capture('comparison');
   await scrubChart(page, 0.7);
   await capture('scrubbing');

@@ -108,7 +108,7 @@ test('unusual properties', async ({ app, createAccount, page, capture }) => {
   });
   await openQueriesTab(page);
   await getButton(page, 'Compare').click();
-  await getRows(page).filter({ hasText: '↑' }).first().waitFor();
+  await getRows(page).filter({ hasText: /[↑↓]/ }).first().waitFor();
   await capture('extreme-values');
   await chooseSegment(page, 'Movers');
   await chooseSegment(page, 'Page clicks');

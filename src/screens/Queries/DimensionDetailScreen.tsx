@@ -78,7 +78,7 @@ export function DimensionDetailScreen(): ReactElement {
       {!viewModel.isPro && (
         <UpgradeRow
           title="Where it ranks"
-          message="Pro lists its pages, countries and devices"
+          message="Its pages, countries and devices, with Pro"
         />
       )}
     </ScreenLayout>
