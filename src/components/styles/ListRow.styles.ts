@@ -18,7 +18,7 @@ export const createStyles = ({ cardPadding, spacing }: AppTheme) =>
     texts: { flex: 1, gap: 2 },
     // Keeps right-to-left text in the column of the other rows.
     text: { textAlign: 'left' },
-    value: { maxWidth: '45%' },
+    value: { maxWidth: '48%' },
     chevron: { marginHorizontal: -spacing.xs },
     action: { paddingLeft: spacing.md, paddingRight: cardPadding },
     secondaryAction: { paddingRight: 2 },

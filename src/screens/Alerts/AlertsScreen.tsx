@@ -51,7 +51,7 @@ export function AlertsScreen(): ReactElement {
           title="No alerts for this property"
           message={
             property.permissionLevel === 'unverified'
-              ? 'They work once you verify it, or an owner adds you in Search Console.'
+              ? 'To get alerts, verify it in Search Console or ask an owner to add you.'
               : 'Google doesn’t share its figures with Rankline. Choose another property above.'
           }
         />

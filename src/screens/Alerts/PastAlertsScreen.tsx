@@ -36,7 +36,7 @@ export function PastAlertsScreen(): ReactElement {
       <StatusMessage
         icon="bell-outline"
         title="No alerts yet"
-        message="Hear about drops, spikes and first places without opening the app."
+        message="Hear about drops, spikes and top rankings without opening the app."
         action={{ label: 'Set up alerts', onPress: openSettings }}
       />
     );

@@ -9,6 +9,7 @@ import { ListRow } from '../../components/ListRow';
 import { NoticeBanner } from '../../components/NoticeBanner';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { SectionCard } from '../../components/SectionCard';
+import { SectionTitle } from '../../components/SectionTitle';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { describePurchaseOutcome } from '../../services/purchaseOutcome';
 import { PlanList } from './components/PlanList';
@@ -33,7 +34,7 @@ const BENEFITS: Benefit[] = [
   {
     icon: 'star-outline',
     title: 'Watchlist and alerts',
-    description: 'Drops, spikes and new number ones.',
+    description: 'Drops, spikes and top rankings.',
   },
   {
     icon: 'file-search-outline',
@@ -109,19 +110,26 @@ export function PaywallScreen(): ReactElement {
           ? 'You have\nRankline Pro'
           : 'See everything\nwith Rankline Pro'}
       </AppText>
-      {proSummary && (
-        <SectionCard hasDividers tint="accent">
-          <ListRow
-            leading={<AppLogo />}
-            title={proSummary}
-            subtitle="Your app store manages this purchase."
-          />
-        </SectionCard>
+      {proSummary ? (
+        <>
+          <SectionCard hasDividers tint="accent">
+            <ListRow
+              leading={<AppLogo />}
+              title={proSummary}
+              subtitle="Managed by your app store"
+            />
+          </SectionCard>
+          <SectionTitle title="Included" />
+          <SectionCard>
+            <BenefitList benefits={BENEFITS} />
+          </SectionCard>
+        </>
+      ) : (
+        <View style={[styles.content, isShortScreen && styles.plansFirst]}>
+          <BenefitList benefits={BENEFITS} />
+          <PlanList viewModel={viewModel} />
+        </View>
       )}
-      <View style={[styles.content, isShortScreen && styles.plansFirst]}>
-        <BenefitList benefits={BENEFITS} />
-        {!proSummary && <PlanList viewModel={viewModel} />}
-      </View>
     </ScreenLayout>
   );
 }

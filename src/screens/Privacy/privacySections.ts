@@ -77,7 +77,7 @@ export const PRIVACY_SECTIONS: PrivacySection[] = [
         icon: 'timer-sand',
         title: 'Your search reports',
         description:
-          'Held in memory for 15 minutes so that lists sort quickly, and their number of rows for 2 days.',
+          'Held in memory for 15 minutes so that lists sort quickly. Only their number of rows stays longer, for 2 days.',
       },
       {
         icon: 'account-check-outline',

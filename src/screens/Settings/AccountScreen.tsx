@@ -44,7 +44,7 @@ export function AccountScreen(): ReactElement | null {
           message={describeFailure({ code: 'reconnect_required' })}
         />
       )}
-      <SectionTitle title="Access that you granted" />
+      <SectionTitle title="Search Console access" />
       <SectionCard hasDividers>
         <ListRow
           icon="eye-outline"
@@ -55,7 +55,7 @@ export function AccountScreen(): ReactElement | null {
         <ListRow
           icon="pencil-outline"
           title="Change sitemaps"
-          subtitle="To submit or delete one"
+          subtitle="Submit or delete them"
           trailing={
             hasWriteAccess(account.scopes) ? (
               grantedBadge

@@ -35,6 +35,7 @@ function SpeedReport({ run }: SpeedReportProps): ReactElement {
     <ScreenLayout
       header={<DetailHeader title={TITLE} actions={deleteButton} />}
       footer={run.status !== 'running' && <AppButton {...rerunAction} />}
+      hasFooterDivider
     >
       <OfflineBanner />
       {redirectUrl !== undefined && (

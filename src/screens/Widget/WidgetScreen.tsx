@@ -24,8 +24,8 @@ export function WidgetScreen(): ReactElement {
       )}
       <HomeScreenPreview snapshot={snapshot} />
       <AppText size="caption" color="secondary">
-        Changes compare with the 7 days before. The widget updates when you open
-        Rankline, and a few times a day in the background.
+        Arrows compare with the 7 days before. Updates when you open Rankline,
+        and a few times a day.
       </AppText>
       <SectionTitle title="Add the widget" />
       <SetupSteps />

@@ -14,7 +14,7 @@ async function renderCard() {
 test('compares the day of a drop with the seven days before it', async () => {
   const { openedRoutes } = await renderCard();
 
-  await pressControl('button', 'See the pages and queries behind it');
+  await pressControl('button', 'See the pages and queries');
 
   expect(openedRoutes).toEqual([
     {

@@ -32,7 +32,7 @@ export function CopyRulesRow({
         title={`Use for all ${rules.propertyCount} properties?`}
         message={
           rules.types.length > 0
-            ? `Each gets the same alerts as ${propertyName}, in place of its own.`
+            ? `This replaces their alert settings with those of ${propertyName}.`
             : `${propertyName} has no alerts on, so this turns them off everywhere.`
         }
         confirmLabel="Use for all"

@@ -6,17 +6,17 @@ const BENEFITS: Benefit[] = [
   {
     icon: 'trending-down',
     title: 'Drops and spikes',
-    description: 'With the pages and queries behind each one.',
+    description: 'Traced to pages and queries.',
   },
   {
     icon: 'trophy-outline',
     title: 'Position 1',
-    description: 'When a query on your watchlist reaches the top.',
+    description: 'For queries on your watchlist.',
   },
   {
     icon: 'calendar-week-outline',
-    title: 'Daily and weekly summaries',
-    description: 'All your properties, at the time you choose.',
+    title: 'Summaries',
+    description: 'Daily or weekly, at a set time.',
   },
 ];
 

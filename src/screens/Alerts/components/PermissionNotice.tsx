@@ -20,7 +20,7 @@ export function PermissionNotice({
         title="Notifications are off"
         subtitle={
           isDenied
-            ? 'In your phone’s settings for Rankline, turn on Notifications. Until then, alerts appear only under the bell.'
+            ? 'Until you turn them on in system settings, alerts appear only under the bell.'
             : 'Until you allow them, alerts appear only under the bell.'
         }
       />

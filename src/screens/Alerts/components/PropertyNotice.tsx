@@ -14,7 +14,7 @@ export function PropertyNotice({
       <NoticeBanner
         tone="negative"
         message="Alerts have stopped"
-        detail="Your account lost access to this property. They resume once an owner adds you again in Search Console."
+        detail="You lost access to this property. Ask an owner to add you again in Search Console."
       />
     );
   }
@@ -23,7 +23,7 @@ export function PropertyNotice({
       <NoticeBanner
         tone="accent"
         message="Too few clicks for drops and spikes"
-        detail="They need a week that averages 20 clicks a day. The other alerts work as usual."
+        detail="These two need an average of 20 clicks a day. The others still work."
       />
     );
   }

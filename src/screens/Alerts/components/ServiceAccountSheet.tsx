@@ -5,6 +5,7 @@ import { NoticeBanner } from '../../../components/NoticeBanner';
 import { ModalSheet } from '../../../components/overlay/ModalSheet';
 import type { Property, ServiceAccountState } from '../../../types';
 import { useServiceAccountVerification } from '../viewmodel/useServiceAccountVerification';
+import { AddressBox } from './AddressBox';
 import { ServiceAccountSteps } from './ServiceAccountSteps';
 
 export interface ServiceAccountProps {
@@ -66,9 +67,10 @@ export function ServiceAccountSheet({
             detail="Open the app at least every 14 days to keep this on. You get an alert if it pauses."
           />
           <AppText size="label" color="secondary">
-            To turn it off, remove {email} from this property’s users in Search
-            Console.
+            To turn it off, remove this address from this property’s users in
+            Search Console.
           </AppText>
+          <AddressBox email={email} />
         </>
       )}
     </ModalSheet>

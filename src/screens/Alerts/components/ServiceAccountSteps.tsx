@@ -2,15 +2,12 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppButton } from '../../../components/AppButton';
 import { AppText } from '../../../components/AppText';
-import { IconButton } from '../../../components/IconButton';
-import { useAsyncAction } from '../../../hooks/useAsyncAction';
-import { useDependencies } from '../../../hooks/useDependencies';
 import { useOpenUrl } from '../../../hooks/useOpenUrl';
 import { useThemedStyles } from '../../../hooks/useThemedStyles';
-import { useFailureToast } from '../../../hooks/useToast';
 import { createUsersLink } from '../../../services/searchConsoleLinks';
 import type { Property } from '../../../types';
 import { createStyles } from '../styles/ServiceAccountSteps.styles';
+import { AddressBox } from './AddressBox';
 import { NumberedStep } from './NumberedStep';
 
 interface ServiceAccountStepsProps {
@@ -23,10 +20,7 @@ export function ServiceAccountSteps({
   email,
 }: ServiceAccountStepsProps): ReactElement {
   const styles = useThemedStyles(createStyles);
-  const { sharing } = useDependencies();
   const openUrl = useOpenUrl();
-  const share = useAsyncAction(() => sharing.shareMessage({ text: email }));
-  useFailureToast(share.failure);
   const isOwner = property.permissionLevel === 'owner';
   return (
     <View style={styles.steps}>
@@ -42,23 +36,7 @@ export function ServiceAccountSteps({
             : 'Send this address to an owner of the property.'
         }
       >
-        <View style={styles.addressBox}>
-          <AppText
-            selectable
-            size="caption"
-            weight="medium"
-            style={styles.address}
-          >
-            {email}
-          </AppText>
-          <IconButton
-            icon="share-variant-outline"
-            label="Copy or send the address"
-            size={20}
-            color="accent"
-            onPress={share.run}
-          />
-        </View>
+        <AddressBox email={email} />
       </NumberedStep>
       <NumberedStep
         number={2}

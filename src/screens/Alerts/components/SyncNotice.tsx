@@ -21,7 +21,7 @@ export function SyncNotice({
       <NoticeBanner
         icon="cloud-off-outline"
         message="You’re offline"
-        detail="Changes are saved, and take effect once you’re back online."
+        detail="Changes are saved on this phone, and take effect once you’re online."
       />
     );
   }

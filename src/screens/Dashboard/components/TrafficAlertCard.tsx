@@ -30,7 +30,7 @@ export function TrafficAlertCard(): ReactElement | null {
         }
       />
       <ListRow
-        title="See the pages and queries behind it"
+        title="See the pages and queries"
         titleColor="accent"
         onPress={viewModel.openCauses}
       />

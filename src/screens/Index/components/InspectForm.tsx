@@ -56,7 +56,7 @@ export function InspectForm({ sitemaps }: InspectFormProps): ReactElement {
           tone="accent"
           icon="swap-horizontal"
           message={`It’s in ${switchOffer.propertyName}`}
-          detail="Switch to that property to inspect it."
+          detail="You can inspect it there."
           action={{ label: 'Switch', onPress: switchOffer.accept }}
         />
       )}

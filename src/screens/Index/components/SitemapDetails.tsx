@@ -23,7 +23,7 @@ export function SitemapDetails({
   const countFact = {
     label: 'Counted by Rankline',
     value: countedAt
-      ? timeFormatter.formatAge(Date.parse(countedAt))
+      ? timeFormatter.formatDateTime(Date.parse(countedAt))
       : 'Not yet',
   };
   return (

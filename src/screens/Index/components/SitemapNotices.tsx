@@ -57,7 +57,7 @@ export function SitemapNotices({
         <NoticeBanner
           tone={sitemap?.errors ? 'negative' : 'warning'}
           message={findings}
-          detail="Only Search Console has the details."
+          detail="See Search Console for details."
           action={{
             label: 'Open',
             onPress: () => openUrl(createSitemapsLink(siteUrl)),

@@ -24,18 +24,19 @@ export function describeActionFailure(
     case 'consent_declined':
       return {
         message: 'Permission wasn’t given',
-        detail: 'Nothing was changed. Try again to allow it.',
+        detail:
+          'Nothing was changed. Try again, and allow access when Google asks.',
       };
     case 'free_limit_reached':
       return {
         message: 'No free inspections left today',
-        detail: `You get ${FREE_INSPECTIONS_PER_DAY} more at midnight. Pro has no such limit.`,
+        detail: `You get ${FREE_INSPECTIONS_PER_DAY} more at midnight, or you can keep going now with Pro.`,
       };
     case 'inspection_limit_reached':
       return {
         message: text,
         detail:
-          'Google allows each property 2,000 inspections in 24 hours, across all tools.',
+          'Google allows 2,000 per property in 24 hours, across all tools.',
       };
     case 'url_outside_property':
       return {

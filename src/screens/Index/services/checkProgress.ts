@@ -79,7 +79,7 @@ export function describeCheckOffer(
   }
   return {
     label,
-    note: `Uses ${inspections}; you have ${allowance} left today.`,
+    note: `Uses ${inspections} of ${allowance} left today.`,
   };
 }
 

@@ -26,8 +26,7 @@ const FAILURE_TEXTS: Record<SitemapFailureReason, Notice> = {
   },
   not_sitemap: {
     message: 'Not a sitemap',
-    detail:
-      'The address must give an XML or text sitemap, or an RSS or Atom feed.',
+    detail: 'The file must be an XML or text sitemap, or an RSS or Atom feed.',
   },
   malformed: {
     message: 'File is damaged',

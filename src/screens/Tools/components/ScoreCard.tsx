@@ -10,7 +10,7 @@ import { useTimeFormatter } from '../../../hooks/useTimeFormatter';
 import type { StoredSpeedRun } from '../../../types';
 import { describeScoreChange } from '../services/runText';
 import {
-  formatSpeedValue,
+  formatRatedValue,
   LAB_METRICS,
   LAB_THRESHOLDS,
   type LabMetric,
@@ -44,17 +44,23 @@ export function ScoreCard({
   function renderMetric(metric: LabMetric): ReactElement | null {
     const value = run[metric];
     const previousValue = previousRun?.[metric];
+    const thresholds = LAB_THRESHOLDS[run.strategy][metric];
     return value === undefined ? null : (
       <MetricRow
         key={metric}
         metric={metric}
         value={value}
-        thresholds={LAB_THRESHOLDS[run.strategy][metric]}
+        thresholds={thresholds}
         isDetailed={!isSummary}
         note={
-          previousValue === undefined
+          previousValue === undefined || previousValue === value
             ? undefined
-            : `was ${formatSpeedValue(metric, previousValue, locale)}`
+            : `was ${formatRatedValue(
+                metric,
+                previousValue,
+                thresholds,
+                locale,
+              )}`
         }
       />
     );
