@@ -94,10 +94,10 @@ test('options', async ({ app, createAccount, page, capture }) => {
   await capture('service-account-active');
   await page.getByRole('button', { name: 'Done' }).click();
   await page.getByRole('switch', { name: 'Also send by email' }).click();
-  await page
-    .getByRole('button', { name: /^Check even when/ })
-    .scrollIntoViewIfNeeded();
-  await capture('options');
+  await capture(
+    'options',
+    page.getByRole('button', { name: /^Check even when/ }),
+  );
 });
 
 test('notices', async ({ app, createAccount, page, capture }) => {

@@ -30,15 +30,17 @@ test('results', async ({ startAtIndex, account, page, capture }) => {
     await capture(name);
     await getButton(page, 'Back').click();
   }
-  await page
-    .getByText('Indexed · just now', { exact: true })
-    .scrollIntoViewIfNeeded();
-  await capture('recent');
+  await capture(
+    'recent',
+    page.getByText('Indexed · just now', { exact: true }),
+  );
 });
 
 test('refusals', async ({ startAtIndex, account, page, capture }) => {
   await startAtIndex();
   await inspectUrl(page, 'slowpour.example/about');
+  await expect(getPathRow(page, '/sitemap_index.xml')).toBeVisible();
+  await expect(page.getByText('Counting…')).toHaveCount(0);
   await capture('outside-property');
 
   await account.setFault('inspect', 'internalError');

@@ -31,10 +31,8 @@ test('results', async ({ app, account, page, capture }) => {
 
   await getButton(page, 'Full report and fixes').click();
   await capture('report');
-  await page.getByText('Real users').scrollIntoViewIfNeeded();
-  await capture('report-fixes');
-  await page.getByLabel(/^Time to First Byte/).scrollIntoViewIfNeeded();
-  await capture('report-real-users');
+  await capture('report-fixes', page.getByText('Real users'));
+  await capture('report-real-users', page.getByLabel(/^Time to First Byte/));
 
   await getButton(page, 'Back').click();
   await app.setOffline(true);

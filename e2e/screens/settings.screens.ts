@@ -15,8 +15,7 @@ test('settings', async ({ app, account, page, capture }) => {
   await page.getByRole('radio', { name: 'System' }).click();
   await pressButton(page, /^Privacy/);
   await capture('privacy');
-  await page.getByText('Addresses that you enter').scrollIntoViewIfNeeded();
-  await capture('privacy-end');
+  await capture('privacy-end', page.getByText('Addresses that you enter'));
 });
 
 test('accounts', async ({ app, account, createAccount, page, capture }) => {

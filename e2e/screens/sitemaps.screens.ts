@@ -13,6 +13,7 @@ test('list', async ({ startAtIndex, app, account, page, capture }) => {
   await account.setFault('sitemaps', 'hang');
   await page.route('**/sitemaps/coverage', () => undefined);
   await startAtIndex();
+  await expect(getButton(page, 'Inspect')).toBeVisible();
   await capture('list-loading');
 
   await account.setFault('sitemaps', 'internalError');
@@ -75,8 +76,7 @@ test('check', async ({ startAtIndex, app, account, page, capture }) => {
   await getButton(page, 'Retry').click();
   await capture('detail-checking');
 
-  await page.getByText('Counted by Rankline').scrollIntoViewIfNeeded();
-  await capture('detail-children');
+  await capture('detail-children', page.getByText('Counted by Rankline'));
   await getButton(page, 'Sitemap actions').click();
   await capture('detail-menu');
 

@@ -13,9 +13,7 @@ test('widget', async ({ app, account, createAccount, page, capture }) => {
   await openWidgetScreen(page);
   await expect(figures).toBeVisible();
   await capture('widget');
-  await page.setViewportSize({ width: 320, height: 640 });
-  await page.getByText('Choose a size').scrollIntoViewIfNeeded();
-  await capture('widget-steps');
+  await capture('widget-steps', page.getByText('Choose a size'));
 
   await pressButton(page, 'Back');
   await pressButton(page, /blogger@example.com/);
@@ -26,6 +24,7 @@ test('widget', async ({ app, account, createAccount, page, capture }) => {
     .click();
   await page.getByRole('alertdialog').waitFor({ state: 'detached' });
   await openWidgetScreen(page);
+  await expect(page.getByText('Account removed')).toHaveCount(0);
   await capture('no-property');
   await pressButton(page, /^Choose a property/);
   await capture('property-sheet');

@@ -1,6 +1,6 @@
 import path from 'node:path';
 import { AxeBuilder } from '@axe-core/playwright';
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 export const SCREENSHOT_DIRECTORY = 'build/screenshots';
 
@@ -51,17 +51,22 @@ async function findSeriousViolations(page: Page): Promise<string[]> {
     );
 }
 
-/** Writes the current screen in every theme and viewport, and checks it with axe. */
+/**
+ * Writes the current screen in every theme and viewport, with `scrollTarget` in
+ * view, and checks it with axe.
+ */
 export async function captureScreen(
   page: Page,
   feature: string,
   name: string,
+  scrollTarget?: Locator,
 ): Promise<void> {
   for (const theme of THEMES) {
     await page.emulateMedia({ colorScheme: theme });
     for (const viewport of VIEWPORTS_BY_THEME[theme]) {
       await page.setViewportSize(viewport);
       await waitForStableLayout(page);
+      await scrollTarget?.scrollIntoViewIfNeeded();
       const variant = `${theme}-${viewport.width}`;
       await page.screenshot({
         path: path.join(SCREENSHOT_DIRECTORY, feature, variant, `${name}.png`),

@@ -1,5 +1,5 @@
 import path from 'node:path';
-import { test as base } from '@playwright/test';
+import { type Locator, test as base } from '@playwright/test';
 import {
   type AccountControl,
   FakeGoogleControl,
@@ -20,7 +20,7 @@ interface Fixtures {
   /** A blogger's account for this test alone. */
   account: AccountControl;
   app: AppDriver;
-  capture: (name: string) => Promise<void>;
+  capture: (name: string, scrollTarget?: Locator) => Promise<void>;
   /** The test fails unless this list is empty when it ends. */
   violations: string[];
 }
@@ -44,7 +44,9 @@ export const test = base.extend<Fixtures>({
   app: ({ page }, provide) => provide(new AppDriver(page)),
   capture: ({ page }, provide, testInfo) => {
     const feature = path.basename(testInfo.file, '.screens.ts');
-    return provide(name => captureScreen(page, feature, name));
+    return provide((name, scrollTarget) =>
+      captureScreen(page, feature, name, scrollTarget),
+    );
   },
   violations: [
     async ({ context, urls }, provide) => {
