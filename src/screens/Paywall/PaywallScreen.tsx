@@ -24,12 +24,12 @@ const BENEFITS: Benefit[] = [
   {
     icon: 'infinity',
     title: 'Every query and breakdown',
-    description: 'By query, page, country and device.',
+    description: 'By page, country and device.',
   },
   {
     icon: 'trending-up',
     title: 'Movers and Quick Wins',
-    description: 'What changed, and what to fix next.',
+    description: 'What changed, and what to fix.',
   },
   {
     icon: 'star-outline',

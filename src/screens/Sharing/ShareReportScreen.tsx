@@ -38,7 +38,6 @@ export function ShareReportScreen(): ReactElement {
           />
         )
       }
-      hasFooterDivider
     >
       <FreshnessBanner resource={history} />
       {topQueries && !topQueries.data && (

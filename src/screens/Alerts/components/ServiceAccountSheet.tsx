@@ -67,7 +67,7 @@ export function ServiceAccountSheet({
             detail="Open the app at least every 14 days to keep this on. You get an alert if it pauses."
           />
           <AppText size="label" color="secondary">
-            To turn it off, remove this address from this property’s users in
+            To turn it off, remove this address from the property’s users in
             Search Console.
           </AppText>
           <AddressBox email={email} />
