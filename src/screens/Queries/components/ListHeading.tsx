@@ -5,7 +5,6 @@ import { CardRow } from '../../../components/CardRow';
 import { useDependencies } from '../../../hooks/useDependencies';
 import { useThemedStyles } from '../../../hooks/useThemedStyles';
 import type { ListRequest, RowList } from '../../../services/rowList';
-import type { RowSort } from '../../../types';
 import { formatRowCount } from '../services/listNotes';
 import { createStyles } from '../styles/ListHeading.styles';
 import { ComparisonCaption } from './ComparisonCaption';
@@ -14,14 +13,14 @@ import { SortButton } from './SortButton';
 interface ListHeadingProps {
   list: RowList;
   request: ListRequest;
-  onSortChange: (sort: RowSort) => void;
+  onSortPress: () => void;
 }
 
 /** The first row of a list's card. */
 export function ListHeading({
   list,
   request,
-  onSortChange,
+  onSortPress,
 }: ListHeadingProps): ReactElement {
   const styles = useThemedStyles(createStyles);
   const { locale } = useDependencies();
@@ -38,11 +37,7 @@ export function ListHeading({
           {formatRowCount(list.matchCount, request.dimension, locale)}
         </AppText>
         {request.sort ? (
-          <SortButton
-            sort={request.sort}
-            searchType={request.searchType}
-            onChange={onSortChange}
-          />
+          <SortButton sort={request.sort} onPress={onSortPress} />
         ) : (
           <ComparisonCaption
             periods={request}

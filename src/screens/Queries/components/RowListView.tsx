@@ -5,6 +5,7 @@ import {
   useEffect,
   useMemo,
   useRef,
+  useState,
 } from 'react';
 import { View } from 'react-native';
 import { CardRow } from '../../../components/CardRow';
@@ -24,6 +25,7 @@ import { ListFooter } from './ListFooter';
 import { ListHeading } from './ListHeading';
 import { ListPlaceholder } from './ListPlaceholder';
 import { ReportRow } from './ReportRow';
+import { SortSheet } from './SortSheet';
 
 /** In screen heights before the last loaded row. */
 const LOAD_MORE_THRESHOLD = 4;
@@ -44,6 +46,7 @@ export function RowListView({
   const styles = useThemedStyles(createStyles);
   const scrollProps = useScrollProps(viewModel.refreshList);
   const listRef = useRef<FlashListRef<PerformanceRow>>(null);
+  const [isSortSheetVisible, setIsSortSheetVisible] = useState(false);
   const { locale } = useDependencies();
   const today = useToday();
   const { resource, request, direction, fixedReport } = viewModel;
@@ -101,23 +104,35 @@ export function RowListView({
         <ListHeading
           list={list}
           request={request}
-          onSortChange={viewModel.chooseSort}
+          onSortPress={() => setIsSortSheetVisible(true)}
         />
       )}
     </View>
   );
 
   return (
-    <LongList
-      {...scrollProps}
-      ref={listRef}
-      data={list?.rows}
-      renderItem={renderItem}
-      onEndReached={canLoadMore ? viewModel.loadMoreRows : undefined}
-      onEndReachedThreshold={LOAD_MORE_THRESHOLD}
-      ListHeaderComponent={header}
-      ListEmptyComponent={<ListPlaceholder viewModel={viewModel} />}
-      ListFooterComponent={<ListFooter viewModel={viewModel} />}
-    />
+    <>
+      <LongList
+        {...scrollProps}
+        ref={listRef}
+        data={list?.rows}
+        renderItem={renderItem}
+        onEndReached={canLoadMore ? viewModel.loadMoreRows : undefined}
+        onEndReachedThreshold={LOAD_MORE_THRESHOLD}
+        ListHeaderComponent={header}
+        ListEmptyComponent={<ListPlaceholder viewModel={viewModel} />}
+        ListFooterComponent={<ListFooter viewModel={viewModel} />}
+      />
+      {/* The heading unmounts while the list reloads, so it cannot own the sheet. */}
+      {request?.sort && (
+        <SortSheet
+          isVisible={isSortSheetVisible}
+          sort={request.sort}
+          searchType={request.searchType}
+          onChange={viewModel.chooseSort}
+          onClose={() => setIsSortSheetVisible(false)}
+        />
+      )}
+    </>
   );
 }
