@@ -33,7 +33,7 @@ test('returns an authorization code from the consent sheet', async ({
 }) => {
   await app.open();
   const authorization = app.evaluate(({ standIns }) =>
-    standIns.browser.authorize({ scopes: ['openid', 'email'] }),
+    standIns.browser.requestAuthorization({ scopes: ['openid', 'email'] }),
   );
 
   await app.approveConsent(account);

@@ -62,7 +62,7 @@ function subscribeToPlatform(
   { network, billing, pushGateway }: AppDependencies,
   store: AppStore,
 ): void {
-  network.subscribe(isOnline => {
+  network.subscribeToStatus(isOnline => {
     if (isOnline !== store.getState().device.isOnline) {
       store.dispatch(isOnline ? connectionRestored() : connectionLost());
     }

@@ -68,7 +68,7 @@ export interface Resource<Data> {
   /** True while there is neither `data` nor a `failure` to show. */
   isLoading: boolean;
   /** Fetches again. Never rejects; a failure appears in `failure`. */
-  refresh: () => Promise<void>;
+  refreshData: () => Promise<void>;
 }
 
 export type Unsubscribe = () => void;

@@ -70,7 +70,7 @@ export function createPreviewDependencies({
     deepLinks: createFakeDeepLinks(
       new URLSearchParams(window.location.search).get('launchUrl'),
     ),
-    splashScreen: { hide() {} },
+    splashScreen: { hideSplash() {} },
     views: { GradientFill, StaticPage },
     // With `card`, a covered screen is hidden and its list loses its offset.
     screenPresentation: 'transparentModal',

@@ -18,7 +18,10 @@ export interface ApiRequest extends HttpRequest {
 
 export interface ApiClient {
   /** Rejects with a FailureError. The body of a 204 response is null. */
-  send<Data>(request: ApiRequest, responseSchema: ZodType<Data>): Promise<Data>;
+  sendRequest<Data>(
+    request: ApiRequest,
+    responseSchema: ZodType<Data>,
+  ): Promise<Data>;
 }
 
 export const RENEW_LINK_REQUEST: HttpRequest = {
@@ -87,7 +90,7 @@ export function createApiClient(context: ApiContext): ApiClient {
   }
 
   return {
-    async send({ accountId, ...request }, responseSchema) {
+    async sendRequest({ accountId, ...request }, responseSchema) {
       const body = await (accountId === undefined
         ? sendAsDevice(request)
         : sendAsAccount(request, accountId));

@@ -1,12 +1,12 @@
 import { type BaseQueryFn, createApi } from '@reduxjs/toolkit/query/react';
-import { secondsInMinute } from 'date-fns/constants';
+import { millisecondsInSecond } from 'date-fns/constants';
 import { z } from 'zod';
 import { toFailure } from '../services/failure';
+import { MAX_FRESH_AGE_MS } from '../services/freshness';
 import type { Failure } from '../types';
 import type { ApiClient, ApiRequest } from './apiClient';
 
-/** The server caches Google's rows for as long, so asking sooner gains nothing. */
-const FRESH_SECONDS = 15 * secondsInMinute;
+const FRESH_SECONDS = MAX_FRESH_AGE_MS / millisecondsInSecond;
 
 export type QueryOutcome<Data> = { data: Data } | { error: Failure };
 
@@ -32,7 +32,7 @@ const baseQuery: BaseQueryFn<ApiRequest, unknown, Failure> = (
     throw new Error("the store's thunk argument must have an apiClient");
   }
   // The endpoint's responseSchema validates the body.
-  return toQueryOutcome(extra.apiClient.send(request, z.unknown()));
+  return toQueryOutcome(extra.apiClient.sendRequest(request, z.unknown()));
 };
 
 /** Each repository injects its endpoints here. */

@@ -2,6 +2,7 @@ import { URLSearchParams } from 'whatwg-url-minimum';
 import type { ZodType } from 'zod';
 import type { AppDependencies } from '../platform/AppDependencies';
 import { FailureError } from '../services/failure';
+import { parseJson } from '../services/json';
 import { zErrorBody } from './generated/zod.gen';
 
 const DEFAULT_TIMEOUT_MS = 15_000;
@@ -33,14 +34,6 @@ function createFetchOptions(
     headers: { ...headers, 'Content-Type': 'application/json' },
     body: JSON.stringify(body),
   };
-}
-
-function parseJson(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return undefined;
-  }
 }
 
 function readBody(status: number, text: string): unknown {

@@ -35,7 +35,7 @@ export function CsvButton({
       label="Export as CSV"
       color={color}
       isDisabled={source === undefined}
-      onPress={() => source && sharing.run(source)}
+      onPress={() => source && sharing.runAction(source)}
     />
   );
 }

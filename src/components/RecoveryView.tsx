@@ -11,7 +11,7 @@ export function RecoveryView({
   const { splashScreen } = useDependencies();
   // An error in the first render occurs before the navigator hides the splash screen.
   useEffect(() => {
-    splashScreen.hide();
+    splashScreen.hideSplash();
   }, [splashScreen]);
   return (
     <ScreenLayout>

@@ -60,7 +60,7 @@ export function StorageNotice(): ReactElement | null {
           variant="destructive"
           label="Discard unreadable data"
           isLoading={discardUnreadable.isPending}
-          onPress={discardUnreadable.run}
+          onPress={discardUnreadable.runAction}
         />
       )}
     </ModalSheet>

@@ -4,7 +4,7 @@ import type { Failure } from '../types';
 
 export interface AsyncAction<Args extends unknown[]> {
   /** Resolves to whether the action succeeded. A call made while one is pending is ignored. */
-  run: (...args: Args) => Promise<boolean>;
+  runAction: (...args: Args) => Promise<boolean>;
   isPending: boolean;
   failure: Failure | undefined;
   clearFailure: () => void;
@@ -20,7 +20,7 @@ export function useAsyncAction<Args extends unknown[]>(
   const isPendingRef = useRef(false);
   const clearFailure = useCallback(() => setFailure(undefined), []);
 
-  async function run(...args: Args): Promise<boolean> {
+  async function runAction(...args: Args): Promise<boolean> {
     if (isPendingRef.current) {
       return false;
     }
@@ -39,5 +39,5 @@ export function useAsyncAction<Args extends unknown[]>(
     }
   }
 
-  return { run, isPending, failure, clearFailure };
+  return { runAction, isPending, failure, clearFailure };
 }

@@ -7,5 +7,5 @@ export function useOpenUrl(): (url: string) => void {
   const { browser } = useDependencies();
   const action = useAsyncAction((url: string) => browser.openUrl(url));
   useFailureToast(action.failure);
-  return action.run;
+  return action.runAction;
 }

@@ -52,7 +52,7 @@ export function useResource<Data>(
     selectBlockingFailure(state, originalArgs),
   );
 
-  const refresh = useCallback(async () => {
+  const refreshData = useCallback(async () => {
     if (!isUninitialized) {
       await refetch();
     }
@@ -70,7 +70,7 @@ export function useResource<Data>(
       fetchedAt,
       failure,
       isLoading: data === undefined && failure === undefined,
-      refresh,
+      refreshData,
     };
-  }, [blockingFailure, data, fetchedAt, refresh, visibleError]);
+  }, [blockingFailure, data, fetchedAt, refreshData, visibleError]);
 }

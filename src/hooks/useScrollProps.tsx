@@ -38,7 +38,7 @@ export function useScrollProps(
     refreshControl: onRefresh && (
       <RefreshControl
         refreshing={refresh.isPending}
-        onRefresh={refresh.run}
+        onRefresh={refresh.runAction}
         colors={[tones.accent.text]}
         tintColor={colors.textSecondary}
         progressBackgroundColor={colors.surface}

@@ -34,7 +34,10 @@ export function RootNavigator(): ReactElement {
 
   return (
     <ActivePropertyContext value={activeProperty}>
-      <NavigationContainer theme={theme} onReady={() => splashScreen.hide()}>
+      <NavigationContainer
+        theme={theme}
+        onReady={() => splashScreen.hideSplash()}
+      >
         <OverlayHost>
           <Stack.Navigator screenOptions={screenOptions}>
             <Stack.Group navigationKey={navigationKey}>

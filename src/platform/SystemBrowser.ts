@@ -14,6 +14,8 @@ export interface SystemBrowser {
    * Opens the server's /auth/authorize with PKCE. Resolves to null when the
    * user declines or closes the browser.
    */
-  authorize(request: AuthorizationRequest): Promise<AuthorizationCode | null>;
+  requestAuthorization(
+    request: AuthorizationRequest,
+  ): Promise<AuthorizationCode | null>;
   openUrl(url: string): Promise<void>;
 }

@@ -9,7 +9,7 @@ export interface Clock {
 
 export interface NetworkStatus {
   /** Calls `listener` with the current status, then on every change. */
-  subscribe(listener: (isOnline: boolean) => void): Unsubscribe;
+  subscribeToStatus(listener: (isOnline: boolean) => void): Unsubscribe;
 }
 
 export interface Haptics {
@@ -17,7 +17,7 @@ export interface Haptics {
 }
 
 export interface SplashScreen {
-  hide(): void;
+  hideSplash(): void;
 }
 
 export interface BackgroundTask {

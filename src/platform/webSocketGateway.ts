@@ -1,5 +1,6 @@
 import ReconnectingWebSocket from 'partysocket/ws';
 import { zLiveMessage } from '../api/generated/zod.gen';
+import { parseJson } from '../services/json';
 import type { LiveAuthentication, LiveMessage } from '../types';
 import type { PushGateway } from './PushGateway';
 
@@ -31,11 +32,7 @@ function polyfillMessageEvent(): void {
 
 /** Returns null for an invalid message, such as a type of a newer server. */
 function parseMessage(text: string): LiveMessage | null {
-  try {
-    return zLiveMessage.parse(JSON.parse(text));
-  } catch {
-    return null;
-  }
+  return zLiveMessage.safeParse(parseJson(text)).data ?? null;
 }
 
 export function createWebSocketGateway(apiBaseUrl: string): PushGateway {

@@ -41,7 +41,7 @@ async function deleteDeviceLink(
 ): Promise<void> {
   // A phone restored from a backup has no secret, and therefore no link.
   if ((await credentials.readDeviceSecret()) !== null) {
-    await apiClient.send(
+    await apiClient.sendRequest(
       {
         method: 'DELETE',
         path: `/device/links/${encodeURIComponent(accountId)}`,
@@ -63,7 +63,7 @@ export function revokeAccess(accountId: string): AppThunk {
       );
     }
     const body = { refreshToken: tokens.refreshToken };
-    await apiClient.send(
+    await apiClient.sendRequest(
       { method: 'POST', path: '/auth/revoke', body },
       z.null(),
     );
@@ -99,7 +99,7 @@ export function retryPendingRemovals(): AppThunk {
 function renewDeviceLink(accountId: string): AppThunk {
   return async (dispatch, getState, { apiClient }) => {
     await apiClient
-      .send({ ...RENEW_LINK_REQUEST, accountId }, z.null())
+      .sendRequest({ ...RENEW_LINK_REQUEST, accountId }, z.null())
       .catch(() => undefined);
     // A renewal that the server handles after a removal creates the link again.
     if (!(accountId in getState().accounts)) {

@@ -19,7 +19,7 @@ function acknowledgeEvents(events: AlertEvent[]): AppThunk {
       const body: AlertAcknowledgement = {
         eventIds: events.map(({ id }) => id),
       };
-      await apiClient.send(
+      await apiClient.sendRequest(
         { method: 'POST', path: '/alerts/acknowledgements', body },
         z.null(),
       );
@@ -70,7 +70,7 @@ export function receiveAlertEvents(allEvents: AlertEvent[]): AppThunk {
 
 export function fetchAlertEvents(): AppThunk {
   return async (dispatch, _getState, { apiClient }) => {
-    const { events } = await apiClient.send(
+    const { events } = await apiClient.sendRequest(
       { path: '/alerts/events' },
       zAlertEventList,
     );

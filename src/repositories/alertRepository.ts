@@ -53,7 +53,7 @@ function sendSettings(
   return async (dispatch, _getState, { apiClient }) => {
     // A request that fails may still have changed the server's settings.
     dispatch(alertSyncUpdated({ accountId, sentSettings: undefined }));
-    const status = await apiClient.send(
+    const status = await apiClient.sendRequest(
       { accountId, method: 'PUT', path: '/alerts/settings', body: settings },
       zAlertStatus,
     );
@@ -75,7 +75,7 @@ function checkProperties(accountId: string): AppThunk {
     _getState,
     { apiClient, dependencies: { clock } },
   ) => {
-    const { status, events } = await apiClient.send(
+    const { status, events } = await apiClient.sendRequest(
       { accountId, method: 'POST', path: '/alerts/check' },
       zAlertCheckResult,
     );
@@ -153,7 +153,7 @@ export function verifyServiceAccount({
 }: PropertyRef): AppThunk {
   return async (dispatch, _getState, { apiClient }) => {
     await dispatch(syncAlerts(accountId));
-    const status = await apiClient.send(
+    const status = await apiClient.sendRequest(
       {
         accountId,
         method: 'POST',

@@ -1,9 +1,9 @@
-import { millisecondsInMinute } from 'date-fns/constants';
 import { baseApi } from '../api/baseApi';
 import { zPerformanceReport } from '../api/generated/zod.gen';
 import { getFetchRange, mergeHistory } from '../services/dailyHistory';
 import { getReportingDay } from '../services/dates/days';
 import { toFailure } from '../services/failure';
+import { isDataFresh } from '../services/freshness';
 import type { AppThunk } from '../store/appStore';
 import {
   historyFetched,
@@ -15,15 +15,12 @@ import type { RootState } from '../store/slices';
 import type { Failure, PerformanceRequest } from '../types';
 import { runQueryThunk } from './queryThunk';
 
-const MAX_AGE_MS = 15 * millisecondsInMinute;
-
 function isFresh(state: RootState, ref: HistoryRef, time: number): boolean {
   const stored = selectStoredHistory(state, ref);
-  // The age is negative after the phone's clock was set back.
   return (
     stored !== undefined &&
     !stored.isInvalidated &&
-    Math.abs(time - stored.fetchedAt) < MAX_AGE_MS
+    isDataFresh(stored.fetchedAt, time)
   );
 }
 
@@ -40,7 +37,7 @@ function fetchHistoryIfStale(ref: HistoryRef): AppThunk<Promise<null>> {
       range: getFetchRange(stored, today),
       dimensions: ['date'],
     };
-    const report = await apiClient.send(
+    const report = await apiClient.sendRequest(
       { accountId: ref.accountId, method: 'POST', path: '/performance', body },
       zPerformanceReport,
     );

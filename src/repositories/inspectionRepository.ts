@@ -20,7 +20,7 @@ import { invalidateCoverage } from './sitemapRepository';
 interface Reservation {
   count: number;
   /** Returns to the allowance whatever exceeds `usedCount`. */
-  settle: (usedCount: number) => void;
+  releaseUnusedCount: (usedCount: number) => void;
 }
 
 /**
@@ -31,7 +31,7 @@ export function reserveInspections(maxCount: number): AppThunk<Reservation> {
   return (dispatch, getState) => {
     const allowance = selectInspectionAllowance(getState());
     if (allowance === Infinity) {
-      return { count: maxCount, settle: () => undefined };
+      return { count: maxCount, releaseUnusedCount: () => undefined };
     }
     if (allowance === 0) {
       throw new FailureError(
@@ -44,7 +44,7 @@ export function reserveInspections(maxCount: number): AppThunk<Reservation> {
     dispatch(freeInspectionsReserved({ count, time }));
     return {
       count,
-      settle: usedCount =>
+      releaseUnusedCount: usedCount =>
         dispatch(freeInspectionsReleased({ count: count - usedCount, time })),
     };
   };
@@ -57,7 +57,7 @@ export function inspectUrl(property: PropertyRef, url: string): AppThunk {
     const body: InspectionRequest = { siteUrl, url };
     const reservation = dispatch(reserveInspections(1));
     try {
-      const result = await apiClient.send(
+      const result = await apiClient.sendRequest(
         { accountId, method: 'POST', path: '/inspect', body },
         zInspection,
       );
@@ -65,7 +65,7 @@ export function inspectUrl(property: PropertyRef, url: string): AppThunk {
       dispatch(urlInspected({ property, inspection: { ...result, url } }));
       dispatch(invalidateCoverage(property));
     } catch (error) {
-      reservation.settle(0);
+      reservation.releaseUnusedCount(0);
       throw error;
     }
   };

@@ -39,7 +39,7 @@ function sendBatch({
       maxCount: reservation.count,
     };
     try {
-      const result = await apiClient.send(
+      const result = await apiClient.sendRequest(
         {
           accountId,
           method: 'POST',
@@ -49,10 +49,10 @@ function sendBatch({
         },
         zSitemapCheckResult,
       );
-      reservation.settle(result.checkedCount);
+      reservation.releaseUnusedCount(result.checkedCount);
       return result;
     } catch (error) {
-      reservation.settle(0);
+      reservation.releaseUnusedCount(0);
       throw error;
     }
   };

@@ -22,7 +22,7 @@ function fetchTopQueries(
     refresh,
   };
   return (_dispatch, _getState, { apiClient }) =>
-    apiClient.send(
+    apiClient.sendRequest(
       { accountId, method: 'POST', path: '/performance', body },
       zPerformanceReport,
     );

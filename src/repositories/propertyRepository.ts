@@ -9,7 +9,7 @@ import { runQueryThunk } from './queryThunk';
 
 function fetchProperties(accountId: string): AppThunk<Promise<null>> {
   return async (dispatch, _getState, { apiClient, dependencies }) => {
-    const list = await apiClient.send(
+    const list = await apiClient.sendRequest(
       { accountId, path: '/properties' },
       zPropertyList,
     );

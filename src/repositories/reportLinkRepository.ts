@@ -36,7 +36,7 @@ export function createReportLink(
     image.appendToForm(body, 'image');
     // The link may exist even if the response was lost.
     return apiClient
-      .send(
+      .sendRequest(
         {
           accountId,
           method: 'POST',
@@ -57,7 +57,7 @@ export function revokeReportLink(
   links: ReportLink[],
 ): AppThunk {
   return async (dispatch, _getState, { apiClient }) => {
-    await apiClient.send(
+    await apiClient.sendRequest(
       { accountId, method: 'DELETE', path: `/report-links/${linkId}` },
       z.null(),
     );

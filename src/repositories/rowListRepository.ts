@@ -95,7 +95,7 @@ export function fetchAllPages(
     let hasMore = true;
     while (hasMore) {
       const offset = pages.length * MAX_PAGE_SIZE;
-      const page = await apiClient.send(
+      const page = await apiClient.sendRequest(
         createApiRequest(request, { offset, rowLimit: MAX_PAGE_SIZE }),
         zListPage,
       );
@@ -115,7 +115,7 @@ export function refreshRowList(request: ListRequest): AppThunk {
       // The server drops its rows on arrival; the next request reports a failure.
       const page = { offset: 0, rowLimit: 1, refresh: true };
       await apiClient
-        .send(
+        .sendRequest(
           { ...createApiRequest(request, page), timeoutMs: undefined },
           zListPage,
         )

@@ -25,7 +25,7 @@ async function requestGrant(
   scopes: string[],
   expectedAccount: GoogleAccount | undefined,
 ): Promise<SignInGrant> {
-  const authorization = await dependencies.browser.authorize({
+  const authorization = await dependencies.browser.requestAuthorization({
     scopes,
     loginHint: expectedAccount?.email,
   });
@@ -40,7 +40,7 @@ async function requestGrant(
     deviceSecret: (await credentials.readDeviceSecret()) ?? undefined,
     expectedAccountId: expectedAccount?.id,
   };
-  const grant = await apiClient.send(
+  const grant = await apiClient.sendRequest(
     { method: 'POST', path: '/auth/exchange', body },
     zSignInGrant,
   );

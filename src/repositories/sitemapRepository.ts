@@ -116,7 +116,7 @@ export function recountSitemaps(
   return async (dispatch, _getState, { apiClient }) => {
     await Promise.all(
       paths.map(path =>
-        apiClient.send(
+        apiClient.sendRequest(
           createCoverageRequest({ ...property, path, refresh: true }),
           zSitemapCoverage,
         ),
@@ -154,7 +154,7 @@ export function fetchAllSitemapPages(
     const pages: SitemapPage[] = [];
     let cursor: number | undefined = 0;
     while (cursor !== undefined) {
-      const list: SitemapPageList = await apiClient.send(
+      const list: SitemapPageList = await apiClient.sendRequest(
         createPagesRequest({ ...filter, cursor, rowLimit: MAX_ROW_LIMIT }),
         zSitemapPageList,
       );

@@ -67,7 +67,7 @@ function sendWrite(
   return async (dispatch, _getState, { apiClient }) => {
     const { accountId, siteUrl } = property;
     await dispatch(requireWriteAccess(property));
-    await apiClient.send(
+    await apiClient.sendRequest(
       { accountId, method, path: '/sitemaps', params: { siteUrl, path } },
       z.null(),
     );

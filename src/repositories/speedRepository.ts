@@ -21,7 +21,7 @@ export function startSpeedRun(
 ): AppThunk<Promise<string>> {
   return async (dispatch, _getState, { apiClient, dependencies }) => {
     const startedAt = dependencies.clock.getTime();
-    const run = await apiClient.send(
+    const run = await apiClient.sendRequest(
       { accountId, method: 'POST', path: '/speed', body: { url, strategy } },
       zSpeedRun,
     );
@@ -33,7 +33,7 @@ export function startSpeedRun(
 function fetchOutcome({ accountId, id }: SpeedRunRef): AppThunk<Promise<null>> {
   return async (dispatch, _getState, { apiClient }) => {
     try {
-      const run = await apiClient.send(
+      const run = await apiClient.sendRequest(
         { accountId, path: `/speed/${encodeURIComponent(id)}` },
         zSpeedRun,
       );

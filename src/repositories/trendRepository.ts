@@ -33,7 +33,7 @@ function fetchTrend(args: TrendArgs): AppThunk<Promise<PerformanceReport>> {
       range: getFetchRange(undefined, getReportingDay(clock.getTime())),
       dimensions: ['date'],
     };
-    const report = await apiClient.send(
+    const report = await apiClient.sendRequest(
       { accountId, method: 'POST', path: '/performance', body },
       zPerformanceReport,
     );

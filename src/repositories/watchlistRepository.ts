@@ -1,4 +1,4 @@
-import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
+import { millisecondsInDay } from 'date-fns/constants';
 import pLimit from 'p-limit';
 import { baseApi } from '../api/baseApi';
 import { zQueryHistoryList } from '../api/generated/zod.gen';
@@ -6,6 +6,7 @@ import { LONG_TIMEOUT_MS } from '../api/httpRequest';
 import { createPropertyKey } from '../services/account';
 import { getFetchRange, mergeHistory } from '../services/dailyHistory';
 import { type Day, getReportingDay } from '../services/dates/days';
+import { isDataFresh } from '../services/freshness';
 import {
   groupIntoBatches,
   type QueryBatch,
@@ -31,7 +32,6 @@ import type {
 } from '../types';
 import { runQueryThunk } from './queryThunk';
 
-const MAX_AGE_MS = 15 * millisecondsInMinute;
 const MAX_PARALLEL_BATCHES = 2;
 /** A query that is pinned again within this time has its history back. */
 const UNPINNED_RETENTION_MS = 30 * millisecondsInDay;
@@ -86,14 +86,14 @@ function fetchStaleHistories(
       const stored = selectWatchHistory(getState(), args, query);
       const isFresh =
         stored?.history.latestFinalDate === args.latestFinalDate &&
-        Math.abs(time - stored.fetchedAt) < MAX_AGE_MS;
+        isDataFresh(stored.fetchedAt, time);
       const range = getFetchRange(stored?.history, getReportingDay(time));
       return isFresh && !isForced ? [] : { query, range };
     });
 
     async function fetchBatch(batch: QueryBatch): Promise<void> {
       const body: QueryHistoriesRequest = { siteUrl, searchType, ...batch };
-      const { histories } = await apiClient.send(
+      const { histories } = await apiClient.sendRequest(
         {
           accountId,
           method: 'POST',

@@ -1,6 +1,7 @@
 import pLimit from 'p-limit';
 import { z } from 'zod';
 import type { SecureStorage } from '../platform/storage';
+import { parseJson } from '../services/json';
 
 const DEVICE_SECRET_KEY = 'deviceSecret';
 
@@ -27,11 +28,7 @@ function createTokensKey(accountId: string): string {
 }
 
 function parseTokens(text: string): Tokens | null {
-  try {
-    return zTokens.parse(JSON.parse(text));
-  } catch {
-    return null;
-  }
+  return zTokens.safeParse(parseJson(text)).data ?? null;
 }
 
 export function createCredentialStorage(

@@ -17,7 +17,7 @@ const EMPTY_LIST = { properties: [] };
 
 function requestProperties({ store }: TestRuntime) {
   return store.dispatch((_dispatch, _getState, { apiClient }) =>
-    apiClient.send(
+    apiClient.sendRequest(
       { accountId: 'account-1', path: '/properties' },
       zPropertyList,
     ),

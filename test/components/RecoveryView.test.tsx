@@ -24,7 +24,7 @@ async function renderFailingScreen() {
 test('a render error hides the splash screen', async () => {
   const { splashScreen } = await renderFailingScreen();
 
-  expect(splashScreen.hide).toHaveBeenCalled();
+  expect(splashScreen.hideSplash).toHaveBeenCalled();
 });
 
 test('"Start again" renders the screens again', async () => {

@@ -22,7 +22,7 @@ async function renderResource({
     fetchedAt: data ? clock.getTime() - TWO_HOURS_MS : undefined,
     failure: code && { code, message: 'test failure' },
     isLoading: !data && !code,
-    refresh: jest.fn().mockResolvedValue(undefined),
+    refreshData: jest.fn().mockResolvedValue(undefined),
   };
   await renderScreen(runtime, () => (
     <>
@@ -32,7 +32,7 @@ async function renderResource({
       </ResourceView>
     </>
   ));
-  return { browser, refresh: resource.refresh };
+  return { browser, refreshData: resource.refreshData };
 }
 
 test('shows a skeleton while loading', async () => {
@@ -63,11 +63,11 @@ test('keeps stored data and names the cause of a failed refresh', async () => {
 });
 
 test('Retry refreshes a resource that failed to load', async () => {
-  const { refresh } = await renderResource({ code: 'google_unavailable' });
+  const { refreshData } = await renderResource({ code: 'google_unavailable' });
 
   await fireEventAsync.press(screen.getByRole('button', { name: 'Retry' }));
 
-  expect(refresh).toHaveBeenCalledTimes(1);
+  expect(refreshData).toHaveBeenCalledTimes(1);
 });
 
 test('Reconnect opens consent for the account of the active property', async () => {
@@ -75,14 +75,14 @@ test('Reconnect opens consent for the account of the active property', async () 
 
   await fireEventAsync.press(screen.getByRole('button', { name: 'Reconnect' }));
 
-  expect(browser.authorize).toHaveBeenCalledWith(
+  expect(browser.requestAuthorization).toHaveBeenCalledWith(
     expect.objectContaining({ loginHint: 'ana@example.com' }),
   );
 });
 
 test('a declined Reconnect shows its cause', async () => {
   const { browser } = await renderResource({ code: 'reconnect_required' });
-  browser.authorize.mockResolvedValue(null);
+  browser.requestAuthorization.mockResolvedValue(null);
 
   await fireEventAsync.press(screen.getByRole('button', { name: 'Reconnect' }));
 

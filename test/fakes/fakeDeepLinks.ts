@@ -11,7 +11,7 @@ export function createFakeDeepLinks(
   const listeners = new Set<(url: string) => void>();
   return {
     openUrl: url => listeners.forEach(listener => listener(url)),
-    subscribe(listener) {
+    subscribeToUrls(listener) {
       listeners.add(listener);
       if (launchUrl !== null) {
         listener(launchUrl);

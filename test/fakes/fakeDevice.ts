@@ -28,7 +28,7 @@ export function createFakeNetwork(): FakeNetwork {
       network.isOnline = isOnline;
       listeners.forEach(listener => listener(isOnline));
     },
-    subscribe(listener) {
+    subscribeToStatus(listener) {
       listeners.add(listener);
       listener(network.isOnline);
       return () => listeners.delete(listener);

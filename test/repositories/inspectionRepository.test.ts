@@ -96,7 +96,7 @@ describe('the free allowance', () => {
     dispatch(clockTicked(getLocalMidnight()));
     dispatch(reserveInspections(1));
 
-    reservation.settle(0);
+    reservation.releaseUnusedCount(0);
 
     expect(getAllowance()).toBe(9);
   });

@@ -18,7 +18,7 @@ it('keeps tokens and the device secret out of the backed-up storage', async () =
 
 it('reports a declined consent', async () => {
   const { store, dependencies } = await startRuntime();
-  dependencies.browser.authorize.mockResolvedValue(null);
+  dependencies.browser.requestAuthorization.mockResolvedValue(null);
 
   await expect(store.dispatch(connectAccount())).rejects.toMatchObject({
     code: 'consent_declined',

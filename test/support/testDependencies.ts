@@ -21,7 +21,7 @@ export function createTestDependencies() {
   const network = createFakeNetwork();
   const server = createFakeServer(network);
   const browser: jest.Mocked<SystemBrowser> = {
-    authorize: jest
+    requestAuthorization: jest
       .fn()
       .mockResolvedValue({ code: 'code-1', codeVerifier: 'verifier-1' }),
     openUrl: jest.fn().mockResolvedValue(undefined),
@@ -43,7 +43,7 @@ export function createTestDependencies() {
     haptics: { playSelectionTick: jest.fn() },
     sharing: createFakeSharing(),
     viewCapture: createFakeViewCapture(),
-    splashScreen: { hide: jest.fn() },
+    splashScreen: { hideSplash: jest.fn() },
     homeWidget: createFakeHomeWidget(),
     deepLinks: createFakeDeepLinks(),
     views: { GradientFill: () => null, StaticPage: jest.fn(() => null) },

@@ -72,7 +72,7 @@ export async function addTestAccount(
   const { accountId } = grant;
   dependencies.server.setHandler('POST /auth/exchange', () => grant);
   await store.dispatch(connectAccount());
-  dependencies.browser.authorize.mockClear();
+  dependencies.browser.requestAuthorization.mockClear();
   store.dispatch(
     propertiesFetched({
       accountId,

@@ -84,7 +84,7 @@ export function createPreviewBrowser(apiBaseUrl: string): PreviewBrowser {
   const queuedAuthorizations: AuthorizationCode[] = [];
   return {
     queuedAuthorizations,
-    authorize: async request =>
+    requestAuthorization: async request =>
       queuedAuthorizations.shift() ?? requestAuthorization(apiBaseUrl, request),
     async openUrl(url) {
       showLinkToast(url);

@@ -35,7 +35,7 @@ export function createPreviewNetwork(): PreviewNetwork {
         : connection.signal;
       return fetch(url, { ...options, signal });
     },
-    subscribe(listener) {
+    subscribeToStatus(listener) {
       function reportStatus(): void {
         listener(navigator.onLine && !isAirplaneMode.getValue());
       }

@@ -11,11 +11,11 @@ import type { AppButtonProps } from '../AppButton';
  * Retry otherwise. `accountId` defaults to that of the active property.
  */
 export function useRecoveryAction(
-  { failure, refresh }: Pick<Resource<unknown>, 'failure' | 'refresh'>,
+  { failure, refreshData }: Pick<Resource<unknown>, 'failure' | 'refreshData'>,
   accountId?: string,
 ): AppButtonProps {
   const activeProperty = useContext(ActivePropertyContext);
-  const retry = useAsyncAction(refresh);
+  const retry = useAsyncAction(refreshData);
   const signIn = useSignIn();
   useFailureToast(signIn.failure);
 
@@ -27,8 +27,12 @@ export function useRecoveryAction(
       label: 'Reconnect',
       isLoading: signIn.isPending,
       onPress: () =>
-        signIn.run({ accountId: accountId ?? activeProperty?.accountId }),
+        signIn.runAction({ accountId: accountId ?? activeProperty?.accountId }),
     };
   }
-  return { label: 'Retry', isLoading: retry.isPending, onPress: retry.run };
+  return {
+    label: 'Retry',
+    isLoading: retry.isPending,
+    onPress: retry.runAction,
+  };
 }

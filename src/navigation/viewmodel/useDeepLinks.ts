@@ -11,7 +11,7 @@ export function useDeepLinks(): void {
   const dispatch = useAppDispatch();
   const { deepLinks } = useDependencies();
   useEffect(
-    () => deepLinks.subscribe(url => dispatch(openPropertyLink(url))),
+    () => deepLinks.subscribeToUrls(url => dispatch(openPropertyLink(url))),
     [deepLinks, dispatch],
   );
 }

@@ -8,7 +8,7 @@ function getLaunchUrl(): Promise<string | null> {
 }
 
 export const deepLinks: DeepLinks = {
-  subscribe(listener) {
+  subscribeToUrls(listener) {
     const subscription = Linking.addEventListener('url', ({ url }) =>
       listener(url),
     );

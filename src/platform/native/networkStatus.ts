@@ -7,7 +7,7 @@ export function createNetworkStatus(): NetworkStatus {
   NetInfo.configure({ reachabilityShouldRun: () => false });
   return {
     // isConnected is null while unknown; a request then reports its own failure.
-    subscribe: listener =>
+    subscribeToStatus: listener =>
       NetInfo.addEventListener(state => listener(state.isConnected !== false)),
   };
 }

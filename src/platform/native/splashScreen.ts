@@ -2,5 +2,5 @@ import BootSplash from 'react-native-bootsplash';
 import type { SplashScreen } from '../device';
 
 export const splashScreen: SplashScreen = {
-  hide: () => BootSplash.hide({ fade: true }),
+  hideSplash: () => BootSplash.hide({ fade: true }),
 };

@@ -85,7 +85,7 @@ function parseHttpsResult({
 export function createSystemBrowser(addresses: ServerAddresses): SystemBrowser {
   const { apiBaseUrl, redirectUrl } = addresses;
   return {
-    async authorize(request) {
+    async requestAuthorization(request) {
       // On iOS, react-native-app-auth intercepts only custom-scheme redirects.
       if (NativeHttpsAuthorizationIOS && redirectUrl.startsWith('https:')) {
         const result = await NativeHttpsAuthorizationIOS.authorize(

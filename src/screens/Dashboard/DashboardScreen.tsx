@@ -24,7 +24,7 @@ export function DashboardScreen(): ReactElement {
 
   function renderReport(data: DailyHistory): ReactElement {
     if (periods === undefined) {
-      return <NoTrafficMessage onRefresh={history.refresh} />;
+      return <NoTrafficMessage onRefresh={history.refreshData} />;
     }
     return (
       <>

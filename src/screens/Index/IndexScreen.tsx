@@ -55,8 +55,8 @@ function WebsiteIndex(): ReactElement {
         {() => (
           <SitemapSection
             sitemaps={sitemaps}
-            onSubmit={submission.open}
-            onDelete={deletion.open}
+            onSubmit={submission.openSheet}
+            onDelete={deletion.openDialog}
           />
         )}
       </ResourceView>

@@ -25,7 +25,7 @@ export function InspectionScreen(): ReactElement {
       inspection={data}
       facts={facts}
       isInspecting={isInspecting}
-      onInspect={inspection.refresh}
+      onInspect={inspection.refreshData}
     />
   );
   return (

@@ -29,8 +29,8 @@ export function SitemapScreen(): ReactElement {
       fileUrl={fileUrl}
       isSubmitted={sitemap !== undefined}
       onRecount={refreshScreen}
-      onResubmit={() => submission.open(fileUrl)}
-      onDelete={() => deletion.open(fileUrl)}
+      onResubmit={() => submission.openSheet(fileUrl)}
+      onDelete={() => deletion.openDialog(fileUrl)}
     />
   );
   return (

@@ -63,7 +63,7 @@ export function PaywallScreen(): ReactElement {
       label="Restore purchases"
       isLoading={restore.isPending}
       isDisabled={purchase.isPending}
-      onPress={restore.run}
+      onPress={restore.runAction}
     />
   );
   const footer = (
@@ -83,7 +83,7 @@ export function PaywallScreen(): ReactElement {
           offer={selectedOffer}
           isPurchasing={purchase.isPending}
           isDisabled={restore.isPending}
-          onPurchase={() => purchase.run(selectedOffer.plan)}
+          onPurchase={() => purchase.runAction(selectedOffer.plan)}
         />
       )}
     </>

@@ -14,8 +14,13 @@ import { RemoveAccountDialog } from './components/RemoveAccountDialog';
 import { useAccountViewModel } from './viewmodel/useAccountViewModel';
 
 export function AccountScreen(): ReactElement | null {
-  const { account, reconnect, isReconnecting, removal, revocationBlocker } =
-    useAccountViewModel();
+  const {
+    account,
+    reconnectAccount,
+    isReconnecting,
+    removal,
+    revocationBlocker,
+  } = useAccountViewModel();
   const [isConfirming, setIsConfirming] = useState(false);
 
   function cancelRemoval(): void {
@@ -70,7 +75,7 @@ export function AccountScreen(): ReactElement | null {
         icon="refresh"
         label="Reconnect"
         isLoading={isReconnecting}
-        onPress={reconnect}
+        onPress={reconnectAccount}
       />
       <SectionTitle title="This phone" />
       <SectionCard hasDividers>

@@ -78,7 +78,7 @@ export function SettingsScreen(): ReactElement {
           icon="restore"
           title="Restore purchases"
           isDisabled={restore.isPending}
-          onPress={restore.run}
+          onPress={restore.runAction}
         />
       </SectionCard>
       <SectionTitle title="About" />

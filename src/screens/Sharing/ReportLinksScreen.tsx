@@ -54,7 +54,7 @@ export function ReportLinksScreen(): ReactElement {
   return (
     <ScreenLayout
       header={<DetailHeader title="Active links" />}
-      onRefresh={links.refresh}
+      onRefresh={links.refreshData}
     >
       <FreshnessBanner resource={links} />
       <ResourceView
@@ -70,7 +70,7 @@ export function ReportLinksScreen(): ReactElement {
           message={`The report for ${linkToRevoke.propertyName}, ${linkToRevoke.periodLabel}, is deleted from our server, and its link stops working.`}
           confirmLabel="Revoke"
           request={revocation}
-          onConfirm={() => revocation.run(linkToRevoke)}
+          onConfirm={() => revocation.runAction(linkToRevoke)}
           onCancel={viewModel.cancelRevocation}
         />
       )}

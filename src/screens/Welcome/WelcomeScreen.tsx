@@ -54,7 +54,7 @@ export function WelcomeScreen(): ReactElement {
           <AppButton
             label={signIn.failure ? 'Retry' : 'Connect Google account'}
             isLoading={signIn.isPending}
-            onPress={signIn.run}
+            onPress={signIn.runAction}
             style={styles.signInButton}
           />
           <IndependenceNotice />

@@ -4,7 +4,7 @@ import { deepLinks } from '../../../src/platform/native/deepLinks';
 test('reports the URL that launched the app', async () => {
   jest.mocked(Linking.getInitialURL).mockResolvedValue('app.rankline://a');
 
-  const url = await new Promise(resolve => deepLinks.subscribe(resolve));
+  const url = await new Promise(resolve => deepLinks.subscribeToUrls(resolve));
 
   expect(url).toBe('app.rankline://a');
 });
@@ -12,7 +12,7 @@ test('reports the URL that launched the app', async () => {
 test('after a launch without a URL, reports only later ones', async () => {
   jest.mocked(Linking.getInitialURL).mockResolvedValue(null);
   const listener = jest.fn();
-  deepLinks.subscribe(listener);
+  deepLinks.subscribeToUrls(listener);
   await Linking.getInitialURL();
 
   const [, handleUrlEvent] = jest.mocked(Linking.addEventListener).mock

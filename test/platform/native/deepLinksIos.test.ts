@@ -5,7 +5,7 @@ NativeModules.LaunchUrlIOS = { getLaunchUrl: async () => 'app.rankline://a' };
 const { deepLinks } = require('../../../src/platform/native/deepLinks');
 
 test('reports the URL that opened the scene', async () => {
-  const url = await new Promise(resolve => deepLinks.subscribe(resolve));
+  const url = await new Promise(resolve => deepLinks.subscribeToUrls(resolve));
 
   expect(url).toBe('app.rankline://a');
 });

@@ -22,7 +22,7 @@ test.each([
   [null, true],
 ])('reports isConnected %s as isOnline %s', (isConnected, expected) => {
   const listener = jest.fn();
-  createNetworkStatus().subscribe(listener);
+  createNetworkStatus().subscribeToStatus(listener);
   const [emitState] = NetInfo.addEventListener.mock.lastCall;
 
   emitState({ isConnected, isInternetReachable: false });
@@ -34,5 +34,5 @@ test("returns the library's unsubscribe function", () => {
   const unsubscribe = jest.fn();
   NetInfo.addEventListener.mockReturnValueOnce(unsubscribe);
 
-  expect(createNetworkStatus().subscribe(jest.fn())).toBe(unsubscribe);
+  expect(createNetworkStatus().subscribeToStatus(jest.fn())).toBe(unsubscribe);
 });

@@ -4,7 +4,7 @@ import { splashScreen } from '../../../src/platform/native/splashScreen';
 jest.mock('react-native-bootsplash', () => ({ hide: jest.fn() }));
 
 test('fades the splash screen out', () => {
-  splashScreen.hide();
+  splashScreen.hideSplash();
 
   expect(BootSplash.hide).toHaveBeenCalledWith({ fade: true });
 });

@@ -27,14 +27,14 @@ describe('with AppAuth', () => {
   });
 
   test('returns the code and its verifier', async () => {
-    expect(await browser.authorize(request)).toEqual({
+    expect(await browser.requestAuthorization(request)).toEqual({
       code: '4/code',
       codeVerifier: 'verifier',
     });
   });
 
   test("opens the server's endpoint with PKCE and no code exchange", async () => {
-    await browser.authorize(request);
+    await browser.requestAuthorization(request);
 
     expect(authorize.mock.lastCall[0]).toMatchObject({
       serviceConfiguration: {
@@ -62,7 +62,7 @@ describe('with AppAuth', () => {
   ])('returns null for the cancellation %s: %s', async (code, message) => {
     authorize.mockRejectedValue(Object.assign(new Error(message), { code }));
 
-    expect(await browser.authorize(request)).toBeNull();
+    expect(await browser.requestAuthorization(request)).toBeNull();
   });
 
   test('rejects on any other failure', async () => {
@@ -71,7 +71,7 @@ describe('with AppAuth', () => {
     });
     authorize.mockRejectedValue(error);
 
-    await expect(browser.authorize(request)).rejects.toBe(error);
+    await expect(browser.requestAuthorization(request)).rejects.toBe(error);
   });
 
   test('opens a link in the system browser', async () => {
@@ -91,7 +91,7 @@ describe('with an https redirect on iOS', () => {
       requestState: 'state-1',
       codeVerifier: 'verifier',
     });
-    return browser.authorize(request);
+    return browser.requestAuthorization(request);
   }
 
   test('returns the decoded code and its verifier', async () => {
@@ -122,6 +122,6 @@ describe('with an https redirect on iOS', () => {
   test('returns null when the user closes the browser', async () => {
     authorizeWithHttps.mockResolvedValue(undefined);
 
-    expect(await browser.authorize(request)).toBeNull();
+    expect(await browser.requestAuthorization(request)).toBeNull();
   });
 });

@@ -87,7 +87,7 @@ describe('submitting', () => {
 
   test('keeps the typed address when consent is declined', async () => {
     const { runtime, browser } = await startWithAccess(READ_SCOPE);
-    browser.authorize.mockResolvedValue(null);
+    browser.requestAuthorization.mockResolvedValue(null);
     await renderScreen(runtime, IndexScreen);
 
     await submitSitemap('news.xml');

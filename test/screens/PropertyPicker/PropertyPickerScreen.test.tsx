@@ -86,7 +86,7 @@ test('the heading of an account without properties opens that account', async ()
 
 test('declining consent for another account offers Retry', async () => {
   const runtime = await startPickerRuntime([]);
-  runtime.dependencies.browser.authorize.mockResolvedValue(null);
+  runtime.dependencies.browser.requestAuthorization.mockResolvedValue(null);
   await renderScreen(runtime, PropertyPickerScreen);
 
   await pressButton('Add account');

@@ -14,7 +14,7 @@ test('states that access is read-only and that the app is independent', async ()
 
 test('offers Retry after consent is declined', async () => {
   const runtime = await startRuntime();
-  runtime.dependencies.browser.authorize.mockResolvedValue(null);
+  runtime.dependencies.browser.requestAuthorization.mockResolvedValue(null);
   await renderScreen(runtime, WelcomeScreen);
 
   await fireEventAsync.press(screen.getByRole('button', CONNECT_BUTTON));
@@ -33,7 +33,9 @@ test('does not open the consent page while offline', async () => {
   await fireEventAsync.press(screen.getByRole('button', CONNECT_BUTTON));
 
   expect(await screen.findByText('Needs a connection')).toBeVisible();
-  expect(runtime.dependencies.browser.authorize).not.toHaveBeenCalled();
+  expect(
+    runtime.dependencies.browser.requestAuthorization,
+  ).not.toHaveBeenCalled();
 });
 
 test('links to the Privacy screen', async () => {

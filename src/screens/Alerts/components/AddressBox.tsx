@@ -27,7 +27,7 @@ export function AddressBox({ email }: AddressBoxProps): ReactElement {
         label="Copy or send the address"
         size={20}
         color="accent"
-        onPress={share.run}
+        onPress={share.runAction}
       />
     </View>
   );

@@ -13,7 +13,7 @@ export function SyncNotice({
 }: AlertsViewModel): ReactElement | null {
   const isOnline = useIsOnline();
   const action = useRecoveryAction(
-    { failure, refresh: checkAlerts },
+    { failure, refreshData: checkAlerts },
     property.accountId,
   );
   if (!isOnline) {

@@ -24,7 +24,7 @@ export function useNotificationPermission(): PermissionViewModel {
   useFailureToast(change.failure);
   return {
     permission: change.isPending && data === 'undetermined' ? undefined : data,
-    requestPermission: () => change.run(notifications.requestPermission),
-    openSettings: () => change.run(notifications.openSettings),
+    requestPermission: () => change.runAction(notifications.requestPermission),
+    openSettings: () => change.runAction(notifications.openSettings),
   };
 }

@@ -44,6 +44,6 @@ export function usePastAlertsViewModel(): PastAlertsViewModel {
       [pastAlerts, properties],
     ),
     hasRules: useAppSelector(selectAlertedPropertyCount) > 0,
-    refreshItems: refresh.run,
+    refreshItems: refresh.runAction,
   };
 }

@@ -20,7 +20,7 @@ export function useServiceAccountVerification(
   const dispatch = useAppDispatch();
   const isOnline = useIsOnline();
   const [hasResult, setHasResult] = useState(false);
-  const { run, isPending, failure } = useAsyncAction(async () => {
+  const { runAction, isPending, failure } = useAsyncAction(async () => {
     setHasResult(false);
     await dispatch(verifyServiceAccount(property));
     setHasResult(true);
@@ -36,7 +36,7 @@ export function useServiceAccountVerification(
   }
 
   return {
-    verifyAccess: run,
+    verifyAccess: runAction,
     isPending,
     isDisabled: !isOnline,
     errorText: describeError(),

@@ -22,7 +22,7 @@ export function NoTrafficMessage({
         action={{
           label: 'Check again',
           isLoading: refresh.isPending,
-          onPress: refresh.run,
+          onPress: refresh.runAction,
         }}
       />
     );

@@ -41,6 +41,6 @@ export function useDashboardViewModel(): DashboardViewModel {
       !hasReport && history.failure?.code === 'unsupported_property',
     openProperties: () => navigation.navigate('PropertyPicker'),
     refreshReport: () =>
-      Promise.all([history.refresh(), topQueries?.refresh()]),
+      Promise.all([history.refreshData(), topQueries?.refreshData()]),
   };
 }

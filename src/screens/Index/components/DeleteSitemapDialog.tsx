@@ -21,8 +21,8 @@ export function DeleteSitemapDialog({
         isDestructive
         isLoading={write.isPending}
         isConfirmDisabled={!write.isOnline}
-        onConfirm={write.start}
-        onCancel={write.close}
+        onConfirm={write.startWrite}
+        onCancel={write.closePrompt}
       >
         {write.notice && <NoticeBanner tone="negative" {...write.notice} />}
       </ConfirmDialog>

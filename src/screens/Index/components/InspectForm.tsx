@@ -16,12 +16,12 @@ interface InspectFormProps {
 
 export function InspectForm({ sitemaps }: InspectFormProps): ReactElement {
   const styles = useThemedStyles(createStyles);
-  const { text, changeText, error, hint, isOnline, inspect, switchOffer } =
+  const { text, changeText, error, hint, isOnline, submitForm, switchOffer } =
     useInspectFormViewModel(sitemaps);
 
   function handleSubmit(): void {
     Keyboard.dismiss();
-    inspect();
+    submitForm();
   }
 
   return (
@@ -57,7 +57,7 @@ export function InspectForm({ sitemaps }: InspectFormProps): ReactElement {
           icon="swap-horizontal"
           message={`It’s in ${switchOffer.propertyName}`}
           detail="You can inspect it there."
-          action={{ label: 'Switch', onPress: switchOffer.accept }}
+          action={{ label: 'Switch', onPress: switchOffer.switchProperty }}
         />
       )}
     </View>

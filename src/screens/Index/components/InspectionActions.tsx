@@ -41,7 +41,7 @@ export function InspectionActions({
       <IconButton
         icon="export-variant"
         label="Share result"
-        onPress={share.run}
+        onPress={share.runAction}
       />
     </>
   );

@@ -36,7 +36,7 @@ export function PageCheckProgress({
   const { checkedCount, remainingCount, pause } = check;
   const recoveryAction = useRecoveryAction({
     failure: pause?.failure,
-    refresh: async () => onResume(),
+    refreshData: async () => onResume(),
   });
   const totalCount = checkedCount + remainingCount;
   return (

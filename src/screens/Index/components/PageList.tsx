@@ -24,7 +24,7 @@ export function PageList({ viewModel }: PageListProps): ReactElement {
   const rows = pages.data ?? [];
   return (
     <LongList
-      {...useScrollProps(pages.refresh)}
+      {...useScrollProps(pages.refreshData)}
       data={rows}
       keyExtractor={page => page.url}
       onEndReached={viewModel.loadMore}

@@ -49,7 +49,7 @@ export function SitemapNotices({
           action={{
             label: 'Retry',
             isLoading: recount.isPending,
-            onPress: recount.run,
+            onPress: recount.runAction,
           }}
         />
       )}

@@ -18,19 +18,19 @@ export function SubmitSitemapSheet({
   submission,
 }: SubmitSitemapSheetProps): ReactElement {
   const styles = useThemedStyles(createStyles);
-  const { previewUrl, isDuplicate, submit, write } = submission;
+  const { previewUrl, isDuplicate, submitForm, write } = submission;
   return (
     <>
       <ModalSheet
         isVisible={write.isOpen}
         title="Submit a sitemap"
-        onClose={write.close}
+        onClose={write.closePrompt}
         footer={
           <AppButton
             label={isDuplicate ? 'Submit again' : 'Submit'}
             isLoading={write.isPending}
             isDisabled={!write.isOnline}
-            onPress={submit}
+            onPress={submitForm}
           />
         }
       >
@@ -43,7 +43,7 @@ export function SubmitSitemapSheet({
           value={submission.text}
           error={submission.fieldError}
           onChangeText={submission.changeText}
-          onSubmitEditing={submit}
+          onSubmitEditing={submitForm}
         />
         {previewUrl !== undefined && (
           <View accessible style={styles.preview}>

@@ -18,7 +18,7 @@ export function WriteConsentDialog({
       cancelLabel="Not now"
       isLoading={write.isPending}
       onConfirm={write.giveConsent}
-      onCancel={write.reset}
+      onCancel={write.clearFailure}
     />
   );
 }

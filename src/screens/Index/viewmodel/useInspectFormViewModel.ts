@@ -15,7 +15,7 @@ import { useInspectionAllowance } from './useInspections';
 interface SwitchOffer {
   propertyName: string;
   /** Opens that property and inspects the URL there. */
-  accept: () => void;
+  switchProperty: () => void;
 }
 
 interface InspectFormViewModel {
@@ -24,7 +24,7 @@ interface InspectFormViewModel {
   error: string | undefined;
   hint: string | undefined;
   isOnline: boolean;
-  inspect: () => void;
+  submitForm: () => void;
   /** Defined when the refused URL belongs to another property of the user. */
   switchOffer: SwitchOffer | undefined;
 }
@@ -46,7 +46,7 @@ function useSwitchOffer(url: string | undefined): SwitchOffer | undefined {
   }
   return {
     propertyName: property.name,
-    accept() {
+    switchProperty() {
       openProperty(property);
       dispatch(initialInspectionChosen(url));
     },
@@ -63,7 +63,7 @@ export function useInspectFormViewModel(
   const [text, setText] = useState('');
   const [refusal, setRefusal] = useState<{ url?: string; error: string }>();
 
-  function inspect(): void {
+  function submitForm(): void {
     const input = parseUrlInput(text, siteUrl, sitemaps);
     if (input.error !== undefined) {
       setRefusal(input);
@@ -81,7 +81,7 @@ export function useInspectFormViewModel(
     error: refusal?.error,
     hint: isOnline ? describeAllowance(allowance) : NEEDS_CONNECTION,
     isOnline,
-    inspect,
+    submitForm,
     switchOffer: useSwitchOffer(refusal?.url),
   };
 }

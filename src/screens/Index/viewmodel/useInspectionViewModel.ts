@@ -17,7 +17,7 @@ import { useInspectionAllowance, useRecentInspections } from './useInspections';
 
 interface InspectionViewModel {
   url: string;
-  /** Its `refresh` inspects the URL again. */
+  /** Its `refreshData` inspects the URL again. */
   inspection: Resource<Inspection>;
   isInspecting: boolean;
   openPaywall: () => void;
@@ -67,7 +67,7 @@ export function useInspectionViewModel(): InspectionViewModel {
   function attemptInspection(): void {
     setIsDue(refusalCode !== undefined);
     if (refusalCode === undefined) {
-      request.run();
+      request.runAction();
     } else if (refusalCode === 'free_limit_reached' && navigation.isFocused()) {
       openPaywall();
     }
@@ -92,7 +92,7 @@ export function useInspectionViewModel(): InspectionViewModel {
       fetchedAt,
       failure,
       isLoading: stored === undefined && failure === undefined,
-      refresh: async () => attemptInspection(),
+      refreshData: async () => attemptInspection(),
     },
     isInspecting: request.isPending,
     openPaywall,

@@ -10,7 +10,7 @@ import { type SitemapWriteState, useSitemapWrite } from './useSitemapWrite';
 export interface SitemapDeletion {
   sitemapName: string;
   /** Asks for confirmation. */
-  open: (path: string) => void;
+  openDialog: (path: string) => void;
   write: SitemapWriteState;
 }
 
@@ -30,9 +30,9 @@ export function useSitemapDeletion(
 
   return {
     sitemapName: formatUrlInProperty(path, property.siteUrl),
-    open(sitemapPath) {
+    openDialog(sitemapPath) {
       setPath(sitemapPath);
-      write.open();
+      write.openPrompt();
     },
     write,
   };

@@ -29,6 +29,7 @@ export function useSitemapList(): SitemapListState {
   );
   return {
     list,
-    refreshSitemaps: paths => Promise.all([list.refresh(), recount.run(paths)]),
+    refreshSitemaps: paths =>
+      Promise.all([list.refreshData(), recount.runAction(paths)]),
   };
 }

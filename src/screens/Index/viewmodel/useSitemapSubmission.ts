@@ -11,14 +11,14 @@ import { type SitemapWriteState, useSitemapWrite } from './useSitemapWrite';
 
 export interface SitemapSubmission {
   /** Without `initialText`, the field keeps what was last typed. */
-  open: (initialText?: string) => void;
+  openSheet: (initialText?: string) => void;
   text: string;
   changeText: (text: string) => void;
-  /** The absolute URL that `submit` sends. Undefined if `text` is invalid. */
+  /** The absolute URL that `submitForm` sends. Undefined if `text` is invalid. */
   previewUrl: string | undefined;
   isDuplicate: boolean;
   fieldError: string | undefined;
-  submit: () => void;
+  submitForm: () => void;
   write: SitemapWriteState;
 }
 
@@ -40,23 +40,23 @@ export function useSitemapSubmission(sitemaps: Sitemap[]): SitemapSubmission {
   }, 'Couldn’t submit the sitemap');
 
   return {
-    open(initialText = text) {
+    openSheet(initialText = text) {
       setText(initialText);
-      write.open();
+      write.openPrompt();
     },
     text,
     changeText(newText) {
       setText(newText);
       setFieldError(undefined);
-      write.reset();
+      write.clearFailure();
     },
     previewUrl: error === undefined ? formatFullUrl(url) : undefined,
     isDuplicate: duplicate !== undefined,
     fieldError,
-    submit() {
+    submitForm() {
       setFieldError(error);
       if (error === undefined) {
-        write.start();
+        write.startWrite();
       }
     },
     write,

@@ -9,10 +9,10 @@ import { describeActionFailure, type Notice } from '../services/actionFailures';
 export interface SitemapWriteState {
   /** The write's own sheet or dialog is shown. False while `needsConsent`. */
   isOpen: boolean;
-  open: () => void;
+  openPrompt: () => void;
   /** Has no effect while `isPending`, so that a failure is always seen. */
-  close: () => void;
-  start: () => void;
+  closePrompt: () => void;
+  startWrite: () => void;
   isPending: boolean;
   isOnline: boolean;
   /** Why the write failed, or cannot start. */
@@ -22,12 +22,12 @@ export interface SitemapWriteState {
   /** Opens Google's consent page, then repeats the write. */
   giveConsent: () => void;
   /** Clears the failure and the request for consent. */
-  reset: () => void;
+  clearFailure: () => void;
 }
 
 /** Runs a write to Google, with a stop for consent if that is missing. */
 export function useSitemapWrite(
-  write: () => Promise<void>,
+  sendWrite: () => Promise<void>,
   failureMessage: string,
 ): SitemapWriteState {
   const dispatch = useAppDispatch();
@@ -36,7 +36,7 @@ export function useSitemapWrite(
   const [isOpen, setIsOpen] = useState(false);
 
   async function writeAndClose(): Promise<void> {
-    await write();
+    await sendWrite();
     setIsOpen(false);
   }
 
@@ -51,33 +51,33 @@ export function useSitemapWrite(
     ? attempt.failure ?? retry.failure
     : { code: 'offline' as const };
 
-  function reset(): void {
+  function clearFailure(): void {
     attempt.clearFailure();
     retry.clearFailure();
   }
 
   return {
     isOpen: isOpen && !needsConsent,
-    open() {
-      reset();
+    openPrompt() {
+      clearFailure();
       setIsOpen(true);
     },
-    close() {
+    closePrompt() {
       if (!isPending) {
         setIsOpen(false);
       }
     },
-    start() {
+    startWrite() {
       if (isOnline && !isPending) {
-        reset();
-        attempt.run();
+        clearFailure();
+        attempt.runAction();
       }
     },
     isPending,
     isOnline,
     notice: failure && describeActionFailure(failure, failureMessage),
     needsConsent,
-    giveConsent: () => retry.run().then(attempt.clearFailure),
-    reset,
+    giveConsent: () => retry.runAction().then(attempt.clearFailure),
+    clearFailure,
   };
 }

@@ -23,7 +23,7 @@ export function PickerFooter({ onExport }: PickerFooterProps): ReactElement {
         <NoticeBanner
           tone="negative"
           message={describeFailure(signIn.failure)}
-          action={{ label: 'Retry', onPress: signIn.run }}
+          action={{ label: 'Retry', onPress: signIn.runAction }}
         />
       )}
       <SectionCard hasDividers>
@@ -31,7 +31,7 @@ export function PickerFooter({ onExport }: PickerFooterProps): ReactElement {
           icon="account-plus-outline"
           title="Add account"
           isDisabled={signIn.isPending}
-          onPress={signIn.run}
+          onPress={signIn.runAction}
         />
         <ListRow
           icon="check-decagram-outline"

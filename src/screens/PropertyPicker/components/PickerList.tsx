@@ -23,7 +23,7 @@ interface PickerListProps {
 
 export function PickerList({ viewModel }: PickerListProps): ReactElement {
   const styles = useThemedStyles(createStyles);
-  const scrollProps = useScrollProps(viewModel.refresh);
+  const scrollProps = useScrollProps(viewModel.refreshData);
   const listRef = useRef<FlashListRef<PickerItem>>(null);
   const { searchText, sort } = viewModel;
 

@@ -28,7 +28,7 @@ export function useHistoryQueue(
 ): HistoryQueue {
   const dispatch = useAppDispatch();
   const isOnline = useIsOnline();
-  const [limit] = useState(() => pLimit(MAX_CONCURRENT_REQUESTS));
+  const [enqueueRequest] = useState(() => pLimit(MAX_CONCURRENT_REQUESTS));
   const [failures, setFailures] = useState<HistoryQueue['failures']>({});
   const [invalidationCount, setInvalidationCount] = useState(0);
   const visibleKeys = useRef<string[]>([]);
@@ -68,9 +68,9 @@ export function useHistoryQueue(
       }
     }
 
-    pending.forEach(() => limit(updateNextHistory));
-    return () => limit.clearQueue();
-  }, [invalidationCount, isOnline, limit, properties, updateHistory]);
+    pending.forEach(() => enqueueRequest(updateNextHistory));
+    return () => enqueueRequest.clearQueue();
+  }, [invalidationCount, isOnline, enqueueRequest, properties, updateHistory]);
 
   function invalidateHistories(): void {
     properties.forEach(property =>

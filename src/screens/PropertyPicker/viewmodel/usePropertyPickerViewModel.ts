@@ -38,7 +38,7 @@ export interface PropertyPickerViewModel {
   setVisibleKeys: (keys: string[]) => void;
   /** Undefined while the list shows no property. */
   sharePropertyTable: (() => void) | undefined;
-  refresh: () => Promise<void>;
+  refreshData: () => Promise<void>;
 }
 
 export function usePropertyPickerViewModel(): PropertyPickerViewModel {
@@ -60,7 +60,7 @@ export function usePropertyPickerViewModel(): PropertyPickerViewModel {
   );
 
   function sharePropertyTable(): void {
-    csvSharing.run({
+    csvSharing.runAction({
       subject: 'properties',
       title: searchType,
       loadTable: () => createPropertyTable(items),
@@ -85,7 +85,7 @@ export function usePropertyPickerViewModel(): PropertyPickerViewModel {
     sharePropertyTable: items.some(item => item.type === 'property')
       ? sharePropertyTable
       : undefined,
-    async refresh() {
+    async refreshData() {
       await refreshPropertyLists();
       queue.invalidateHistories();
     },

@@ -32,7 +32,7 @@ export function ListFooter({
     <View style={styles.footer}>
       {list.hasMore && (
         <FailureBanner
-          resource={{ ...resource, refresh: viewModel.loadMoreRows }}
+          resource={{ ...resource, refreshData: viewModel.loadMoreRows }}
           message="Couldn’t load more rows"
         />
       )}

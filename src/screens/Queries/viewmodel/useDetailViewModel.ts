@@ -112,8 +112,8 @@ export function useDetailViewModel(): DetailViewModel {
     quickWinRequest,
     refreshDetail: () =>
       Promise.all([
-        report.history.refresh(),
-        trend.refresh(),
+        report.history.refreshData(),
+        trend.refreshData(),
         ...requests.map(request => dispatch(refreshRowList(request))),
       ]),
   };

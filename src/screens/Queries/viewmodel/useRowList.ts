@@ -48,14 +48,14 @@ export function useRowList(
     [earlierPeriods, request],
   );
 
-  async function refresh(): Promise<void> {
+  async function refreshData(): Promise<void> {
     if (request) {
       await dispatch(refreshRowList(request));
     }
   }
 
   return {
-    resource: { ...pagesResource, data, refresh },
+    resource: { ...pagesResource, data, refreshData },
     request: shownRequest,
     isFetching: query.isFetching,
     hasNextPageFailed: query.isFetchNextPageError,

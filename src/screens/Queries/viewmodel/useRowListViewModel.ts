@@ -114,6 +114,7 @@ export function useRowListViewModel({
     searchState,
     chooseSort,
     csvSource: useCsvSource(resource.data, pagedList.request, direction),
-    refreshList: () => Promise.all([history.refresh(), resource.refresh()]),
+    refreshList: () =>
+      Promise.all([history.refreshData(), resource.refreshData()]),
   };
 }

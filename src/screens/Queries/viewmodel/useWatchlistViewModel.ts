@@ -95,6 +95,7 @@ export function useWatchlistViewModel({
             loadTable: () => createWatchlistTable(matches, scope),
           }
         : undefined,
-    refreshList: () => Promise.all([history.refresh(), resource.refresh()]),
+    refreshList: () =>
+      Promise.all([history.refreshData(), resource.refreshData()]),
   };
 }

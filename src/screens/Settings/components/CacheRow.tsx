@@ -11,7 +11,7 @@ export function CacheRow(): ReactElement {
       title="Clear cache"
       value={cacheSize}
       isDisabled={cacheClearing.isPending}
-      onPress={cacheClearing.run}
+      onPress={cacheClearing.runAction}
     />
   );
 }

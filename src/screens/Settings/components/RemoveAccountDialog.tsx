@@ -32,7 +32,7 @@ export function RemoveAccountDialog({
       message={`Rankline deletes the history, watchlist, alerts and test results that it keeps for ${email}. This can’t be undone. Nothing changes in Search Console.`}
       confirmLabel="Remove"
       isLoading={removal.isPending}
-      onConfirm={() => removal.run(revokesAccess)}
+      onConfirm={() => removal.runAction(revokesAccess)}
       onCancel={onCancel}
     >
       <SectionCard hasDividers>

@@ -22,7 +22,7 @@ import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 export interface AccountViewModel {
   /** Undefined once the account is removed. */
   account: GoogleAccount | undefined;
-  reconnect: () => void;
+  reconnectAccount: () => void;
   isReconnecting: boolean;
   removal: AsyncAction<[revokesAccess: boolean]>;
   /** Why access cannot be revoked at Google right now. */
@@ -65,15 +65,15 @@ export function useAccountViewModel(): AccountViewModel {
     showToast('Account removed');
   });
 
-  async function reconnect(): Promise<void> {
-    if (await signIn.run({ accountId })) {
+  async function reconnectAccount(): Promise<void> {
+    if (await signIn.runAction({ accountId })) {
       showToast('Account reconnected');
     }
   }
 
   return {
     account,
-    reconnect,
+    reconnectAccount,
     isReconnecting: signIn.isPending,
     removal,
     revocationBlocker: getRevocationBlocker(useIsOnline(), account),

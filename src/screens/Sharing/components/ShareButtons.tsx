@@ -30,7 +30,7 @@ export function ShareButtons({
         accessibilityLabel="Share as image"
         isLoading={imageSharing.isPending}
         isDisabled={!isImageReady}
-        onPress={imageSharing.run}
+        onPress={imageSharing.runAction}
         style={styles.button}
       />
       <AppButton
@@ -56,7 +56,7 @@ export function ShareButtons({
           message="Anyone with the link can see this report, without signing in. It works for 7 days, and you can revoke it sooner under Links."
           confirmLabel="Create link"
           request={linkCreation}
-          onConfirm={linkCreation.run}
+          onConfirm={linkCreation.runAction}
           onCancel={actions.closeLinkDialog}
         />
       )}

@@ -10,5 +10,5 @@ export function useLinkSharing(): (link: ReportLink) => void {
     sharing.shareMessage({ url }),
   );
   useFailureToast(action.failure);
-  return action.run;
+  return action.runAction;
 }

@@ -56,7 +56,7 @@ export function useShareActions(
   return {
     imageSharing,
     shareCsv: () =>
-      csvSharing.run({
+      csvSharing.runAction({
         title: createExportTitle('days', scope),
         loadTable: () => createDailyTable(report),
       }),

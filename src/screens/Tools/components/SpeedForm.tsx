@@ -24,7 +24,7 @@ export function SpeedForm({ form }: SpeedFormProps): ReactElement {
 
   function handleSubmit(): void {
     Keyboard.dismiss();
-    form.submit();
+    form.submitForm();
   }
 
   return (

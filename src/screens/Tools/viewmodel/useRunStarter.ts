@@ -33,7 +33,7 @@ export function useRerunAction(
 ): AppButtonProps {
   const isOnline = useIsOnline();
   const showToast = useToast();
-  const { run, isPending, failure } = useRunStarter(onStarted);
+  const { runAction, isPending, failure } = useRunStarter(onStarted);
 
   useEffect(() => {
     if (failure !== undefined) {
@@ -46,6 +46,6 @@ export function useRerunAction(
     icon: 'refresh',
     isLoading: isPending,
     isDisabled: !isOnline,
-    onPress: () => run(request),
+    onPress: () => runAction(request),
   };
 }

@@ -24,7 +24,7 @@ export interface SpeedFormViewModel {
   changeStrategy: (strategy: SpeedStrategy) => void;
   isOnline: boolean;
   isStarting: boolean;
-  submit: () => void;
+  submitForm: () => void;
   /** Fills the field with `url` and starts its run. */
   testUrl: (url: string) => void;
 }
@@ -54,7 +54,10 @@ export function useSpeedFormViewModel(
   const [strategy, changeStrategy] = useState<SpeedStrategy>('mobile');
   const { failure } = starter;
   const isUrlRefused = failure?.code === 'invalid_request';
-  const recoveryAction = useRecoveryAction({ failure, refresh: submit });
+  const recoveryAction = useRecoveryAction({
+    failure,
+    refreshData: submitForm,
+  });
 
   function changeText(newText: string): void {
     setText(newText);
@@ -62,19 +65,19 @@ export function useSpeedFormViewModel(
     starter.clearFailure();
   }
 
-  async function submit(): Promise<void> {
+  async function submitForm(): Promise<void> {
     const input = parseSpeedInput(text, siteUrl);
     if ('error' in input) {
       setInputError(input.error);
     } else if (isOnline) {
-      await starter.run({ url: input.url, strategy });
+      await starter.runAction({ url: input.url, strategy });
     }
   }
 
   function testUrl(url: string): void {
     changeText(formatRunUrl(url));
     if (isOnline) {
-      starter.run({ url, strategy });
+      starter.runAction({ url, strategy });
     }
   }
 
@@ -95,7 +98,7 @@ export function useSpeedFormViewModel(
     changeStrategy,
     isOnline,
     isStarting: starter.isPending,
-    submit,
+    submitForm,
     testUrl,
   };
 }
