@@ -33,7 +33,11 @@ export function InspectionScreen(): ReactElement {
       header={<DetailHeader title="URL inspection" actions={actions} />}
     >
       {inspection.isLoading && <InspectionSkeleton url={url} />}
-      <InspectionFailure inspection={inspection} onUpgrade={openPaywall} />
+      <InspectionFailure
+        url={url}
+        inspection={inspection}
+        onUpgrade={openPaywall}
+      />
       {data && (
         <>
           <VerdictCard inspection={data} isInspecting={isInspecting} />

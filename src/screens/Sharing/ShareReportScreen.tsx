@@ -38,6 +38,7 @@ export function ShareReportScreen(): ReactElement {
           />
         )
       }
+      hasFooterDivider
     >
       <FreshnessBanner resource={history} />
       {topQueries && !topQueries.data && (

@@ -56,6 +56,18 @@ test('a result is shared as text', async () => {
   );
 });
 
+test('a failed first inspection names its URL', async () => {
+  const { runtime, server } = await startIndexRuntime();
+  server.setHandler('POST /inspect', () =>
+    createErrorResponse(502, 'google_unavailable'),
+  );
+
+  await renderScreen(runtime, InspectionScreen, { url });
+
+  await screen.findByText('Could not check');
+  expect(screen.getByText('example.com/guide')).toBeVisible();
+});
+
 test('a failed second inspection keeps the first result on screen', async () => {
   const { runtime, server } = await startIndexRuntime();
   await renderScreen(runtime, InspectionScreen, { url });

@@ -1,12 +1,15 @@
 import type { ReactElement } from 'react';
 import type { IconName } from '../../../components/AppIcon';
+import { ListRow } from '../../../components/ListRow';
 import { NoticeBanner } from '../../../components/NoticeBanner';
+import { SectionCard } from '../../../components/SectionCard';
 import { StatusMessage } from '../../../components/StatusMessage';
 import { useRecoveryAction } from '../../../components/viewmodel/useRecoveryAction';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import type { Tone } from '../../../theme';
 import type { FailureCode, Inspection, Resource } from '../../../types';
 import { describeActionFailure } from '../services/actionFailures';
+import { formatInspectedUrl } from '../services/urlFormat';
 
 interface Appearance {
   icon: IconName;
@@ -24,12 +27,14 @@ const APPEARANCES: Partial<Record<FailureCode, Appearance>> = {
 };
 
 interface InspectionFailureProps {
+  url: string;
   inspection: Resource<Inspection>;
   onUpgrade: () => void;
 }
 
 /** Fills the screen, or stands as a banner above an earlier result. */
 export function InspectionFailure({
+  url,
   inspection,
   onUpgrade,
 }: InspectionFailureProps): ReactElement | null {
@@ -57,11 +62,21 @@ export function InspectionFailure({
       action={action}
     />
   ) : (
-    <StatusMessage
-      {...appearance}
-      title={message}
-      message={detail}
-      action={action}
-    />
+    <>
+      <SectionCard hasDividers>
+        <ListRow
+          icon="link-variant"
+          iconTone="neutral"
+          title={formatInspectedUrl(url)}
+          titleLineCount={4}
+        />
+      </SectionCard>
+      <StatusMessage
+        {...appearance}
+        title={message}
+        message={detail}
+        action={action}
+      />
+    </>
   );
 }
