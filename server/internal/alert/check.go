@@ -20,7 +20,8 @@ const (
 
 // CheckProperties checks the link's properties with the caller's token, least
 // recently checked first. A property that fails keeps its state for the next
-// call. The first error is returned only if every property failed.
+// call, and one without reports is skipped. The first error is returned only if
+// no property was checked.
 func (s *Service) CheckProperties(ctx context.Context, caller Caller) error {
 	subscriptions, err := s.listProSubscriptions(ctx, caller.Link)
 	if err != nil {
@@ -34,7 +35,11 @@ func (s *Service) CheckProperties(ctx context.Context, caller Caller) error {
 	group.SetLimit(checkConcurrency)
 	for _, subscription := range subscriptions {
 		group.Go(func() error {
-			if err := s.checkAsUser(ctx, subscription, caller.AccessToken); err != nil {
+			err := s.checkAsUser(ctx, subscription, caller.AccessToken)
+			if domain.CodeOf(err) == domain.CodeUnsupportedProperty {
+				return nil
+			}
+			if err != nil {
 				return err
 			}
 			hasSucceeded.Store(true)

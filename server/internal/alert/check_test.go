@@ -112,6 +112,26 @@ func TestQuotaErrorFailsTheCheckWithoutLosingAccess(t *testing.T) {
 	assert.False(t, getStatus(phone).Properties[0].HasLostAccess)
 }
 
+func TestCheckOfOnlyACreatorProfileSucceedsWithoutProvingAccess(t *testing.T) {
+	t.Parallel()
+	server := startServer(t)
+	server.Google.Handle(googletest.SearchAnalyticsRoute, replyBadRequest)
+	phone := subscribeDevice(server, "ana", "phone", createSettings(createRules(creatorProfileURL, api.AlertTypeDrop)))
+
+	expected := []api.PropertyAlertStatus{{SiteURL: creatorProfileURL, ServiceAccountState: api.ServiceAccountStateNotAdded}}
+	assert.Equal(t, expected, checkAlerts(phone).Status.Properties)
+}
+
+func TestCreatorProfileDoesNotHideTheFailureOfAllOtherProperties(t *testing.T) {
+	t.Parallel()
+	server := startServer(t)
+	server.Google.Handle(googletest.SearchAnalyticsRoute, replyBadRequest)
+	server.Google.Handle("POST /webmasters/v3/sites/"+bakeryURL+"/searchAnalytics/query", replyQuotaExceeded)
+	phone := subscribeDevice(server, "ana", "phone", createDailySettings(creatorProfileURL, bakeryURL))
+
+	assert.Equal(t, domain.CodeQuotaExceeded, phone.Send(http.MethodPost, "/alerts/check", nil).GetErrorCode())
+}
+
 func TestOneFailingPropertyDoesNotStopFortyOthers(t *testing.T) {
 	t.Parallel()
 	server := startServer(t)

@@ -20,6 +20,7 @@ const serviceAccountToken = googletest.SecretMarker + "-service-account"
 var (
 	latestFinalDate = domain.DateOf(time.Now()).AddDays(-3)
 
+	replyBadRequest    = googletest.ReplyJSON(http.StatusBadRequest, `{"error":{"code":400,"errors":[{"reason":"badRequest"}]}}`)
 	replyForbidden     = googletest.ReplyJSON(http.StatusForbidden, `{"error":{"code":403,"errors":[{"reason":"forbidden"}]}}`)
 	replyQuotaExceeded = googletest.ReplyJSON(http.StatusForbidden, `{"error":{"code":403,"errors":[{"reason":"quotaExceeded"}]}}`)
 	replyWithDrop      = replyWithDaysUntil(latestFinalDate)

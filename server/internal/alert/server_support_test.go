@@ -14,8 +14,9 @@ import (
 )
 
 const (
-	bakeryURL = "sc-domain:bakery.example"
-	trailsURL = "https://trails.example/"
+	bakeryURL         = "sc-domain:bakery.example"
+	trailsURL         = "https://trails.example/"
+	creatorProfileURL = "sc-creator-profile:instagram.com/ana"
 
 	waitTimeout  = time.Minute
 	pollInterval = 20 * time.Millisecond
