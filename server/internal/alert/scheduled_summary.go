@@ -31,6 +31,9 @@ func (s *Service) fireDeviceSummaries(ctx context.Context, deviceID int64, now t
 			nextTimes[subscription.Link.ID] = subscription.Schedule.FindNextTime(now)
 		}
 	}
+	if len(nextTimes) == 0 {
+		return nil
+	}
 	summaries := slices.DeleteFunc(findDeviceSummaries(subscriptions), func(summary Alert) bool { return summary.FiredAt.After(now) })
 	return s.Store.RecordSummaries(ctx, deviceID, summaries, nextTimes)
 }

@@ -64,6 +64,20 @@ func TestDayIsSummarizedOnce(t *testing.T) {
 	assert.Empty(t, getStatus(phone).UpcomingSummaries)
 }
 
+func TestScheduleChangeDoesNotRepeatASummaryThatAnOutageDelayed(t *testing.T) {
+	t.Parallel()
+	server := startServer(t)
+	waitForRow(t, server, "SELECT FROM river_job WHERE kind = 'alert_summaries' AND state = 'completed'")
+	settings := createDailySettings(bakeryURL)
+	phone := subscribeDevice(server, "ana", "phone", settings)
+	checkAlerts(phone)
+	executeSQL(t, server, "UPDATE alert_settings SET next_summary_at = now() - interval '1 hour'")
+	settings.TimeZone = "Asia/Tokyo"
+
+	assert.Empty(t, saveSettings(phone, settings).UpcomingSummaries)
+	assert.Equal(t, []string{"daily " + bakeryURL}, describeEvents(listEvents(phone)))
+}
+
 func TestNextFinalDayIsUpcomingAfterASummaryFired(t *testing.T) {
 	t.Parallel()
 	server := startServer(t)

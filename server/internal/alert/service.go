@@ -42,6 +42,11 @@ type PropertyStatus struct {
 
 // SaveSettings replaces the settings of the caller's link.
 func (s *Service) SaveSettings(ctx context.Context, caller Caller, settings Settings) error {
+	// After an outage, the phone has shown summaries that are not stored yet.
+	// A new schedule would repeat them.
+	if err := s.fireDeviceSummaries(ctx, caller.Link.DeviceID, s.Now()); err != nil {
+		return err
+	}
 	settings.Properties = slices.DeleteFunc(slices.Clone(settings.Properties), func(rules Rules) bool {
 		return len(rules.Types) == 0
 	})
