@@ -50,6 +50,10 @@ type Event struct {
 // DeduplicationKey is equal for alerts that report the same finding, whichever
 // account, check or server produced them.
 func (a Alert) DeduplicationKey() string {
+	if a.Type == TypeProofLapsed {
+		// Opening the app renews the proofs of all properties.
+		return fmt.Sprintf("%s-%s", a.Type, a.Date)
+	}
 	query := ""
 	if a.Ranking != nil {
 		query = a.Ranking.Query

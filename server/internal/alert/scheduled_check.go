@@ -3,6 +3,7 @@ package alert
 import (
 	"context"
 	"errors"
+	"slices"
 	"time"
 
 	"rankline/server/internal/domain"
@@ -36,8 +37,25 @@ func (s *Service) reportLapsedProof(ctx context.Context, subscription Subscripti
 	if s.getServiceAccountState(subscription) != ServiceAccountLapsed {
 		return nil
 	}
-	finding := Alert{Type: TypeProofLapsed, Date: domain.DateOf(*subscription.ProofExpiresAt())}
+	deviceSubscriptions, err := s.Store.ListSubscriptions(ctx, subscription.Link.DeviceID)
+	if err != nil {
+		return err
+	}
+	lapseTime := s.findFirstLapseTime(subscription, deviceSubscriptions)
+	finding := Alert{Type: TypeProofLapsed, Date: domain.DateOf(lapseTime)}
 	return s.Store.RecordAlert(ctx, subscription.Link, subscription.createAlert(finding, s.Now()))
+}
+
+// findFirstLapseTime returns the device's first lapse after the proof of lapsed
+// was made, so that proofs that expire on different days make one alert.
+func (s *Service) findFirstLapseTime(lapsed Subscription, deviceSubscriptions []Subscription) time.Time {
+	lapseTimes := []time.Time{*lapsed.ProofExpiresAt()}
+	for _, other := range deviceSubscriptions {
+		if s.getServiceAccountState(other) == ServiceAccountLapsed && other.ProofExpiresAt().After(*lapsed.AccessProvedAt) {
+			lapseTimes = append(lapseTimes, *other.ProofExpiresAt())
+		}
+	}
+	return slices.MinFunc(lapseTimes, time.Time.Compare)
 }
 
 func (s *Service) requestPhoneCheck(ctx context.Context, subscription Subscription) error {

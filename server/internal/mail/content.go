@@ -41,7 +41,7 @@ func createContent(alerts []alert.Alert) content {
 	case first.Summary != nil:
 		return createSummaryContent(alerts)
 	default:
-		return createProofLapsedContent(first)
+		return createProofLapsedContent()
 	}
 }
 
@@ -131,14 +131,14 @@ func createSummarySection(source alert.Alert) section {
 	}
 }
 
-func createProofLapsedContent(source alert.Alert) content {
-	siteName := formatSiteName(source.SiteURL)
+// createProofLapsedContent names no property, because one email covers them all.
+func createProofLapsedContent() content {
 	return content{
-		Subject:  "Alerts for " + siteName + " are paused",
+		Subject:  "Your Rankline alerts are paused",
 		Category: badge{"Alerts paused", warningTone},
 		Headline: "Open Rankline to keep your alerts",
-		Introduction: "Rankline checks " + siteName + " without your phone for up to 14 days. " +
-			"After that it needs to confirm that you still have access to the property.",
+		Introduction: "Rankline checks your properties without your phone for up to 14 days. " +
+			"After that it needs to confirm that you still have access to them.",
 		NextStep: "Opening the app is enough. Checks resume straight away, and cover the days that they missed.",
 	}
 }

@@ -65,7 +65,7 @@ func TestSubjectNamesTheFindingAndTheProperty(t *testing.T) {
 		"Clicks rose 1,000% on bakery.example":                       createTrafficAlert(alert.TypeSpike, 3410),
 		"“rye starter” reached position 1 on https://bakery.example": createRankingAlert("rye starter"),
 		"Weekly digest for bakery.example":                           createDigest(domain.Metrics{}, domain.Metrics{}),
-		"Alerts for bakery.example are paused":                       {Type: alert.TypeProofLapsed, SiteURL: "sc-domain:bakery.example"},
+		"Your Rankline alerts are paused":                            {Type: alert.TypeProofLapsed, SiteURL: "sc-domain:bakery.example"},
 	} {
 		assert.Equal(t, expected, renderEmail(t, source).subject)
 	}
