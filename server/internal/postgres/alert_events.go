@@ -40,6 +40,24 @@ func (s *AlertStore) insertAlerts(ctx context.Context, tx pgx.Tx, deviceID int64
 	return publishUpdate(ctx, queries, live.Update{Type: live.UpdateAlert, DeviceID: deviceID})
 }
 
+// transferAlerts precedes a link's deletion. An event is stored once for a
+// device and an email once for an account, so another link whose rules match
+// them must take them over, or it would produce them again.
+func transferAlerts(ctx context.Context, queries *sqlc.Queries, deviceID int64, accountID string) error {
+	// insertAlerts also locks the link before its events.
+	linkID, err := queries.LockLink(ctx, sqlc.LockLinkParams{DeviceID: deviceID, AccountID: accountID})
+	if errors.Is(err, pgx.ErrNoRows) {
+		return nil
+	}
+	if err != nil {
+		return err
+	}
+	if err := queries.TransferAlertEvents(ctx, linkID); err != nil {
+		return err
+	}
+	return queries.TransferAlertEmails(ctx, linkID)
+}
+
 // ListEvents returns the device's latest events, newest first.
 func (s *AlertStore) ListEvents(ctx context.Context, deviceID int64) ([]alert.Event, error) {
 	return s.queryEvents(ctx, sqlc.ListAlertEventsParams{DeviceID: deviceID, IncludeAcknowledged: true})

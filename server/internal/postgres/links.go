@@ -68,6 +68,9 @@ func (s *LinkStore) DeleteLink(ctx context.Context, deviceID int64, accountID st
 		if err := queries.LockDevice(ctx, deviceID); err != nil {
 			return err
 		}
+		if err := transferAlerts(ctx, queries, deviceID, accountID); err != nil {
+			return err
+		}
 		if err := queries.DeleteLink(ctx, sqlc.DeleteLinkParams{DeviceID: deviceID, AccountID: accountID}); err != nil {
 			return err
 		}

@@ -25,5 +25,14 @@ FROM device_links
 JOIN accounts ON accounts.id = device_links.account_id
 WHERE device_links.id = alert_settings.link_id AND unsubscribe_key = $1;
 
+-- name: TransferAlertEmails :exec
+UPDATE alert_emails AS email SET link_id = other.id
+FROM device_links AS other
+JOIN alert_settings AS settings ON settings.link_id = other.id
+JOIN alert_subscriptions AS subscription ON subscription.link_id = other.id
+WHERE email.link_id = $1 AND other.id <> email.link_id AND other.account_id = email.account_id
+    AND email.alert ->> 'siteUrl' = subscription.site_url
+    AND settings.email_address IS NOT NULL;
+
 -- name: DeleteAlertEmailsBefore :exec
 DELETE FROM alert_emails WHERE created_at < $1;

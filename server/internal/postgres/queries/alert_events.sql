@@ -17,5 +17,15 @@ SELECT deduplication_key FROM alert_events WHERE device_id = @device_id AND dedu
 -- name: AcknowledgeAlertEvents :exec
 UPDATE alert_events SET is_acknowledged = true WHERE device_id = @device_id AND id = ANY (@event_ids::text[]);
 
+-- name: TransferAlertEvents :exec
+UPDATE alert_events AS event
+SET link_id = other.id, alert = event.alert || jsonb_build_object('accountId', other.account_id)
+FROM device_links AS other
+JOIN alert_subscriptions AS subscription ON subscription.link_id = other.id
+WHERE event.link_id = $1 AND other.id <> event.link_id AND other.device_id = event.device_id
+    AND event.alert ->> 'siteUrl' = subscription.site_url
+    AND event.alert ->> 'type' = ANY (subscription.types)
+    AND (event.alert -> 'ranking' IS NULL OR event.alert #>> '{ranking,query}' = ANY (subscription.watched_queries));
+
 -- name: DeleteAlertEventsBefore :exec
 DELETE FROM alert_events WHERE created_at < $1;

@@ -32,6 +32,9 @@ SELECT id FROM accounts WHERE id = $1 FOR NO KEY UPDATE;
 -- name: LockDevice :exec
 SELECT id FROM devices WHERE id = $1 FOR NO KEY UPDATE;
 
+-- name: LockLink :one
+SELECT id FROM device_links WHERE device_id = $1 AND account_id = $2 FOR UPDATE;
+
 -- name: DeleteLink :exec
 DELETE FROM device_links WHERE device_id = $1 AND account_id = $2;
 
