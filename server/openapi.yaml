@@ -569,7 +569,7 @@ paths:
             schema: { $ref: '#/components/schemas/ReportUpload' }
       responses:
         '201':
-          description: The new link.
+          description: The new or reused link.
           content:
             application/json:
               schema: { $ref: '#/components/schemas/ReportLink' }
@@ -1515,6 +1515,8 @@ components:
       description: |
         `proofLapsed` needs no rule. It says that the service account stopped
         reading the property, because no phone has checked it for 14 days.
+        One alert covers all of the device's properties that were last checked
+        before then.
       enum: [drop, spike, reachedOne, daily, weekly, proofLapsed]
 
     AlertSettings:
@@ -1727,6 +1729,12 @@ components:
           type: string
           format: binary
           description: A PNG file of at most 5 MiB.
+        reuseLink:
+          type: boolean
+          description: |
+            `true` makes a retry safe. If the account has an active link from an
+            upload with the same four fields, the server returns that link and
+            restarts its 7 days.
 
     ReportLink:
       type: object

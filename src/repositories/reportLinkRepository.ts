@@ -24,15 +24,17 @@ const { invalidateTags, upsertQueryData } = reportLinkRepository.util;
 export const { useListReportLinksQuery } = reportLinkRepository;
 export { zReportLinkList };
 
+/** A retry with the same report returns the same link. */
 export function createReportLink(
   accountId: string,
   image: PngImage,
-  { propertyName, periodLabel }: Omit<ReportUpload, 'image'>,
+  { propertyName, periodLabel }: Omit<ReportUpload, 'image' | 'reuseLink'>,
 ): AppThunk<Promise<ReportLink>> {
   return (dispatch, _getState, { apiClient }) => {
     const body = new FormData();
     body.append('propertyName', propertyName);
     body.append('periodLabel', periodLabel);
+    body.append('reuseLink', 'true');
     image.appendToForm(body, 'image');
     // The link may exist even if the response was lost.
     return apiClient

@@ -20,6 +20,7 @@ func (h *Handlers) CreateReportLink(ctx context.Context, request api.CreateRepor
 		PropertyName: string(fields["propertyName"]),
 		PeriodLabel:  string(fields["periodLabel"]),
 		Image:        fields["image"],
+		ReuseLink:    string(fields["reuseLink"]) == "true",
 	})
 	return api.CreateReportLink201JSONResponse(h.encodeReportLink(link)), err
 }

@@ -2,6 +2,7 @@ package postgres
 
 import (
 	"context"
+	"errors"
 
 	"github.com/jackc/pgx/v5"
 
@@ -20,21 +21,36 @@ func NewReportLinkStore(database *Database) *ReportLinkStore {
 	return &ReportLinkStore{database: database}
 }
 
-// InsertLink locks the account, so that concurrent calls cannot exceed maxLinkCount.
-func (s *ReportLinkStore) InsertLink(ctx context.Context, link reportlink.Link, maxLinkCount int) error {
-	return s.database.runInTransaction(ctx, func(_ pgx.Tx, queries *sqlc.Queries) error {
+// SaveLink locks the account, so that concurrent calls can neither exceed
+// maxLinkCount nor store one UploadHash twice.
+func (s *ReportLinkStore) SaveLink(ctx context.Context, link reportlink.Link, maxLinkCount int) (savedID string, err error) {
+	err = s.database.runInTransaction(ctx, func(_ pgx.Tx, queries *sqlc.Queries) (err error) {
 		if err := queries.LockAccount(ctx, link.AccountID); err != nil {
 			return err
 		}
-		activeLinks, err := queries.ListActiveReportLinks(ctx, link.AccountID)
-		if err != nil {
+		savedID, err = queries.RenewReportLink(ctx, sqlc.RenewReportLinkParams{
+			AccountID:  link.AccountID,
+			UploadHash: link.UploadHash,
+			ExpiresAt:  link.ExpiresAt,
+		})
+		if !errors.Is(err, pgx.ErrNoRows) {
 			return err
 		}
-		if len(activeLinks) >= maxLinkCount {
-			return domain.Errorf(domain.CodeReportLinkLimitReached, "an account can have at most %d active report links", maxLinkCount)
-		}
-		return queries.InsertReportLink(ctx, sqlc.InsertReportLinkParams(link))
+		savedID = link.ID
+		return insertReportLink(ctx, queries, link, maxLinkCount)
 	})
+	return savedID, err
+}
+
+func insertReportLink(ctx context.Context, queries *sqlc.Queries, link reportlink.Link, maxLinkCount int) error {
+	activeLinks, err := queries.ListActiveReportLinks(ctx, link.AccountID)
+	if err != nil {
+		return err
+	}
+	if len(activeLinks) >= maxLinkCount {
+		return domain.Errorf(domain.CodeReportLinkLimitReached, "an account can have at most %d active report links", maxLinkCount)
+	}
+	return queries.InsertReportLink(ctx, sqlc.InsertReportLinkParams(link))
 }
 
 // GetActiveLink fails with domain.CodeNotFound for a missing or expired link.

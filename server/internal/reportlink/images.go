@@ -41,12 +41,19 @@ func (d imageDirectory) getImagePath(link Link) string {
 	return filepath.Join(d.path, getAccountDirectoryName(link.AccountID), link.ID+imageExtension)
 }
 
+// writeImage does not truncate an existing file, which has the same content and
+// may have readers.
 func (d imageDirectory) writeImage(link Link, image []byte) error {
 	path := d.getImagePath(link)
 	if err := os.MkdirAll(filepath.Dir(path), directoryMode); err != nil {
 		return err
 	}
-	return os.WriteFile(path, image, fileMode)
+	file, err := os.OpenFile(path, os.O_WRONLY|os.O_CREATE, fileMode)
+	if err != nil {
+		return err
+	}
+	_, err = file.Write(image)
+	return errors.Join(err, file.Close())
 }
 
 func (d imageDirectory) openImage(link Link) (io.ReadCloser, error) {

@@ -23,11 +23,15 @@ type Link struct {
 	PropertyName string
 	PeriodLabel  string
 	ExpiresAt    time.Time
+	// UploadHash is nil for a link that no later upload may reuse.
+	UploadHash []byte
 }
 
 // Store keeps the links. A link is active until it expires.
 type Store interface {
-	InsertLink(ctx context.Context, link Link, maxLinkCount int) error
+	// SaveLink inserts link, unless its account has an active link with the same
+	// UploadHash. That one then takes link.ExpiresAt, and savedID is its ID.
+	SaveLink(ctx context.Context, link Link, maxLinkCount int) (savedID string, err error)
 	GetActiveLink(ctx context.Context, id string) (Link, error)
 	ListActiveLinks(ctx context.Context, accountID string) ([]Link, error)
 	FilterStoredIDs(ctx context.Context, ids []string) ([]string, error)
@@ -63,8 +67,17 @@ func (s *Service) CreateLink(ctx context.Context, accountID string, upload Uploa
 		PeriodLabel:  upload.PeriodLabel,
 		ExpiresAt:    time.Now().Add(linkLifetime),
 	}
-	if err := s.store.InsertLink(ctx, link, maxLinksPerAccount); err != nil {
+	if upload.ReuseLink {
+		link.UploadHash = hashUpload(upload)
+	}
+	savedID, err := s.store.SaveLink(ctx, link, maxLinksPerAccount)
+	if err != nil {
 		return Link{}, err
+	}
+	if savedID != link.ID {
+		link.ID = savedID
+		// The earlier upload may have been interrupted between its row and its file.
+		return link, s.images.writeImage(link, upload.Image)
 	}
 	if err := s.images.writeImage(link, upload.Image); err != nil {
 		return Link{}, errors.Join(err, s.RevokeLink(ctx, accountID, link.ID))

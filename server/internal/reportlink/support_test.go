@@ -2,6 +2,7 @@ package reportlink_test
 
 import (
 	"net/http"
+	"os"
 	"path/filepath"
 	"strings"
 	"testing"
@@ -17,9 +18,13 @@ func createLink(t *testing.T, client *apptest.Client) api.ReportLink {
 	return apptest.DecodeBody[api.ReportLink](client.UploadReport(apptest.CreateReportUpload(t)))
 }
 
+func listLinks(client *apptest.Client) []api.ReportLink {
+	return apptest.DecodeBody[api.ReportLinkList](client.Send(http.MethodGet, "/report-links", nil)).Links
+}
+
 func listLinkIDs(client *apptest.Client) []string {
 	var ids []string
-	for _, link := range apptest.DecodeBody[api.ReportLinkList](client.Send(http.MethodGet, "/report-links", nil)).Links {
+	for _, link := range listLinks(client) {
 		ids = append(ids, link.ID)
 	}
 	return ids
@@ -44,4 +49,11 @@ func expireLink(t *testing.T, server *apptest.Server, link api.ReportLink) {
 	t.Helper()
 	_, err := server.Database.Pool.Exec(t.Context(), "UPDATE report_links SET expires_at = now() WHERE id = $1", link.ID)
 	require.NoError(t, err)
+}
+
+// makeUploadDirectoryUnwritable replaces the directory with a file.
+func makeUploadDirectoryUnwritable(t *testing.T, server *apptest.Server) {
+	t.Helper()
+	require.NoError(t, os.RemoveAll(server.UploadDirectory))
+	require.NoError(t, os.WriteFile(server.UploadDirectory, nil, 0o600))
 }

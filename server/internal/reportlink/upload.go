@@ -3,6 +3,8 @@ package reportlink
 import (
 	"bytes"
 	"cmp"
+	"crypto/sha256"
+	"fmt"
 	"image/png"
 
 	"rankline/server/internal/domain"
@@ -18,6 +20,15 @@ type Upload struct {
 	PropertyName string
 	PeriodLabel  string
 	Image        []byte
+	// ReuseLink asks for the active link of an equal upload, if there is one.
+	ReuseLink bool
+}
+
+func hashUpload(upload Upload) []byte {
+	hash := sha256.New()
+	hash.Write(fmt.Appendf(nil, "%q%q", upload.PropertyName, upload.PeriodLabel))
+	hash.Write(upload.Image)
+	return hash.Sum(nil)
 }
 
 func validateUpload(upload Upload) error {

@@ -2,12 +2,10 @@ package reportlink_test
 
 import (
 	"net/http"
-	"os"
 	"sync"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
-	"github.com/stretchr/testify/require"
 
 	"rankline/server/internal/app/apptest"
 	"rankline/server/internal/domain"
@@ -73,8 +71,7 @@ func TestAFailedWriteLeavesNoLink(t *testing.T) {
 	t.Parallel()
 	server := apptest.StartServer(t)
 	client := server.SignIn("ana", "phone")
-	require.NoError(t, os.RemoveAll(server.UploadDirectory))
-	require.NoError(t, os.WriteFile(server.UploadDirectory, nil, 0o600))
+	makeUploadDirectoryUnwritable(t, server)
 
 	response := client.UploadReport(apptest.CreateReportUpload(t))
 

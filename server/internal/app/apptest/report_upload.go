@@ -30,6 +30,9 @@ func (c *Client) UploadReport(upload reportlink.Upload) Response {
 	form := multipart.NewWriter(&body)
 	require.NoError(t, form.WriteField("propertyName", upload.PropertyName))
 	require.NoError(t, form.WriteField("periodLabel", upload.PeriodLabel))
+	if upload.ReuseLink {
+		require.NoError(t, form.WriteField("reuseLink", "true"))
+	}
 	file, err := form.CreateFormFile("image", "report.png")
 	require.NoError(t, err)
 	_, err = file.Write(upload.Image)

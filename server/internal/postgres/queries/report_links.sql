@@ -1,6 +1,11 @@
 -- name: InsertReportLink :exec
-INSERT INTO report_links (id, account_id, property_name, period_label, expires_at)
-VALUES ($1, $2, $3, $4, $5);
+INSERT INTO report_links (id, account_id, property_name, period_label, expires_at, upload_hash)
+VALUES ($1, $2, $3, $4, $5, $6);
+
+-- name: RenewReportLink :one
+UPDATE report_links SET expires_at = @expires_at
+WHERE account_id = @account_id AND upload_hash = @upload_hash AND expires_at > now()
+RETURNING id;
 
 -- name: GetActiveReportLink :one
 SELECT * FROM report_links WHERE id = $1 AND expires_at > now();
