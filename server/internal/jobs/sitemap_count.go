@@ -13,10 +13,11 @@ import (
 
 const (
 	// Counts have their own queue, so that slow sites delay no other job.
-	sitemapQueue        = "sitemap"
-	sitemapWorkerCount  = 3 * sitemap.MaxCountsPerAccount
+	sitemapQueue = "sitemap"
+	// The spare workers let a job that gets no slot renew its snapshot.
+	sitemapWorkerCount  = sitemap.MaxRunningCounts + 20
 	sitemapAttemptCount = 3
-	busyAccountDelay    = 500 * time.Millisecond
+	busyCounterDelay    = 500 * time.Millisecond
 )
 
 type sitemapCountArgs struct {
@@ -32,9 +33,9 @@ type sitemapCountWorker struct {
 
 func (w *sitemapCountWorker) Work(ctx context.Context, job *river.Job[sitemapCountArgs]) error {
 	err := w.counter.CountSitemap(ctx, job.Args.SnapshotID, job.Attempt >= job.MaxAttempts)
-	if errors.Is(err, sitemap.ErrAccountBusy) {
+	if errors.Is(err, sitemap.ErrBusy) {
 		// A snooze frees the worker and uses no attempt.
-		return river.JobSnooze(busyAccountDelay)
+		return river.JobSnooze(busyCounterDelay)
 	}
 	return err
 }

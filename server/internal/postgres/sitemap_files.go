@@ -3,95 +3,90 @@ package postgres
 import (
 	"context"
 	"slices"
-	"time"
 
 	"rankline/server/internal/postgres/sqlc"
 	"rankline/server/internal/sitemap"
-	"rankline/server/internal/sitemap/pageurl"
 )
 
-// pageChunkSize bounds the rows that are held in memory for one COPY.
-const pageChunkSize = 5000
-
-func (s *SitemapStore) AddFile(ctx context.Context, snapshot sitemap.Snapshot, file sitemap.File, expiresAt time.Time) error {
-	// Each chunk has its own transaction, so that an inspection waits only briefly for the lock.
-	position := file.FirstPosition
-	for pageURLs := range slices.Chunk(file.URLs, pageChunkSize) {
-		rows := buildPageRows(snapshot.ID, file.Index, position, pageURLs)
-		err := s.updateSnapshot(ctx, snapshot, expiresAt, func(transaction siteTransaction) error {
-			return transaction.insertPages(ctx, snapshot, rows)
-		})
-		if err != nil {
-			return err
-		}
-		position += len(pageURLs)
-	}
-	return s.updateSnapshot(ctx, snapshot, expiresAt, func(transaction siteTransaction) error {
-		return transaction.InsertSitemapFile(ctx, sqlc.InsertSitemapFileParams{
+func (s *SitemapStore) AddFiles(ctx context.Context, snapshot sitemap.Snapshot, files []sitemap.File) error {
+	rows := make([]sqlc.CopySitemapFilesParams, len(files))
+	for index, file := range files {
+		rows[index] = sqlc.CopySitemapFilesParams{
 			SnapshotID:    snapshot.ID,
 			FileIndex:     int32(file.Index),
 			ChildPath:     file.ChildPath,
 			FirstPosition: int32(file.FirstPosition),
-			URLCount:      int32(len(file.URLs)),
+			URLCount:      int32(file.URLCount),
 			SkippedCount:  int32(file.SkippedCount),
 			FailureReason: string(file.Failure.Reason),
 			HttpStatus:    int32(file.Failure.HTTPStatus),
 			CountedAt:     encodeOptionalTime(file.CountedAt),
-		})
+		}
+	}
+	return s.updateSnapshot(ctx, snapshot, func(transaction siteTransaction) error {
+		_, err := transaction.CopySitemapFiles(ctx, rows)
+		return err
 	})
 }
 
-func buildPageRows(snapshotID int64, fileIndex, firstPosition int, pageURLs []pageurl.URL) []sqlc.CopySitemapPagesParams {
-	rows := make([]sqlc.CopySitemapPagesParams, len(pageURLs))
-	for index, pageURL := range pageURLs {
-		rows[index] = sqlc.CopySitemapPagesParams{
-			SnapshotID: snapshotID,
-			FileIndex:  int32(fileIndex),
-			Position:   int32(firstPosition + index),
-			URL:        pageURL.Address,
-			URLHash:    pageURL.Hash(),
-			SearchText: pageURL.GetSearchText(),
+func (s *SitemapStore) AddPages(ctx context.Context, snapshot sitemap.Snapshot, chunk sitemap.PageChunk) error {
+	return s.updateSnapshot(ctx, snapshot, func(transaction siteTransaction) error {
+		rows, err := transaction.buildPageRows(ctx, snapshot, chunk)
+		if err != nil {
+			return err
 		}
-	}
-	return rows
+		if _, err := transaction.CopySitemapPages(ctx, rows); err != nil {
+			return err
+		}
+		_, err = transaction.CopySitemapCounts(ctx, countPageRows(rows))
+		return err
+	})
 }
 
-func (t siteTransaction) insertPages(ctx context.Context, snapshot sitemap.Snapshot, rows []sqlc.CopySitemapPagesParams) error {
-	if err := t.classifyPages(ctx, snapshot, rows); err != nil {
-		return err
-	}
-	if _, err := t.CopySitemapPages(ctx, rows); err != nil {
-		return err
-	}
-	_, err := t.CopySitemapCounts(ctx, countPageRows(rows))
-	return err
-}
-
-// classifyPages sets each row's evidence, and whether an earlier file lists it.
-func (t siteTransaction) classifyPages(ctx context.Context, snapshot sitemap.Snapshot, rows []sqlc.CopySitemapPagesParams) error {
-	urlHashes := make([]int64, len(rows))
-	for index, row := range rows {
-		urlHashes[index] = row.URLHash
+func (t siteTransaction) buildPageRows(ctx context.Context, snapshot sitemap.Snapshot, chunk sitemap.PageChunk) ([]sqlc.CopySitemapPagesParams, error) {
+	urlHashes := make([]int64, len(chunk.URLs))
+	for index, pageURL := range chunk.URLs {
+		urlHashes[index] = pageURL.Hash()
 	}
 	inspections, err := t.getInspections(ctx, urlHashes)
 	if err != nil {
-		return err
+		return nil, err
+	}
+	duplicateHashes, err := t.findDuplicateHashes(ctx, snapshot, chunk.File, urlHashes)
+	if err != nil {
+		return nil, err
+	}
+
+	rows := make([]sqlc.CopySitemapPagesParams, len(chunk.URLs))
+	for index, pageURL := range chunk.URLs {
+		evidence := snapshot.GetEvidence(urlHashes[index], inspections)
+		checkedAt := encodeOptionalTime(evidence.CheckedAt)
+		_, isDuplicate := slices.BinarySearch(duplicateHashes, urlHashes[index])
+		rows[index] = sqlc.CopySitemapPagesParams{
+			SnapshotID:    snapshot.ID,
+			FileIndex:     int32(chunk.File.Index),
+			Position:      int32(chunk.FirstPosition + index),
+			URL:           pageURL.Address,
+			URLHash:       urlHashes[index],
+			SearchText:    pageURL.GetSearchText(),
+			IsDuplicate:   isDuplicate,
+			State:         string(evidence.State),
+			CoverageState: evidence.CoverageState,
+			CheckedAt:     checkedAt,
+			AttemptedAt:   checkedAt,
+		}
+	}
+	return rows, nil
+}
+
+// findDuplicateHashes returns, sorted, those of urlHashes that a file before file lists.
+func (t siteTransaction) findDuplicateHashes(ctx context.Context, snapshot sitemap.Snapshot, file sitemap.File, urlHashes []int64) ([]int64, error) {
+	if file.FirstPosition == 0 {
+		return nil, nil
 	}
 	storedHashes, err := t.ListStoredPageHashes(ctx, sqlc.ListStoredPageHashesParams{SnapshotID: snapshot.ID, URLHashes: urlHashes})
-	if err != nil {
-		return err
-	}
 	slices.Sort(storedHashes)
-
-	for index := range rows {
-		row := &rows[index]
-		_, row.IsDuplicate = slices.BinarySearch(storedHashes, row.URLHash)
-		evidence := snapshot.GetEvidence(row.URLHash, inspections)
-		row.State, row.CoverageState = string(evidence.State), evidence.CoverageState
-		row.CheckedAt = encodeOptionalTime(evidence.CheckedAt)
-		row.AttemptedAt = row.CheckedAt
-	}
-	return nil
+	return storedHashes, err
 }
 
 func (t siteTransaction) getInspections(ctx context.Context, urlHashes []int64) (map[int64]sitemap.Evidence, error) {

@@ -20,7 +20,7 @@ func (s *SitemapStore) RequestCount(ctx context.Context, target sitemap.Target, 
 
 func (s *SitemapStore) RefuseCount(ctx context.Context, target sitemap.Target, failure sitemapfile.Failure, now, expiresAt time.Time) error {
 	return s.insertSnapshot(ctx, target, now, expiresAt, func(transaction siteTransaction, snapshotID int64) error {
-		return transaction.failSnapshot(ctx, sitemap.Snapshot{ID: snapshotID, Target: target}, failure, now)
+		return transaction.failSnapshot(ctx, sitemap.Snapshot{ID: snapshotID, Target: target}, failure, now, expiresAt)
 	})
 }
 
@@ -68,12 +68,12 @@ func (s *SitemapStore) DeleteUnlistedCoverage(ctx context.Context, site sitemap.
 	})
 }
 
-func (s *SitemapStore) GetSnapshotAccountID(ctx context.Context, snapshotID int64) (string, error) {
-	accountID, err := s.database.queries.GetSnapshotAccountID(ctx, snapshotID)
+func (s *SitemapStore) RenewSnapshot(ctx context.Context, snapshotID int64, expiresAt time.Time) (string, error) {
+	accountID, err := s.database.queries.RenewPendingSnapshot(ctx, sqlc.RenewPendingSnapshotParams{ID: snapshotID, ExpiresAt: expiresAt})
 	return accountID, translateError(err)
 }
 
-func (s *SitemapStore) StartSnapshot(ctx context.Context, snapshotID int64, expiresAt time.Time) (sitemap.Snapshot, error) {
+func (s *SitemapStore) StartSnapshot(ctx context.Context, snapshotID int64) (sitemap.Snapshot, error) {
 	row, err := s.database.queries.GetSnapshotInput(ctx, snapshotID)
 	if err != nil {
 		return sitemap.Snapshot{}, translateError(err)
@@ -83,30 +83,32 @@ func (s *SitemapStore) StartSnapshot(ctx context.Context, snapshotID int64, expi
 		Target:           sitemap.Target{Site: sitemap.Site{AccountID: row.AccountID, SiteURL: row.SiteURL}, Path: row.Path},
 		ImpressionHashes: row.ImpressionHashes,
 	}
-	return snapshot, s.updateSnapshot(ctx, snapshot, expiresAt, func(transaction siteTransaction) error {
+	return snapshot, s.updateSnapshot(ctx, snapshot, func(transaction siteTransaction) error {
 		return transaction.ClearSnapshot(ctx, snapshotID)
 	})
 }
 
 func (s *SitemapStore) PublishSnapshot(ctx context.Context, snapshot sitemap.Snapshot, now, expiresAt time.Time) error {
-	return s.updateSnapshot(ctx, snapshot, expiresAt, func(transaction siteTransaction) error {
+	return s.updateSnapshot(ctx, snapshot, func(transaction siteTransaction) error {
 		if err := transaction.deleteSnapshotsByStatus(ctx, snapshot.Path, sitemap.StatusReady, sitemap.StatusFailed); err != nil {
 			return err
 		}
-		return transaction.FinishSnapshot(ctx, sqlc.FinishSnapshotParams{ID: snapshot.ID, Status: string(sitemap.StatusReady), FinishedAt: now})
+		return transaction.FinishSnapshot(ctx, sqlc.FinishSnapshotParams{
+			ID: snapshot.ID, Status: string(sitemap.StatusReady), FinishedAt: now, ExpiresAt: expiresAt,
+		})
 	})
 }
 
 func (s *SitemapStore) FailSnapshot(ctx context.Context, snapshot sitemap.Snapshot, failure sitemapfile.Failure, now, expiresAt time.Time) error {
-	return s.updateSnapshot(ctx, snapshot, expiresAt, func(transaction siteTransaction) error {
+	return s.updateSnapshot(ctx, snapshot, func(transaction siteTransaction) error {
 		if err := transaction.ClearSnapshot(ctx, snapshot.ID); err != nil {
 			return err
 		}
-		return transaction.failSnapshot(ctx, snapshot, failure, now)
+		return transaction.failSnapshot(ctx, snapshot, failure, now, expiresAt)
 	})
 }
 
-func (t siteTransaction) failSnapshot(ctx context.Context, snapshot sitemap.Snapshot, failure sitemapfile.Failure, now time.Time) error {
+func (t siteTransaction) failSnapshot(ctx context.Context, snapshot sitemap.Snapshot, failure sitemapfile.Failure, now, expiresAt time.Time) error {
 	if err := t.deleteSnapshotsByStatus(ctx, snapshot.Path, sitemap.StatusFailed); err != nil {
 		return err
 	}
@@ -116,14 +118,15 @@ func (t siteTransaction) failSnapshot(ctx context.Context, snapshot sitemap.Snap
 		FailureReason: string(failure.Reason),
 		HttpStatus:    int32(failure.HTTPStatus),
 		FinishedAt:    now,
+		ExpiresAt:     expiresAt,
 	})
 }
 
-// updateSnapshot sets the snapshot's expiry and runs work. A snapshot that is no
+// updateSnapshot is updateSite for the site of snapshot. A snapshot that is no
 // longer pending gives not_found.
-func (s *SitemapStore) updateSnapshot(ctx context.Context, snapshot sitemap.Snapshot, expiresAt time.Time, work func(siteTransaction) error) error {
+func (s *SitemapStore) updateSnapshot(ctx context.Context, snapshot sitemap.Snapshot, work func(siteTransaction) error) error {
 	return s.updateSite(ctx, snapshot.Site, func(transaction siteTransaction) error {
-		if _, err := transaction.RenewPendingSnapshot(ctx, sqlc.RenewPendingSnapshotParams{ID: snapshot.ID, ExpiresAt: expiresAt}); err != nil {
+		if _, err := transaction.GetPendingSnapshotID(ctx, snapshot.ID); err != nil {
 			return err
 		}
 		return work(transaction)

@@ -22,10 +22,11 @@ const (
 // one file at a time.
 type countRun struct {
 	*Counter
-	snapshot  Snapshot
-	property  pageurl.Property
-	fileCount int
-	urlCount  int
+	snapshot Snapshot
+	property pageurl.Property
+	spool    *pageSpool
+	files    []File
+	urlCount int
 	// childError is the failure of the first child that could not be read.
 	childError error
 }
@@ -36,33 +37,31 @@ type download struct {
 	err     error
 }
 
+// countPages reads every file before it stores a page. Storing is the slow step,
+// so an index past maxIndexURLs fails without it.
+func (r *countRun) countPages(ctx context.Context) error {
+	if err := r.readSitemap(ctx); err != nil {
+		return err
+	}
+	for range r.spool.chunkCount {
+		if err := r.storeChunk(ctx); err != nil {
+			return err
+		}
+	}
+	return r.Store.AddFiles(ctx, r.snapshot, r.files)
+}
+
 func (r *countRun) readSitemap(ctx context.Context) error {
 	sitemapURL, err := pageurl.Parse(r.snapshot.Path)
 	if err != nil {
 		return sitemapfile.Failure{Reason: sitemapfile.ReasonBlockedAddress}
 	}
-	root := r.downloadFile(ctx, sitemapURL)
-	defer root.closeContent()
-	document, err := root.readDocument()
+	childURLs, err := r.readRoot(ctx, r.downloadFile(ctx, sitemapURL))
 	if err != nil {
 		return err
 	}
-	if document.IsIndex {
-		return r.readIndex(ctx, document)
-	}
-	file, err := r.buildFile(document)
-	if err != nil {
-		return err
-	}
-	return r.addFile(ctx, file)
-}
-
-func (r *countRun) readIndex(ctx context.Context, index sitemapfile.Document) error {
-	if err := r.addFile(ctx, File{SkippedCount: index.InvalidURLCount, CountedAt: r.Now()}); err != nil {
-		return err
-	}
-	for childURLs := range slices.Chunk(index.URLs, parallelDownloadCount) {
-		if err := r.readChildren(ctx, childURLs); err != nil {
+	for batch := range slices.Chunk(childURLs, parallelDownloadCount) {
+		if err := r.readChildren(ctx, batch); err != nil {
 			return err
 		}
 	}
@@ -71,6 +70,28 @@ func (r *countRun) readIndex(ctx context.Context, index sitemapfile.Document) er
 		return r.childError
 	}
 	return nil
+}
+
+// readRoot adds the sitemap's own file, and returns its children if it is an index.
+func (r *countRun) readRoot(ctx context.Context, root download) ([]pageurl.URL, error) {
+	defer root.closeContent()
+	if err := r.processingSlots.Acquire(ctx, 1); err != nil {
+		return nil, err
+	}
+	defer r.processingSlots.Release(1)
+
+	document, err := root.readDocument()
+	if err != nil {
+		return nil, err
+	}
+	if document.IsIndex {
+		return document.URLs, r.addFile(File{SkippedCount: document.InvalidURLCount, CountedAt: r.Now()}, nil)
+	}
+	file, pageURLs, err := r.buildFile(document)
+	if err != nil {
+		return nil, err
+	}
+	return nil, r.addFile(file, pageURLs)
 }
 
 // readChildren downloads in parallel, then reads in order.
@@ -86,64 +107,85 @@ func (r *countRun) readChildren(ctx context.Context, childURLs []pageurl.URL) er
 	}
 
 	for index, child := range downloads {
-		childPath := childURLs[index].Address
-		file, err := r.readChild(child)
-		if failure, isFailure := errors.AsType[sitemapfile.Failure](err); isFailure {
-			r.childError = cmp.Or(r.childError, err)
-			file, err = r.restoreChild(ctx, childPath, failure)
-		}
-		if err != nil {
-			return err
-		}
-		file.ChildPath = childPath
-		if err := r.addFile(ctx, file); err != nil {
+		if err := r.addChild(ctx, childURLs[index].Address, child); err != nil {
 			return err
 		}
 	}
 	return nil
 }
 
-func (r *countRun) readChild(child download) (File, error) {
+func (r *countRun) addChild(ctx context.Context, childPath string, child download) error {
+	if err := r.processingSlots.Acquire(ctx, 1); err != nil {
+		return err
+	}
+	defer r.processingSlots.Release(1)
+
+	file, pageURLs, err := r.readChild(child)
+	if failure, isFailure := errors.AsType[sitemapfile.Failure](err); isFailure {
+		r.childError = cmp.Or(r.childError, err)
+		file, pageURLs, err = r.restoreChild(ctx, childPath, failure)
+	}
+	if err != nil {
+		return err
+	}
+	file.ChildPath = childPath
+	return r.addFile(file, pageURLs)
+}
+
+func (r *countRun) readChild(child download) (File, []pageurl.URL, error) {
 	document, err := child.readDocument()
 	if err != nil {
-		return File{}, err
+		return File{}, nil, err
 	}
 	if document.IsIndex {
-		return File{}, sitemapfile.Failure{Reason: sitemapfile.ReasonNestedIndex}
+		return File{}, nil, sitemapfile.Failure{Reason: sitemapfile.ReasonNestedIndex}
 	}
 	return r.buildFile(document)
 }
 
 // restoreChild keeps the pages of the previous count, so that one failed
 // download does not shrink the index.
-func (r *countRun) restoreChild(ctx context.Context, childPath string, failure sitemapfile.Failure) (File, error) {
+func (r *countRun) restoreChild(ctx context.Context, childPath string, failure sitemapfile.Failure) (File, []pageurl.URL, error) {
 	target := r.snapshot.Target
 	target.ChildPath = childPath
 	addresses, countedAt, err := r.Store.GetCountedURLs(ctx, target)
 	if err != nil && domain.CodeOf(err) != domain.CodeNotFound {
-		return File{}, err
+		return File{}, nil, err
 	}
-	return File{URLs: parseStoredURLs(addresses), Failure: failure, CountedAt: countedAt}, nil
+	return File{Failure: failure, CountedAt: countedAt}, parseStoredURLs(addresses), nil
 }
 
 // buildFile skips pages outside the property, for which Google has no evidence to give.
-func (r *countRun) buildFile(document sitemapfile.Document) (File, error) {
+func (r *countRun) buildFile(document sitemapfile.Document) (File, []pageurl.URL, error) {
 	listedCount := len(document.URLs)
 	pageURLs := slices.DeleteFunc(document.URLs, func(pageURL pageurl.URL) bool { return !r.property.Contains(pageURL) })
 	if len(pageURLs) == 0 && listedCount > 0 {
-		return File{}, sitemapfile.Failure{Reason: sitemapfile.ReasonOutsideProperty}
+		return File{}, nil, sitemapfile.Failure{Reason: sitemapfile.ReasonOutsideProperty}
 	}
-	return File{URLs: pageURLs, SkippedCount: document.InvalidURLCount + listedCount - len(pageURLs), CountedAt: r.Now()}, nil
+	return File{SkippedCount: document.InvalidURLCount + listedCount - len(pageURLs), CountedAt: r.Now()}, pageURLs, nil
 }
 
-func (r *countRun) addFile(ctx context.Context, file File) error {
-	file.Index, file.FirstPosition = r.fileCount, r.urlCount
-	r.fileCount++
-	r.urlCount += len(file.URLs)
+func (r *countRun) addFile(file File, pageURLs []pageurl.URL) error {
+	file.Index, file.FirstPosition, file.URLCount = len(r.files), r.urlCount, len(pageURLs)
+	r.files = append(r.files, file)
+	r.urlCount += file.URLCount
 	if r.urlCount > maxIndexURLs {
 		return sitemapfile.Failure{Reason: sitemapfile.ReasonIndexTooLarge}
 	}
-	return r.Store.AddFile(ctx, r.snapshot, file, r.Now().Add(runningLifetime))
+	return r.spool.writePages(file, pageURLs)
+}
+
+func (r *countRun) storeChunk(ctx context.Context) error {
+	if err := r.processingSlots.Acquire(ctx, 1); err != nil {
+		return err
+	}
+	defer r.processingSlots.Release(1)
+
+	chunk, err := r.spool.readChunk()
+	if err != nil {
+		return err
+	}
+	return r.Store.AddPages(ctx, r.snapshot, chunk)
 }
 
 func (r *countRun) downloadFile(ctx context.Context, fileURL pageurl.URL) download {

@@ -72,7 +72,7 @@ func (s *Service) requestCount(ctx context.Context, accessToken string, target T
 		failure := sitemapfile.Failure{Reason: sitemapfile.ReasonIndexTooLarge}
 		return s.Coverage.RefuseCount(ctx, target, failure, now, now.Add(getFailureLifetime(failure)))
 	}
-	return s.Coverage.RequestCount(ctx, target, now, now.Add(queuedLifetime))
+	return s.Coverage.RequestCount(ctx, target, now, now.Add(pendingLifetime))
 }
 
 // refreshSite stores what the job cannot read without a token, and returns

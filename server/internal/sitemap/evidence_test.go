@@ -75,11 +75,8 @@ func TestInspectionUpdatesEverySitemapThatListsThePage(t *testing.T) {
 
 func TestInspectionDuringACountReachesItsResult(t *testing.T) {
 	t.Parallel()
-	f := newFixture(t)
-	// The last child is downloaded after the first has been stored.
-	f.serveIndex(buildPaths("/child-", 10)...)
-	f.servePages("/child-0", "/a")
-	f.google.Handle("GET /child-9", func(http.ResponseWriter, *http.Request) { f.inspectPage("/a") })
+	f := newFixture(t, "/a")
+	f.observeStoredPages(func() { f.inspectPage("/a") })
 
 	assert.Equal(t, sitemap.Counts{"indexed": 1}, f.countSitemap(target).Counts)
 }

@@ -53,7 +53,7 @@ func newFixture(t testing.TB, pagePaths ...string) *fixture {
 		Google: client, Reports: performance.NewReader(client), Coverage: store, Evidence: store,
 		Logger: slog.New(slog.NewTextHandler(t.Output(), nil)), Now: getNow,
 	}
-	f.counter = &sitemap.Counter{Downloader: sitemapfile.NewDownloader(f.google), Store: store, Now: getNow}
+	f.counter = sitemap.NewCounter(sitemapfile.NewDownloader(f.google), store, getNow)
 
 	f.executeSQL("INSERT INTO accounts (id) VALUES ('ana'), ('ben')")
 	f.setListedSitemaps("/sitemap.xml")
@@ -66,6 +66,21 @@ func newFixture(t testing.TB, pagePaths ...string) *fixture {
 func (f *fixture) EnqueueSitemapCount(_ context.Context, _ pgx.Tx, snapshotID int64) error {
 	f.queuedIDs = append(f.queuedIDs, snapshotID)
 	return nil
+}
+
+type observedStore struct {
+	sitemap.SnapshotStore
+	onPagesAdded func()
+}
+
+func (s observedStore) AddPages(ctx context.Context, snapshot sitemap.Snapshot, chunk sitemap.PageChunk) error {
+	defer s.onPagesAdded()
+	return s.SnapshotStore.AddPages(ctx, snapshot, chunk)
+}
+
+// observeStoredPages calls onPagesAdded after each chunk that a count stores.
+func (f *fixture) observeStoredPages(onPagesAdded func()) {
+	f.counter.Store = observedStore{SnapshotStore: f.counter.Store, onPagesAdded: onPagesAdded}
 }
 
 func (f *fixture) advanceClock(duration time.Duration) {

@@ -8,6 +8,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"rankline/server/internal/google/googletest"
+	"rankline/server/internal/postgres/postgrestest"
 	"rankline/server/internal/sitemap"
 	"rankline/server/internal/sitemap/sitemapfile"
 )
@@ -125,4 +126,20 @@ func TestIndexForWhichGoogleReportsOverAMillionURLsIsRefusedWithoutAJob(t *testi
 
 	assert.Equal(t, sitemapfile.ReasonIndexTooLarge, coverage.Failure.Reason)
 	assert.Empty(t, f.queuedIDs)
+}
+
+// Storing is the slow step, so an index past the URL limit must fail before it.
+func TestNoPageIsStoredBeforeTheLastChildIsRead(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	f.serveIndex(buildPaths("/child-", 10)...)
+	f.servePages("/child-0", "/a")
+	storedPageCounts := make(chan int, 1)
+	f.google.Handle("GET /child-9", func(http.ResponseWriter, *http.Request) {
+		storedPageCounts <- len(postgrestest.DumpTables(t, f.database)["sitemap_pages"])
+	})
+
+	f.countSitemap(target)
+
+	assert.Zero(t, <-storedPageCounts)
 }

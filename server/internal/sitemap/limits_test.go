@@ -15,7 +15,7 @@ import (
 func TestFileThatTakesAnIndexPastAMillionURLsIsRefused(t *testing.T) {
 	run := countRun{urlCount: 999_999}
 
-	err := run.addFile(t.Context(), File{URLs: make([]pageurl.URL, 2)})
+	err := run.addFile(File{}, make([]pageurl.URL, 2))
 
 	assert.Equal(t, sitemapfile.Failure{Reason: "index_too_large"}, err)
 }

@@ -11,15 +11,15 @@ import (
 
 // How long a snapshot in each stage keeps a request from starting another count.
 const (
-	queuedLifetime = 30 * time.Minute
-	// runningLifetime restarts with each file, so it ends only if the replica crashed.
-	runningLifetime = 2 * time.Minute
+	// pendingLifetime is renewed by a job that runs or waits for a slot, so it
+	// ends only if the job was lost in a crash.
+	pendingLifetime = time.Minute
 	readyLifetime   = 24 * time.Hour
 	failedLifetime  = 15 * time.Minute
 )
 
 // getFailureLifetime repeats the count of an oversized index only daily, because
-// it stores maxIndexURLs pages before it fails.
+// it downloads maxIndexURLs pages before it fails.
 func getFailureLifetime(failure sitemapfile.Failure) time.Duration {
 	if failure.Reason == sitemapfile.ReasonIndexTooLarge {
 		return readyLifetime
@@ -51,23 +51,33 @@ func (s Snapshot) GetEvidence(urlHash int64, inspections map[int64]Evidence) Evi
 // File is the sitemap itself, or one child of an index if ChildPath is set.
 type File struct {
 	ChildPath string
-	// Index is the file's position in the snapshot, and FirstPosition that of URLs[0].
+	// Index is the file's position in the snapshot, and FirstPosition that of its first page.
 	Index         int
 	FirstPosition int
-	URLs          []pageurl.URL
+	URLCount      int
 	SkippedCount  int
 	Failure       sitemapfile.Failure
-	// CountedAt is when URLs was read, and zero if the file was never read.
+	// CountedAt is when the pages were read, and zero if the file was never read.
 	CountedAt time.Time
 }
 
+// PageChunk holds consecutive pages of File.
+type PageChunk struct {
+	File File
+	// FirstPosition is the position of URLs[0] in the snapshot.
+	FirstPosition int
+	URLs          []pageurl.URL
+}
+
 // SnapshotStore builds a pending snapshot, which readers see only once it is
-// finished. A snapshot that was deleted meanwhile gives not_found.
+// finished. A snapshot that is no longer pending gives not_found.
 type SnapshotStore interface {
-	GetSnapshotAccountID(ctx context.Context, snapshotID int64) (string, error)
+	RenewSnapshot(ctx context.Context, snapshotID int64, expiresAt time.Time) (accountID string, err error)
 	// StartSnapshot discards the files of an interrupted run.
-	StartSnapshot(ctx context.Context, snapshotID int64, expiresAt time.Time) (Snapshot, error)
-	AddFile(ctx context.Context, snapshot Snapshot, file File, expiresAt time.Time) error
+	StartSnapshot(ctx context.Context, snapshotID int64) (Snapshot, error)
+	// AddPages must receive the chunks in the order of their positions.
+	AddPages(ctx context.Context, snapshot Snapshot, chunk PageChunk) error
+	AddFiles(ctx context.Context, snapshot Snapshot, files []File) error
 	// GetCountedURLs returns the pages that target had at its latest successful read.
 	GetCountedURLs(ctx context.Context, target Target) (addresses []string, countedAt time.Time, err error)
 	// PublishSnapshot replaces the sitemap's other snapshots.

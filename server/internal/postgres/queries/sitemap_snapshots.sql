@@ -19,18 +19,19 @@ DELETE FROM sitemap_snapshots WHERE property_id = @property_id AND path <> ALL (
 -- name: ListSnapshotIDs :many
 SELECT id FROM sitemap_snapshots WHERE property_id = $1;
 
--- name: GetSnapshotAccountID :one
-SELECT account_id
-FROM sitemap_snapshots snapshot JOIN sitemap_properties property ON property.id = snapshot.property_id
-WHERE snapshot.id = $1;
-
 -- name: GetSnapshotInput :one
 SELECT account_id, site_url, path, impression_hashes
 FROM sitemap_snapshots snapshot JOIN sitemap_properties property ON property.id = snapshot.property_id
 WHERE snapshot.id = $1;
 
 -- name: RenewPendingSnapshot :one
-UPDATE sitemap_snapshots SET expires_at = $2 WHERE id = $1 AND status = 'pending' RETURNING id;
+UPDATE sitemap_snapshots snapshot SET expires_at = $2
+FROM sitemap_properties property
+WHERE snapshot.id = $1 AND status = 'pending' AND property.id = snapshot.property_id
+RETURNING property.account_id;
+
+-- name: GetPendingSnapshotID :one
+SELECT id FROM sitemap_snapshots WHERE id = $1 AND status = 'pending';
 
 -- name: ClearSnapshot :exec
 WITH deleted_pages AS (DELETE FROM sitemap_pages WHERE snapshot_id = @snapshot_id::bigint),
@@ -39,10 +40,11 @@ DELETE FROM sitemap_files WHERE snapshot_id = @snapshot_id::bigint;
 
 -- name: FinishSnapshot :exec
 UPDATE sitemap_snapshots
-SET status = @status, failure_reason = @failure_reason, http_status = @http_status, finished_at = @finished_at::timestamptz
+SET status = @status, failure_reason = @failure_reason, http_status = @http_status,
+    finished_at = @finished_at::timestamptz, expires_at = @expires_at
 WHERE id = @id;
 
--- name: InsertSitemapFile :exec
+-- name: CopySitemapFiles :copyfrom
 INSERT INTO sitemap_files (
     snapshot_id, file_index, child_path, first_position, url_count, skipped_count, failure_reason, http_status, counted_at
 ) VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9);

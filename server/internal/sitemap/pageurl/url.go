@@ -37,8 +37,25 @@ type URL struct {
 	hostname string
 }
 
+// origin is the scheme and authority of a URL, as written and normalized.
+type origin struct {
+	scheme, authority string
+	address, hostname string
+}
+
+// Parser normalizes an origin once for consecutive URLs that share it. Its zero
+// value is ready to use.
+type Parser struct {
+	lastOrigin origin
+}
+
 // Parse normalizes rawURL, or returns ErrInvalid.
 func Parse(rawURL string) (URL, error) {
+	return new(Parser).Parse(rawURL)
+}
+
+// Parse gives the same result as the function Parse.
+func (p *Parser) Parse(rawURL string) (URL, error) {
 	text, _, _ := strings.Cut(strings.TrimFunc(rawURL, isInvisible), "#")
 	scheme, remainder, _ := strings.Cut(text, "://")
 	scheme = strings.ToLower(scheme)
@@ -49,20 +66,23 @@ func Parse(rawURL string) (URL, error) {
 	// url.Parse rejects paths that Google indexes, such as /50%, so it sees only the origin.
 	remainder, query, _ := strings.Cut(remainder, "?")
 	authority, path, _ := strings.Cut(remainder, "/")
-	origin, hostname, err := normalizeOrigin(scheme, authority)
-	if err != nil {
-		return URL{}, err
+	if scheme != p.lastOrigin.scheme || authority != p.lastOrigin.authority {
+		parsed, err := parseOrigin(scheme, authority)
+		if err != nil {
+			return URL{}, err
+		}
+		p.lastOrigin = parsed
 	}
 	target := removeDotSegments("/" + path)
 	if query != "" {
 		target += "?" + query
 	}
 
-	address := origin + escapeUnsafeBytes(target)
+	address := p.lastOrigin.address + escapeUnsafeBytes(target)
 	if len(address) > maxLength {
 		return URL{}, ErrInvalid
 	}
-	return URL{Address: address, Key: decodeEscapes(address), hostname: hostname}, nil
+	return URL{Address: address, Key: decodeEscapes(address), hostname: p.lastOrigin.hostname}, nil
 }
 
 // Hash identifies the URL in storage. Among a million URLs, the probability of
@@ -91,23 +111,23 @@ func ToSearchText(text string) string {
 	return strings.ToLower(decodeEscapes(escapeUnsafeBytes(strings.TrimSpace(text))))
 }
 
-func normalizeOrigin(scheme, authority string) (origin, hostname string, err error) {
+func parseOrigin(scheme, authority string) (origin, error) {
 	parsed, err := url.Parse(scheme + "://" + authority)
 	if err != nil {
-		return "", "", ErrInvalid
+		return origin{}, ErrInvalid
 	}
-	hostname, err = normalizeHostname(parsed.Hostname())
+	hostname, err := normalizeHostname(parsed.Hostname())
 	if err != nil {
-		return "", "", err
+		return origin{}, err
 	}
 	if strings.Contains(hostname, ":") {
 		hostname = "[" + hostname + "]"
 	}
-	origin = scheme + "://" + hostname
+	address := scheme + "://" + hostname
 	if port := parsed.Port(); port != "" && port != defaultPorts[scheme] {
-		origin += ":" + port
+		address += ":" + port
 	}
-	return origin, hostname, nil
+	return origin{scheme: scheme, authority: authority, address: address, hostname: hostname}, nil
 }
 
 func normalizeHostname(hostname string) (string, error) {

@@ -108,3 +108,16 @@ func FuzzParse(f *testing.F) {
 		assert.NotContains(t, parsed.Key, "\x00")
 	})
 }
+
+func TestParserAgreesWithParseWhenTheOriginChanges(t *testing.T) {
+	var parser pageurl.Parser
+	for _, rawURL := range []string{
+		"https://example.com/a", "https://example.com/b", "http://example.com/b",
+		"http://bad host/", "http://bad host/", "http://Other.test:8080/", "https://example.com/c",
+	} {
+		expected, _ := pageurl.Parse(rawURL)
+		actual, _ := parser.Parse(rawURL)
+
+		assert.Equal(t, expected, actual)
+	}
+}

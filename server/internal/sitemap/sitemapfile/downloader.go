@@ -3,7 +3,6 @@ package sitemapfile
 import (
 	"context"
 	"errors"
-	"fmt"
 	"io"
 	"io/fs"
 	"net/http"
@@ -33,13 +32,9 @@ func NewDownloader(transport http.RoundTripper) *Downloader {
 // Download returns the complete file at address, which the caller must close.
 // A fault of the site is returned as a Failure.
 func (d *Downloader) Download(ctx context.Context, address string) (io.ReadCloser, error) {
-	file, err := os.CreateTemp("", "rankline-sitemap-")
+	file, err := CreateTemporaryFile()
 	if err != nil {
-		return nil, fmt.Errorf("create temporary file: %w", err)
-	}
-	// An unlinked file stays readable until it is closed, and a crash leaves nothing behind.
-	if err := os.Remove(file.Name()); err != nil {
-		return nil, errors.Join(err, file.Close())
+		return nil, err
 	}
 	if err := d.copyResponse(ctx, address, file); err != nil {
 		return nil, errors.Join(classifyDownloadError(ctx, err), file.Close())

@@ -93,12 +93,13 @@ func readEntries(text *bufio.Reader, builder *documentBuilder) error {
 
 type documentBuilder struct {
 	Document
+	parser     pageurl.Parser
 	seenKeys   map[string]bool
 	entryCount int
 }
 
 func (b *documentBuilder) addURL(rawURL string) error {
-	parsed, err := pageurl.Parse(rawURL)
+	parsed, err := b.parser.Parse(rawURL)
 	if errors.Is(err, pageurl.ErrInvalid) {
 		b.InvalidURLCount++
 		return nil

@@ -46,6 +46,10 @@ var equivalentFiles = map[string]string{
 	"Atom": `<feed xmlns="http://www.w3.org/2005/Atom"><link href="https://example.com/"/>
 		<entry><link rel="replies" href="https://example.com/comments"/><link rel="alternate" href="https://example.com/a"/></entry>
 		<entry><source><link href="https://other.test/"/></source><link href="https://example.com/b?x=1&amp;copy=2"/></entry></feed>`,
+	"HTML element names": `<rss><channel><title/><script><![CDATA[</script>]]></script>
+		<item><title><![CDATA[The </title> tag]]></title><link>https://example.com/a</link></item>
+		<item><title>1 < 2</title><link>https://example.com/b?x=1&#x26;copy=2</link></item></channel></rss>`,
+	"document type":     `<!DOCTYPE urlset [<!ELEMENT url (loc)><!ELEMENT loc (#PCDATA)>]>` + plainURLSet,
 	"text":              firstPage + "\n" + secondPage,
 	"gzipped text":      gzipText(firstPage + "\n" + secondPage + "\n"),
 	"text from Windows": "\ufeff" + firstPage + " \r\n\r\n\t" + secondPage + "\r\n",
@@ -64,6 +68,14 @@ func buildURLList(urlCount int) string {
 	var content []byte
 	for index := range urlCount {
 		content = fmt.Appendf(content, "https://example.com/%d\n", index)
+	}
+	return string(content)
+}
+
+func buildAttributes(attributeCount int) string {
+	var content []byte
+	for index := range attributeCount {
+		content = fmt.Appendf(content, ` a%d=""`, index)
 	}
 	return string(content)
 }
@@ -113,6 +125,12 @@ func TestReadCountsInvalidEntriesAndKeepsTheRest(t *testing.T) {
 	assert.Equal(t, 2, document.InvalidURLCount)
 }
 
+func TestReadDecodesNoReferenceInCDATA(t *testing.T) {
+	document := readDocument(t, `<urlset><url><loc><![CDATA[https://example.com/?a&amp;b]]></loc></url></urlset>`)
+
+	assert.Equal(t, []string{"https://example.com/?a&amp;b"}, listAddresses(document))
+}
+
 func TestReadAcceptsFiftyThousandURLs(t *testing.T) {
 	assert.Len(t, readDocument(t, buildURLList(50_000)).URLs, 50_000)
 }
@@ -132,6 +150,8 @@ func TestReadNamesTheReasonForARefusal(t *testing.T) {
 		"unclosed entry": {`<urlset><url><loc>https://example.com/c</loc>` + twoEntries + `</urlset>`, ReasonMalformed},
 		"deep nesting":   {`<urlset>` + strings.Repeat("<a>", 2000) + strings.Repeat("</a>", 2000) + `</urlset>`, ReasonMalformed},
 		"3 MB token":     {`<urlset note="` + strings.Repeat("x", 3<<20) + `"/>`, ReasonNotSitemap},
+		"101 attributes": {`<urlset><url` + buildAttributes(101) + `/></urlset>`, ReasonMalformed},
+		"unclosed CDATA": {`<urlset>` + twoEntries + `<url><loc><![CDATA[https://example.com/c</loc></url></urlset>`, ReasonMalformed},
 		"relative URLs":  {`<urlset><url><loc>/about/</loc></url></urlset>`, ReasonInvalidURLs},
 		"50,001 URLs":    {buildURLList(50_001), ReasonTooManyURLs},
 		"51 MB unpacked": {strings.Repeat(gzipText(strings.Repeat(strings.Repeat("x", 4095)+"\n", 256)), 51), ReasonFileTooLarge},
