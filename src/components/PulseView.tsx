@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import type { ViewProps } from 'react-native';
 import Animated, {
+  css,
   type CSSAnimationProperties,
   useReducedMotion,
 } from 'react-native-reanimated';
 
 const PULSE_ANIMATION: CSSAnimationProperties = {
-  animationName: { from: { opacity: 1 }, to: { opacity: 0.5 } },
+  animationName: css.keyframes({ from: { opacity: 1 }, to: { opacity: 0.5 } }),
   animationDuration: 800,
   animationDirection: 'alternate',
   animationIterationCount: 'infinite',

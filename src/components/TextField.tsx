@@ -39,7 +39,7 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
 }
 
 /**
- * Mirrors `value` in local state. Inside a Portal a new `value` arrives one
+ * Mirrors `value` in local state. Inside an Overlay a new `value` arrives one
  * commit after the keystroke, which would reset the native cursor.
  */
 function useLocalText(value: string): [string, (text: string) => void] {

@@ -1,4 +1,5 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { useState } from 'react';
 import { BackHandler, Platform } from 'react-native';
 import { AppButton } from '../../src/components/AppButton';
 import { AppText } from '../../src/components/AppText';
@@ -117,4 +118,48 @@ test('the Android back button closes the sheet instead of the screen', async () 
 
   expect(isHandled).toBe(true);
   expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+function ClosableSheet() {
+  const [isVisible, setIsVisible] = useState(true);
+  return (
+    <>
+      <AppText>Screen content</AppText>
+      <ModalSheet
+        isVisible={isVisible}
+        title="Terms"
+        onClose={() => setIsVisible(false)}
+      >
+        <AppText>Sheet content</AppText>
+      </ModalSheet>
+    </>
+  );
+}
+
+describe('a closed sheet', () => {
+  const INCLUDE_HIDDEN = { includeHiddenElements: true };
+
+  beforeEach(async () => {
+    await renderScreen(await startRuntime(), ClosableSheet);
+    jest.useFakeTimers();
+    await fireEventAsync.press(screen.getByRole('button', { name: 'Close' }));
+  });
+  afterEach(() => jest.useRealTimers());
+
+  test('returns the screen to screen readers at once', () => {
+    expect(screen.getByText('Screen content')).toBeOnTheScreen();
+    expect(screen.queryByText('Sheet content')).toBeNull();
+  });
+
+  test('keeps its content during the exit animation', async () => {
+    await act(() => jest.advanceTimersByTimeAsync(199));
+
+    expect(screen.getByText('Sheet content', INCLUDE_HIDDEN)).toBeOnTheScreen();
+  });
+
+  test('unmounts after the exit animation', async () => {
+    await act(() => jest.advanceTimersByTimeAsync(200));
+
+    expect(screen.queryByText('Sheet content', INCLUDE_HIDDEN)).toBeNull();
+  });
 });

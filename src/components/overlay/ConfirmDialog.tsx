@@ -1,10 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-import Animated, { FadeIn } from 'react-native-reanimated';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { AppButton } from '../AppButton';
 import { AppText } from '../AppText';
-import { Overlay, OVERLAY_ANIMATION_MS } from './Overlay';
+import { Overlay } from './Overlay';
 import { createStyles } from './styles/ConfirmDialog.styles';
 
 interface ConfirmDialogProps {
@@ -40,45 +39,42 @@ export function ConfirmDialog({
     return null;
   }
   return (
-    <Overlay onClose={onCancel}>
-      <View style={styles.container}>
-        <Animated.View
-          entering={FadeIn.duration(OVERLAY_ANIMATION_MS)}
-          role="alertdialog"
-          aria-modal
-          aria-label={title}
-          onAccessibilityEscape={onCancel}
-          style={styles.dialog}
+    <Overlay variant="dialog" onClose={onCancel}>
+      <View
+        role="alertdialog"
+        aria-modal
+        aria-label={title}
+        onAccessibilityEscape={onCancel}
+        style={styles.dialog}
+      >
+        <ScrollView
+          alwaysBounceVertical={false}
+          contentContainerStyle={styles.content}
         >
-          <ScrollView
-            alwaysBounceVertical={false}
-            contentContainerStyle={styles.content}
-          >
-            <AppText role="heading" size="title" weight="semibold">
-              {title}
-            </AppText>
-            <AppText size="label" color="secondary">
-              {message}
-            </AppText>
-            {children}
-          </ScrollView>
-          <View style={styles.buttons}>
-            <AppButton
-              variant="tonal"
-              label={cancelLabel}
-              onPress={onCancel}
-              style={styles.button}
-            />
-            <AppButton
-              variant={isDestructive ? 'destructive' : 'primary'}
-              label={confirmLabel}
-              isLoading={isLoading}
-              isDisabled={isConfirmDisabled}
-              onPress={onConfirm}
-              style={styles.button}
-            />
-          </View>
-        </Animated.View>
+          <AppText role="heading" size="title" weight="semibold">
+            {title}
+          </AppText>
+          <AppText size="label" color="secondary">
+            {message}
+          </AppText>
+          {children}
+        </ScrollView>
+        <View style={styles.buttons}>
+          <AppButton
+            variant="tonal"
+            label={cancelLabel}
+            onPress={onCancel}
+            style={styles.button}
+          />
+          <AppButton
+            variant={isDestructive ? 'destructive' : 'primary'}
+            label={confirmLabel}
+            isLoading={isLoading}
+            isDisabled={isConfirmDisabled}
+            onPress={onConfirm}
+            style={styles.button}
+          />
+        </View>
       </View>
     </Overlay>
   );

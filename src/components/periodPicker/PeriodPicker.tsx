@@ -11,7 +11,8 @@ import { AppButton } from '../AppButton';
 import { AppText } from '../AppText';
 import { Chip } from '../Chip';
 import { ChipRow } from '../ChipRow';
-import { ModalSheet } from '../overlay/ModalSheet';
+import { Overlay } from '../overlay/Overlay';
+import { SheetPanel } from '../overlay/SheetPanel';
 import { SectionTitle } from '../SectionTitle';
 import { SegmentedControl } from '../SegmentedControl';
 import { DateField } from './DateField';
@@ -33,8 +34,7 @@ interface PeriodPickerProps {
   onClose: () => void;
 }
 
-/** Edits the period that all tabs share. Mount it only while it is open. */
-export function PeriodPicker({
+function PickerPanel({
   history,
   presets,
   onClose,
@@ -62,8 +62,7 @@ export function PeriodPicker({
   }
 
   return (
-    <ModalSheet
-      isVisible
+    <SheetPanel
       title="Date range"
       subtitle={viewModel.subtitle}
       onClose={onClose}
@@ -106,6 +105,15 @@ export function PeriodPicker({
           onChange={viewModel.chooseComparisonMode}
         />
       </View>
-    </ModalSheet>
+    </SheetPanel>
+  );
+}
+
+/** Edits the period that all tabs share. Mount it only while it is open. */
+export function PeriodPicker(props: PeriodPickerProps): ReactElement {
+  return (
+    <Overlay variant="sheet" onClose={props.onClose}>
+      <PickerPanel {...props} />
+    </Overlay>
   );
 }

@@ -3,17 +3,8 @@ import type { AppTheme } from '../../../theme';
 
 export const createStyles = ({ colors, radii, spacing }: AppTheme) =>
   StyleSheet.create({
-    container: {
-      flex: 1,
-      alignItems: 'center',
-      justifyContent: 'center',
-      padding: spacing.xl,
-      pointerEvents: 'box-none',
-    },
     dialog: {
-      width: '100%',
-      maxWidth: 360,
-      maxHeight: '90%',
+      flexShrink: 1,
       gap: 20,
       padding: 20,
       borderRadius: radii.sheet,

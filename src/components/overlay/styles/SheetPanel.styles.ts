@@ -3,10 +3,8 @@ import type { AppTheme } from '../../../theme';
 
 export const createStyles = ({ colors, radii, spacing }: AppTheme) =>
   StyleSheet.create({
-    container: { flex: 1, justifyContent: 'flex-end' },
     panel: {
       flexShrink: 1,
-      marginTop: spacing.md,
       borderTopLeftRadius: radii.sheet,
       borderTopRightRadius: radii.sheet,
       backgroundColor: colors.surface,
