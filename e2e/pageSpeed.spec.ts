@@ -84,3 +84,21 @@ test('an inspection result starts a speed test of its page each time', async ({
 
   await expect(getScoredRows(page)).toHaveCount(2);
 });
+
+test('returning to the Tools tab does not repeat the test that an inspection started', async ({
+  app,
+  account,
+  page,
+}) => {
+  await app.signIn(account);
+  await openIndexTab(page);
+  await inspectUrl(page, INDEXED_PAGE);
+  await getButton(page, 'Test page speed').click();
+  await expect(getScoredRows(page)).toHaveCount(1);
+  await getButton(page, 'Clear text').click();
+
+  await openIndexTab(page);
+  await page.getByRole('tab', { name: 'Tools' }).click();
+
+  await expect(page.getByRole('textbox', { name: 'URL to test' })).toBeEmpty();
+});

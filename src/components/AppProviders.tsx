@@ -3,7 +3,6 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Provider as StoreProvider } from 'react-redux';
 import type { AppRuntime } from '../appRuntime';
 import { DependenciesContext } from '../hooks/useDependencies';
-import { ShownPeriodProvider } from './ShownPeriodProvider';
 import { ThemeProvider } from './ThemeProvider';
 import { useAppProvidersViewModel } from './viewmodel/useAppProvidersViewModel';
 
@@ -18,9 +17,7 @@ function ViewProviders({ children }: PropsWithChildren): ReactElement | null {
   }
   return (
     <GestureHandlerRootView>
-      <ThemeProvider theme={theme}>
-        <ShownPeriodProvider>{children}</ShownPeriodProvider>
-      </ThemeProvider>
+      <ThemeProvider theme={theme}>{children}</ThemeProvider>
     </GestureHandlerRootView>
   );
 }

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useDeferredValue } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBottomInset, useScrollProps } from '../hooks/useScrollProps';
@@ -36,9 +36,6 @@ export function ScreenLayout({
   const topInset = useSafeAreaInsets().top;
   const bottomInset = useBottomInset();
   const { contentContainerStyle, ...scrollProps } = useScrollProps(onRefresh);
-  // The header paints and the transition starts before the content mounts.
-  const isContentMounted = useDeferredValue(true, false);
-  const content = isContentMounted && children;
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       {header ?? <View style={{ height: topInset }} />}
@@ -52,12 +49,12 @@ export function ScreenLayout({
             Boolean(footer) && styles.contentAboveFooter,
           ]}
         >
-          {content}
+          {children}
         </ScrollView>
       ) : (
-        <View style={styles.fixedContent}>{content}</View>
+        <View style={styles.fixedContent}>{children}</View>
       )}
-      {isContentMounted && footer && (
+      {footer && (
         <View
           style={[
             styles.footer,

@@ -1,20 +1,23 @@
 import { createContext, useContext } from 'react';
-import {
-  DEFAULT_PERIOD_CHOICE,
-  type PeriodChoice,
-} from '../services/dates/periodChoice';
+import type { PeriodChoice } from '../services/dates/periodChoice';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { periodChosen, searchTypeChosen } from '../store/reportOptionsSlice';
 import type { SearchType } from '../types';
 
-export const ShownPeriodContext = createContext(DEFAULT_PERIOD_CHOICE);
+export const ShownPeriodContext = createContext<PeriodChoice | null>(null);
 
 /**
  * For figures and the dates that label them. It follows `usePeriodChoice` once
- * the controls have painted, and changes for all its readers in one commit.
+ * the controls have painted, and changes for a whole screen in one commit.
  */
 export function useShownPeriodChoice(): PeriodChoice {
-  return useContext(ShownPeriodContext);
+  const choice = useContext(ShownPeriodContext);
+  if (choice === null) {
+    throw new Error(
+      'useShownPeriodChoice requires a ShownPeriodProvider ancestor',
+    );
+  }
+  return choice;
 }
 
 /** The latest choice, for the controls that change it. */

@@ -3,6 +3,8 @@ import {
   createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { DeferredMount } from '../components/DeferredMount';
+import { HeaderPlaceholder } from './HeaderPlaceholder';
 import { TabBar } from './TabBar';
 import { TabStack } from './TabStack';
 import type { MainTabParamList } from './types';
@@ -31,7 +33,11 @@ export function MainTabs(): ReactElement {
     >
       {TAB_NAMES.map(name => (
         <Tabs.Screen key={name} name={`${name}Tab`} options={{ title: name }}>
-          {() => <TabStack rootRouteName={name} />}
+          {() => (
+            <DeferredMount placeholder={<HeaderPlaceholder routeName={name} />}>
+              <TabStack rootRouteName={name} />
+            </DeferredMount>
+          )}
         </Tabs.Screen>
       ))}
     </Tabs.Navigator>

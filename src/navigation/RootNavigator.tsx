@@ -5,7 +5,6 @@ import { OverlayHost } from '../components/overlay/OverlayHost';
 import { StorageNotice } from '../components/StorageNotice';
 import { ActivePropertyContext } from '../hooks/useActiveProperty';
 import { useAppLifecycle } from '../hooks/useAppLifecycle';
-import { useDependencies } from '../hooks/useDependencies';
 import { PaywallScreen } from '../screens/Paywall/PaywallScreen';
 import { PrivacyScreen } from '../screens/Privacy/PrivacyScreen';
 import { PropertyPickerScreen } from '../screens/PropertyPicker/PropertyPickerScreen';
@@ -15,8 +14,10 @@ import { ShareReportScreen } from '../screens/Sharing/ShareReportScreen';
 import { VerificationGuideScreen } from '../screens/VerificationGuide/VerificationGuideScreen';
 import { WelcomeScreen } from '../screens/Welcome/WelcomeScreen';
 import { MainTabs } from './MainTabs';
+import { renderRouteLayout } from './renderRouteLayout';
 import type { RootStackParamList } from './types';
 import { useNavigationTheme } from './useNavigationTheme';
+import { useSplashHiding } from './useSplashHiding';
 import { useStackOptions } from './useStackOptions';
 import { useDeepLinks } from './viewmodel/useDeepLinks';
 import { useRootViewModel } from './viewmodel/useRootViewModel';
@@ -26,20 +27,20 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 export function RootNavigator(): ReactElement {
   const { hasAccount, activeProperty, navigationKey, mainParams } =
     useRootViewModel();
-  const { splashScreen } = useDependencies();
   const screenOptions = useStackOptions();
   const theme = useNavigationTheme();
   useAppLifecycle();
   useDeepLinks();
+  useSplashHiding();
 
   return (
     <ActivePropertyContext value={activeProperty}>
-      <NavigationContainer
-        theme={theme}
-        onReady={() => splashScreen.hideSplash()}
-      >
+      <NavigationContainer theme={theme}>
         <OverlayHost>
-          <Stack.Navigator screenOptions={screenOptions}>
+          <Stack.Navigator
+            screenOptions={screenOptions}
+            screenLayout={renderRouteLayout}
+          >
             <Stack.Group navigationKey={navigationKey}>
               {!hasAccount && (
                 <Stack.Screen name="Welcome" component={WelcomeScreen} />

@@ -15,6 +15,7 @@ import { SettingsScreen } from '../screens/Settings/SettingsScreen';
 import { SpeedReportScreen } from '../screens/Tools/SpeedReportScreen';
 import { ToolsScreen } from '../screens/Tools/ToolsScreen';
 import { WidgetScreen } from '../screens/Widget/WidgetScreen';
+import { renderRouteLayout } from './renderRouteLayout';
 import type { TabStackParamList } from './types';
 import { useStackOptions } from './useStackOptions';
 
@@ -29,6 +30,7 @@ export function TabStack({ rootRouteName }: TabStackProps): ReactElement {
     <Stack.Navigator
       initialRouteName={rootRouteName}
       screenOptions={useStackOptions()}
+      screenLayout={renderRouteLayout}
     >
       <Stack.Screen name="Dashboard" component={DashboardScreen} />
       <Stack.Screen name="Alerts" component={AlertsScreen} />

@@ -7,6 +7,7 @@ import type { AppRuntime } from '../../src/appRuntime';
 import { AppProviders } from '../../src/components/AppProviders';
 import { OverlayHost } from '../../src/components/overlay/OverlayHost';
 import { ActivePropertyContext } from '../../src/hooks/useActiveProperty';
+import { renderRouteLayout } from '../../src/navigation/renderRouteLayout';
 import { selectActiveProperty } from '../../src/store/selectors';
 
 const Stack = createNativeStackNavigator();
@@ -48,7 +49,10 @@ export async function renderScreen(
           }
         >
           <OverlayHost>
-            <Stack.Navigator screenOptions={{ headerShown: false }}>
+            <Stack.Navigator
+              screenOptions={{ headerShown: false }}
+              screenLayout={renderRouteLayout}
+            >
               <Stack.Screen
                 name="ScreenUnderTest"
                 component={Screen}

@@ -36,6 +36,15 @@ body {
   flex-direction: column;
 }
 
+/* A phone detaches covered screens. Unlike `display`, this keeps their lists' offsets. */
+[aria-hidden='true'] [data-testid='route'] {
+  content-visibility: hidden;
+}
+/* Otherwise each element of a tab inherits a new value when the tab changes. */
+[data-testid='route'] {
+  pointer-events: auto;
+}
+
 /* A phone draws neither permanent scroll bars nor a ring around a text field. */
 * {
   scrollbar-width: none;

@@ -3,6 +3,7 @@ import { DetailHeader } from '../../components/DetailHeader';
 import { PropertySelect } from '../../components/PropertySelect';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { StatusMessage } from '../../components/StatusMessage';
+import { SCREEN_TITLES } from '../../navigation/screenTitles';
 import { isReportExpected } from '../../services/property';
 import { AlertOptions } from './components/AlertOptions';
 import { LockedAlerts } from './components/LockedAlerts';
@@ -18,7 +19,7 @@ export function AlertsScreen(): ReactElement {
   const viewModel = useAlertsViewModel();
   const notifications = useNotificationPermission();
   const { property, status } = viewModel;
-  const header = <DetailHeader title="Alerts" />;
+  const header = <DetailHeader title={SCREEN_TITLES.Alerts} />;
   if (!viewModel.isPro) {
     return (
       <ScreenLayout header={header}>

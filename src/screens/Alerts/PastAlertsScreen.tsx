@@ -5,6 +5,7 @@ import { ScreenLayout } from '../../components/ScreenLayout';
 import { StatusMessage } from '../../components/StatusMessage';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useIsPro } from '../../hooks/useIsPro';
+import { SCREEN_TITLES } from '../../navigation/screenTitles';
 import { LockedAlerts } from './components/LockedAlerts';
 import { PastAlertList } from './components/PastAlertList';
 import { usePastAlertsViewModel } from './viewmodel/usePastAlertsViewModel';
@@ -47,7 +48,7 @@ export function PastAlertsScreen(): ReactElement {
       isScrollable={items.length === 0}
       header={
         <DetailHeader
-          title="Past alerts"
+          title={SCREEN_TITLES.PastAlerts}
           actions={
             isPro && (
               <IconButton

@@ -3,6 +3,7 @@ import { AppButton } from '../../components/AppButton';
 import { DetailHeader } from '../../components/DetailHeader';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { useTimeFormatter } from '../../hooks/useTimeFormatter';
+import { SCREEN_TITLES } from '../../navigation/screenTitles';
 import { FactCard } from './components/FactCard';
 import { InspectionActions } from './components/InspectionActions';
 import { InspectionFailure } from './components/InspectionFailure';
@@ -30,7 +31,9 @@ export function InspectionScreen(): ReactElement {
   );
   return (
     <ScreenLayout
-      header={<DetailHeader title="URL inspection" actions={actions} />}
+      header={
+        <DetailHeader title={SCREEN_TITLES.Inspection} actions={actions} />
+      }
     >
       {inspection.isLoading && <InspectionSkeleton url={url} />}
       <InspectionFailure

@@ -5,6 +5,7 @@ import { IndependenceNotice } from '../../components/IndependenceNotice';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { SectionCard } from '../../components/SectionCard';
 import { SectionTitle } from '../../components/SectionTitle';
+import { SCREEN_TITLES } from '../../navigation/screenTitles';
 import { PRIVACY_SECTIONS } from './privacySections';
 
 const NO_TRACKING: Benefit = {
@@ -16,7 +17,7 @@ const NO_TRACKING: Benefit = {
 
 export function PrivacyScreen(): ReactElement {
   return (
-    <ScreenLayout header={<DetailHeader title="Privacy" />}>
+    <ScreenLayout header={<DetailHeader title={SCREEN_TITLES.Privacy} />}>
       <SectionCard tint="accent">
         <BenefitList benefits={[NO_TRACKING]} />
       </SectionCard>

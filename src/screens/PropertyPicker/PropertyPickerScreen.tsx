@@ -7,6 +7,7 @@ import { PeriodButton } from '../../components/periodPicker/PeriodButton';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { SearchField } from '../../components/SearchField';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
+import { SCREEN_TITLES } from '../../navigation/screenTitles';
 import { PickerList } from './components/PickerList';
 import { PropertySortButton } from './components/PropertySortButton';
 import { createStyles } from './styles/PropertyPickerScreen.styles';
@@ -42,7 +43,7 @@ export function PropertyPickerScreen(): ReactElement {
       isScrollable={false}
       header={
         <DetailHeader
-          title="Properties"
+          title={SCREEN_TITLES.PropertyPicker}
           navigationButton={viewModel.hasActiveProperty ? 'back' : 'none'}
           actions={propertyCount > 1 && headerActions}
         />

@@ -3,6 +3,7 @@ import { CsvButton } from '../../components/CsvButton';
 import { DetailHeader } from '../../components/DetailHeader';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { SegmentedControl } from '../../components/SegmentedControl';
+import { SCREEN_TITLES } from '../../navigation/screenTitles';
 import { CompareChip } from './components/CompareChip';
 import { FilterChips } from './components/FilterChips';
 import { LockedScreen } from './components/LockedScreen';
@@ -11,13 +12,11 @@ import { SearchBar } from './components/SearchBar';
 import { DIMENSION_LABELS } from './services/dimensions';
 import { useBreakdownViewModel } from './viewmodel/useBreakdownViewModel';
 
-const TITLE = 'Breakdown';
-
 export function BreakdownScreen(): ReactElement {
   const viewModel = useBreakdownViewModel();
   const { dimension, dimensions, filters, list } = viewModel;
   if (viewModel.isLocked) {
-    return <LockedScreen title={TITLE} feature="breakdown" />;
+    return <LockedScreen title={SCREEN_TITLES.Breakdown} feature="breakdown" />;
   }
   const toolbar = (
     <>
@@ -38,7 +37,9 @@ export function BreakdownScreen(): ReactElement {
   const actions = <CsvButton source={list.csvSource} />;
   return (
     <ScreenLayout
-      header={<DetailHeader title={TITLE} actions={actions} />}
+      header={
+        <DetailHeader title={SCREEN_TITLES.Breakdown} actions={actions} />
+      }
       toolbar={toolbar}
       isScrollable={false}
     >

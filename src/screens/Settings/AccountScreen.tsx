@@ -7,6 +7,7 @@ import { NoticeBanner } from '../../components/NoticeBanner';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { SectionCard } from '../../components/SectionCard';
 import { SectionTitle } from '../../components/SectionTitle';
+import { SCREEN_TITLES } from '../../navigation/screenTitles';
 import { hasWriteAccess } from '../../services/account';
 import { describeFailure } from '../../services/failure';
 import { AccountRow } from './components/AccountRow';
@@ -39,7 +40,7 @@ export function AccountScreen(): ReactElement | null {
     <Badge tone="positive" label="Allowed" />
   );
   return (
-    <ScreenLayout header={<DetailHeader title="Account" />}>
+    <ScreenLayout header={<DetailHeader title={SCREEN_TITLES.Account} />}>
       <SectionCard hasDividers>
         <AccountRow account={account} />
       </SectionCard>

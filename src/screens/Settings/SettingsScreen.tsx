@@ -9,6 +9,7 @@ import { SectionCard } from '../../components/SectionCard';
 import { SectionTitle } from '../../components/SectionTitle';
 import { TabHeader } from '../../components/TabHeader';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { SCREEN_TITLES } from '../../navigation/screenTitles';
 import { AccountRow } from './components/AccountRow';
 import { AppearanceRow } from './components/AppearanceRow';
 import { CacheRow } from './components/CacheRow';
@@ -21,7 +22,7 @@ export function SettingsScreen(): ReactElement {
   const { navigate } = useAppNavigation();
   const { proSummary, restore } = viewModel;
   return (
-    <ScreenLayout header={<TabHeader title="Settings" />}>
+    <ScreenLayout header={<TabHeader title={SCREEN_TITLES.Settings} />}>
       <SectionCard hasDividers tint="accent">
         {proSummary ? (
           <ListRow

@@ -8,6 +8,7 @@ import { ScreenLayout } from '../../components/ScreenLayout';
 import { SectionCard } from '../../components/SectionCard';
 import { StatusMessage } from '../../components/StatusMessage';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { SCREEN_TITLES } from '../../navigation/screenTitles';
 import type { ReportLink } from '../../types';
 import { LinkDialog } from './components/LinkDialog';
 import { LinkRow } from './components/LinkRow';
@@ -53,7 +54,7 @@ export function ReportLinksScreen(): ReactElement {
 
   return (
     <ScreenLayout
-      header={<DetailHeader title="Active links" />}
+      header={<DetailHeader title={SCREEN_TITLES.ReportLinks} />}
       onRefresh={links.refreshData}
     >
       <FreshnessBanner resource={links} />

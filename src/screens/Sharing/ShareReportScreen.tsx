@@ -8,6 +8,7 @@ import { ResourceView } from '../../components/ResourceView';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { StatusMessage } from '../../components/StatusMessage';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { SCREEN_TITLES } from '../../navigation/screenTitles';
 import { ReportPreview } from './components/ReportPreview';
 import { ReportSkeleton } from './components/ReportSkeleton';
 import { ShareButtons } from './components/ShareButtons';
@@ -28,7 +29,9 @@ export function ShareReportScreen(): ReactElement {
   );
   return (
     <ScreenLayout
-      header={<DetailHeader title="Share report" actions={linksButton} />}
+      header={
+        <DetailHeader title={SCREEN_TITLES.ShareReport} actions={linksButton} />
+      }
       footer={
         report && (
           <ShareButtons

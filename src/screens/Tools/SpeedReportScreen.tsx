@@ -7,6 +7,7 @@ import { ScreenLayout } from '../../components/ScreenLayout';
 import { SectionTitle } from '../../components/SectionTitle';
 import { StatusMessage } from '../../components/StatusMessage';
 import { useRouteParams } from '../../hooks/useAppNavigation';
+import { SCREEN_TITLES } from '../../navigation/screenTitles';
 import type { StoredSpeedRun } from '../../types';
 import { FixesCard } from './components/FixesCard';
 import { OfflineBanner } from './components/OfflineBanner';
@@ -15,8 +16,6 @@ import { VitalsCard } from './components/VitalsCard';
 import { formatRunUrl } from './services/runText';
 import { useSpeedReportViewModel } from './viewmodel/useSpeedReportViewModel';
 import { useSpeedRuns } from './viewmodel/useSpeedRuns';
-
-const TITLE = 'Speed report';
 
 interface SpeedReportProps {
   run: StoredSpeedRun;
@@ -33,7 +32,12 @@ function SpeedReport({ run }: SpeedReportProps): ReactElement {
   );
   return (
     <ScreenLayout
-      header={<DetailHeader title={TITLE} actions={deleteButton} />}
+      header={
+        <DetailHeader
+          title={SCREEN_TITLES.SpeedReport}
+          actions={deleteButton}
+        />
+      }
       footer={run.status !== 'running' && <AppButton {...rerunAction} />}
       hasFooterDivider
     >
@@ -66,7 +70,7 @@ export function SpeedReportScreen(): ReactElement {
     return <SpeedReport key={run.id} run={run} />;
   }
   return (
-    <ScreenLayout header={<DetailHeader title={TITLE} />}>
+    <ScreenLayout header={<DetailHeader title={SCREEN_TITLES.SpeedReport} />}>
       <StatusMessage
         icon="trash-can-outline"
         tone="neutral"

@@ -8,6 +8,7 @@ import { SectionTitle } from '../../components/SectionTitle';
 import { TabHeader } from '../../components/TabHeader';
 import { useScrollProps } from '../../hooks/useScrollProps';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
+import { SCREEN_TITLES } from '../../navigation/screenTitles';
 import type { StoredSpeedRun } from '../../types';
 import { HistoryRow } from './components/HistoryRow';
 import { NoRunsMessage } from './components/NoRunsMessage';
@@ -48,7 +49,7 @@ export function ToolsScreen(): ReactElement {
   const listRef = useRef<FlashListRef<StoredSpeedRun>>(null);
   return (
     <ScreenLayout
-      header={<TabHeader title="Page speed" />}
+      header={<TabHeader title={SCREEN_TITLES.Tools} />}
       isScrollable={false}
     >
       <LongList

@@ -7,6 +7,7 @@ import { useRouteParams } from '../../hooks/useAppNavigation';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { useDependencies } from '../../hooks/useDependencies';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
+import { SCREEN_TITLES } from '../../navigation/screenTitles';
 import { createGuidePage } from './services/guidePage';
 
 const SEARCH_CONSOLE_URL = 'https://search.google.com/search-console/welcome';
@@ -19,7 +20,7 @@ export function VerificationGuideScreen(): ReactElement {
   return (
     <ScreenLayout
       isScrollable={false}
-      header={<DetailHeader title="Verify a property" />}
+      header={<DetailHeader title={SCREEN_TITLES.VerificationGuide} />}
       toolbar={
         params && (
           <NoticeBanner

@@ -4,6 +4,7 @@ import { DetailHeader } from '../../components/DetailHeader';
 import { PropertySelect } from '../../components/PropertySelect';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { SectionTitle } from '../../components/SectionTitle';
+import { SCREEN_TITLES } from '../../navigation/screenTitles';
 import { HistoryStatus } from './components/HistoryStatus';
 import { HomeScreenPreview } from './components/HomeScreenPreview';
 import { SetupSteps } from './components/SetupSteps';
@@ -13,7 +14,7 @@ export function WidgetScreen(): ReactElement {
   const { property, searchType, snapshot, chooseProperty } =
     useWidgetViewModel();
   return (
-    <ScreenLayout header={<DetailHeader title="Widget" />}>
+    <ScreenLayout header={<DetailHeader title={SCREEN_TITLES.Widget} />}>
       <PropertySelect
         value={property}
         subtitle="Shown on your home screen"

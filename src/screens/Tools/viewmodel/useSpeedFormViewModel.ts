@@ -2,10 +2,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import type { AppButtonProps } from '../../../components/AppButton';
 import { useRecoveryAction } from '../../../components/viewmodel/useRecoveryAction';
 import { useActivePropertyRef } from '../../../hooks/useActiveProperty';
-import {
-  useAppNavigation,
-  useRouteParams,
-} from '../../../hooks/useAppNavigation';
+import { useRouteParams } from '../../../hooks/useAppNavigation';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import type { SpeedStrategy } from '../../../types';
 import { formatRunUrl } from '../services/runText';
@@ -29,17 +26,15 @@ export interface SpeedFormViewModel {
   testUrl: (url: string) => void;
 }
 
-/** Hands over the route's `url` once, so that the same one can be sent again. */
+/** Each navigation has its own params object, so the same `url` can arrive again. */
 function useRouteUrl(onUrl: (url: string) => void): void {
-  const navigation = useAppNavigation();
-  const routeUrl = useRouteParams<'Tools'>()?.url;
+  const params = useRouteParams<'Tools'>();
   const handleUrl = useEffectEvent(onUrl);
   useEffect(() => {
-    if (routeUrl !== undefined) {
-      navigation.setParams({ url: undefined });
-      handleUrl(routeUrl);
+    if (params?.url !== undefined) {
+      handleUrl(params.url);
     }
-  }, [navigation, routeUrl]);
+  }, [params]);
 }
 
 /** Calls `onUrlReceived` when another screen sends a URL, whose run then starts. */

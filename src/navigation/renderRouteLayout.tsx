@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { DeferredMount } from '../components/DeferredMount';
+import { HeaderPlaceholder } from './HeaderPlaceholder';
+import { ShownPeriodProvider } from './ShownPeriodProvider';
+
+interface RouteLayoutProps {
+  route: { name: string };
+  children: ReactElement;
+}
+
+/**
+ * The `screenLayout` of every stack. A route's header paints, and its
+ * transition starts, before its screen and view model mount.
+ */
+export function renderRouteLayout({
+  route,
+  children,
+}: RouteLayoutProps): ReactElement {
+  return (
+    <DeferredMount placeholder={<HeaderPlaceholder routeName={route.name} />}>
+      <View testID="route" style={StyleSheet.absoluteFill}>
+        <ShownPeriodProvider>{children}</ShownPeriodProvider>
+      </View>
+    </DeferredMount>
+  );
+}
