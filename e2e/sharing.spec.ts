@@ -40,6 +40,17 @@ test('a link serves the image until it is revoked', async ({
   expect((await request.get(imageUrl)).status()).toBe(404);
 });
 
+test('sharing the same report again after a restart gives the same link', async ({
+  app,
+  page,
+}) => {
+  const firstUrl = await createLink(app, page);
+  await app.reopen();
+  await pressButton(page, 'Share report');
+
+  expect(await createLink(app, page)).toBe(firstUrl);
+});
+
 test('shares each day of the period as CSV', async ({ app, page }) => {
   await pressButton(page, 'Share daily figures as CSV');
 
