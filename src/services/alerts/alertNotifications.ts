@@ -62,11 +62,16 @@ function createNotification(
 ): LocalNotification {
   const { notificationId: id, accountId, siteUrl, date } = latestAlert;
   const { title, detail } = describeAlert(latestAlert, context.locale);
+  const property = { accountId, siteUrl };
+  if (latestAlert.type === 'proofLapsed') {
+    // This alert covers all properties, so the body names none.
+    return { id, title, body: detail, property };
+  }
   if (group.length > 1) {
     return { id, title, body: formatSummaryLines(group, date, context) };
   }
   const body = `${context.names.get(siteUrl)}: ${detail}`;
-  return { id, title, body, property: { accountId, siteUrl } };
+  return { id, title, body, property };
 }
 
 /** Returns one notification for each notificationId, oldest day first. */

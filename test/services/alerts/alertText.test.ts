@@ -50,6 +50,16 @@ test.each<[Partial<Alert>, string, string]>([
   ]);
 });
 
+test('the notification of a lapsed proof names no property', () => {
+  const alert = createAlert({ type: 'proofLapsed' });
+
+  const [{ notification }] = createAlertNotifications([alert], [], 'en-US');
+
+  expect(notification.body).toBe(
+    'Open Rankline at least every 14 days to keep them running.',
+  );
+});
+
 describe('summaries of several properties', () => {
   function createNotifications(dates: string[]) {
     const alerts = dates.map((date, index) =>
