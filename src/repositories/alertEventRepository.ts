@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { zAlertEventList } from '../api/generated/zod.gen';
 import type { NotificationRef } from '../platform/Notifications';
+import { findUnlistedEvents } from '../services/alerts/pastAlerts';
 import { selectPropertyToOpen } from '../store/alertSelectors';
 import type { AppThunk } from '../store/appStore';
 import { propertyListRequested } from '../store/navigationSlice';
@@ -30,8 +31,7 @@ function acknowledgeEvents(events: AlertEvent[]): AppThunk {
 function addPastAlerts(events: AlertEvent[]): AppThunk<void> {
   return (dispatch, getState) => {
     const state = getState();
-    const listedIds = new Set(selectPastAlerts(state).map(({ id }) => id));
-    const newEvents = events.filter(({ id }) => !listedIds.has(id));
+    const newEvents = findUnlistedEvents(events, selectPastAlerts(state));
     dispatch(alertEventsAdded(newEvents));
 
     // A scheduled summary that opens the app is pressed before its event arrives.

@@ -14,7 +14,7 @@ import {
 } from '../store/alertSelectors';
 import type { AppThunk, StartListening, ThunkContext } from '../store/appStore';
 import { entitlementChanged } from '../store/billingSlice';
-import { alertEventsAdded } from '../store/pastAlertsSlice';
+import { alertEventsAdded, selectPastAlerts } from '../store/pastAlertsSlice';
 import { selectAllProperties } from '../store/propertiesSlice';
 import { summaryScheduled } from '../store/scheduledSummariesSlice';
 import type { Alert } from '../types';
@@ -29,6 +29,10 @@ export function showAlerts(alerts: Alert[]): AppThunk {
     const { clock, locale, notifications } = dependencies;
     const state = getState();
     const receivedIds = selectReceivedNotificationIds(state);
+    const knownAlerts = [
+      ...alerts,
+      ...selectPastAlerts(state).map(({ alert }) => alert),
+    ];
 
     function isHandled({ notificationId }: Alert): boolean {
       const fireTime = state.scheduledSummaries[notificationId] ?? Infinity;
@@ -39,7 +43,7 @@ export function showAlerts(alerts: Alert[]): AppThunk {
       alert =>
         !alert.isMuted &&
         !isHandled(alert) &&
-        !isSupersededSummary(alert, alerts),
+        !isSupersededSummary(alert, knownAlerts),
     );
     await Promise.all(
       createAlertNotifications(

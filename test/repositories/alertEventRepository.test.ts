@@ -78,6 +78,17 @@ describe('an event', () => {
     expect(notifications.shown).toHaveLength(1);
   });
 
+  test('that the server stored again under a new id is listed once', async () => {
+    const { store } = await startAlertRuntime();
+    await store.dispatch(receiveAlertEvents([createEvent()]));
+
+    await store.dispatch(
+      receiveAlertEvents([{ ...createEvent(), id: 'event-2' }]),
+    );
+
+    expect(selectPastAlerts(store.getState())).toHaveLength(1);
+  });
+
   test('that is muted is listed as read, without a notification', async () => {
     const { store, notifications } = await startAlertRuntime();
 

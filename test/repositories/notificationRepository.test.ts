@@ -128,6 +128,19 @@ test('of several missed summaries, only the newest is shown', async () => {
   ]);
 });
 
+test('a missed summary that arrives after a newer one is not shown', async () => {
+  const { runtime, notifications } = await startAlertRuntime();
+  const newer = createEvent({ type: 'daily', firedAt: '2027-01-09T13:00:00Z' });
+  const older = createEvent({ type: 'daily', firedAt: '2026-12-27T13:00:00Z' });
+  await runtime.runTask(receiveAlertEvents([newer]));
+
+  await runtime.runTask(receiveAlertEvents([older]));
+
+  expect(notifications.shown).toMatchObject([
+    { id: newer.alert.notificationId },
+  ]);
+});
+
 type Context = Awaited<ReturnType<typeof startWithScheduledSummary>>;
 
 test.each<[string, (context: Context) => unknown]>([

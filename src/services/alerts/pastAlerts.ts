@@ -1,5 +1,5 @@
 import { millisecondsInDay } from 'date-fns/constants';
-import type { Alert } from '../../types';
+import type { Alert, AlertEvent } from '../../types';
 
 /** Applies to summaries and other alerts separately, so neither displaces the other. */
 const MAX_EVENT_COUNT = 250;
@@ -28,6 +28,23 @@ export function prunePastAlerts(pastAlerts: PastAlert[]): PastAlert[] {
   const others = pastAlerts.filter(({ alert }) => !alert.summary);
   return [summaries, others].flatMap(group =>
     sortPastAlerts(group).slice(0, MAX_EVENT_COUNT),
+  );
+}
+
+function getAlertKey({ notificationId, siteUrl }: Alert): string {
+  return `${notificationId} ${siteUrl}`;
+}
+
+/** A server that has lost an event stores its alert again under a new id. */
+export function findUnlistedEvents(
+  events: AlertEvent[],
+  pastAlerts: PastAlert[],
+): AlertEvent[] {
+  const listedIds = new Set(pastAlerts.map(({ id }) => id));
+  const listedKeys = new Set(pastAlerts.map(({ alert }) => getAlertKey(alert)));
+  return events.filter(
+    ({ id, alert }) =>
+      !listedIds.has(id) && !listedKeys.has(getAlertKey(alert)),
   );
 }
 
