@@ -4,6 +4,7 @@ import { accountConnected } from '../store/accountsSlice';
 import type { StartListening } from '../store/appStore';
 import { appOpened, connectionRestored } from '../store/deviceSlice';
 import { registerAccountEffects } from './accountRepository';
+import { registerAlertRemovalEffects } from './alertRemovalRepository';
 import { registerAlertEffects } from './alertRepository';
 import { registerCacheEffects } from './cacheRepository';
 import { registerLiveEffects } from './liveRepository';
@@ -27,6 +28,7 @@ function registerRefetchEffects(startListening: StartListening): void {
 export function registerEffects(startListening: StartListening): void {
   registerAccountEffects(startListening);
   registerAlertEffects(startListening);
+  registerAlertRemovalEffects(startListening);
   registerCacheEffects(startListening);
   registerLiveEffects(startListening);
   registerNotificationEffects(startListening);

@@ -9,7 +9,7 @@ const NO_TYPES: RuleType[] = [];
 
 const initialState: Record<string, AccountAlertRules> = {};
 
-/** Has an entry for each account that has ever turned an alert on. */
+/** Has an entry for each account that may have rules on the server. */
 export const alertRulesSlice = createSlice({
   name: 'alertRules',
   initialState,
@@ -29,6 +29,9 @@ export const alertRulesSlice = createSlice({
         }
       }
     },
+    alertRulesCleared(rules, { payload: accountId }: PayloadAction<string>) {
+      rules[accountId] = { types: {} };
+    },
     /** Without `enabledAt`, turns the account's emails off. */
     alertEmailsChosen(
       rules,
@@ -46,5 +49,6 @@ export const alertRulesSlice = createSlice({
   },
 });
 
-export const { alertTypesChosen, alertEmailsChosen } = alertRulesSlice.actions;
+export const { alertTypesChosen, alertRulesCleared, alertEmailsChosen } =
+  alertRulesSlice.actions;
 export const { selectAlertTypes } = alertRulesSlice.selectors;

@@ -114,6 +114,40 @@ export function selectPropertyToOpen(
   );
 }
 
+/** An alert that names a query applies only where that query is watched. */
+function isAlertOfProperty(
+  state: RootState,
+  { siteUrl, ranking }: Alert,
+  property: Property,
+): boolean {
+  return (
+    property.siteUrl === siteUrl &&
+    (ranking === undefined ||
+      selectWatchItems(state, property).some(
+        ({ query }) => query === ranking.query,
+      ))
+  );
+}
+
+/** The account's past alerts that also apply to another account, with that one's id. */
+export function selectTransferableAlerts(
+  state: RootState,
+  accountId: string,
+): PastAlert[] {
+  const otherProperties = selectAllProperties(state).filter(
+    property => property.accountId !== accountId && isReportExpected(property),
+  );
+  return (state.pastAlerts[accountId] ?? []).flatMap(pastAlert => {
+    const { alert } = pastAlert;
+    const target = otherProperties.find(property =>
+      isAlertOfProperty(state, alert, property),
+    );
+    return target
+      ? { ...pastAlert, alert: { ...alert, accountId: target.accountId } }
+      : [];
+  });
+}
+
 export function selectDashboardAlert(
   state: RootState,
   siteUrl: string,

@@ -33,6 +33,15 @@ function listByNotification(lists: PastAlertsState, id: string): PastAlert[] {
   );
 }
 
+function insertPastAlerts(lists: PastAlertsState, added: PastAlert[]): void {
+  for (const accountId of new Set(added.map(({ alert }) => alert.accountId))) {
+    lists[accountId] = prunePastAlerts([
+      ...added.filter(({ alert }) => alert.accountId === accountId),
+      ...(lists[accountId] ?? []),
+    ]);
+  }
+}
+
 /** Holds the received alerts by account. */
 export const pastAlertsSlice = createSlice({
   name: 'pastAlerts',
@@ -45,14 +54,10 @@ export const pastAlertsSlice = createSlice({
         isRead: isAcknowledged || alert.isMuted,
         isDismissed: false,
       }));
-      for (const accountId of new Set(
-        added.map(({ alert }) => alert.accountId),
-      )) {
-        lists[accountId] = prunePastAlerts([
-          ...added.filter(({ alert }) => alert.accountId === accountId),
-          ...(lists[accountId] ?? []),
-        ]);
-      }
+      insertPastAlerts(lists, added);
+    },
+    pastAlertsTransferred(lists, { payload }: PayloadAction<PastAlert[]>) {
+      insertPastAlerts(lists, payload);
     },
     alertOpened(lists, { payload: notificationId }: PayloadAction<string>) {
       for (const pastAlert of listByNotification(lists, notificationId)) {
@@ -81,6 +86,11 @@ export const pastAlertsSlice = createSlice({
   },
 });
 
-export const { alertEventsAdded, alertOpened, alertDismissed, allAlertsRead } =
-  pastAlertsSlice.actions;
+export const {
+  alertEventsAdded,
+  pastAlertsTransferred,
+  alertOpened,
+  alertDismissed,
+  allAlertsRead,
+} = pastAlertsSlice.actions;
 export const { selectPastAlerts } = pastAlertsSlice.selectors;
