@@ -380,6 +380,25 @@ paths:
               schema: { $ref: '#/components/schemas/Inspection' }
         default: { $ref: '#/components/responses/Failure' }
 
+  /inspect/stored:
+    post:
+      operationId: findStoredInspection
+      x-timeout-seconds: 3
+      summary: Returns the account's latest inspection of a URL, without asking Google.
+      description: Covers `/inspect` and `/sitemaps/check` in the last 24 hours.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/InspectionRequest' }
+      responses:
+        '200':
+          description: The inspection, if there is one.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/StoredInspection' }
+        default: { $ref: '#/components/responses/Failure' }
+
   /speed:
     post:
       operationId: startSpeedRun
@@ -1400,6 +1419,11 @@ components:
           type: string
           description: This inspection in Search Console, to request indexing.
         checkedAt: { type: string, format: date-time }
+
+    StoredInspection:
+      type: object
+      properties:
+        inspection: { $ref: '#/components/schemas/Inspection' }
 
     SpeedRunRequest:
       type: object

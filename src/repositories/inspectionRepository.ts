@@ -1,5 +1,9 @@
 import { baseApi } from '../api/baseApi';
-import { zInspection, zPerformanceReport } from '../api/generated/zod.gen';
+import {
+  zInspection,
+  zPerformanceReport,
+  zStoredInspection,
+} from '../api/generated/zod.gen';
 import { FailureError } from '../services/failure';
 import type { AppThunk } from '../store/appStore';
 import {
@@ -68,6 +72,34 @@ export function inspectUrl(property: PropertyRef, url: string): AppThunk {
       reservation.releaseUnusedCount(0);
       throw error;
     }
+  };
+}
+
+/**
+ * Adds the server's result of the last 24 hours, such as that of a sitemap check,
+ * to the inspections slice. Resolves to whether it did. Costs no inspection.
+ */
+export function fetchStoredInspection(
+  property: PropertyRef,
+  url: string,
+): AppThunk<Promise<boolean>> {
+  return async (dispatch, _getState, { apiClient }) => {
+    const { accountId, siteUrl } = property;
+    const body: InspectionRequest = { siteUrl, url };
+    const response = await apiClient
+      .sendRequest(
+        { accountId, method: 'POST', path: '/inspect/stored', body },
+        zStoredInspection,
+      )
+      // A new inspection works while the server's database is down.
+      .catch(() => undefined);
+    if (response?.inspection === undefined) {
+      return false;
+    }
+    dispatch(
+      urlInspected({ property, inspection: { ...response.inspection, url } }),
+    );
+    return true;
   };
 }
 

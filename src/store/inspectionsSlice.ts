@@ -12,7 +12,7 @@ export const zRecentInspections = z.array(zInspection);
 
 const initialState: Record<string, Inspection[]> = {};
 
-/** Holds the latest inspection of each URL, newest first, by property. */
+/** Holds the latest inspection of each URL, last added first, by property. */
 export const inspectionsSlice = createSlice({
   name: 'inspections',
   initialState,

@@ -75,6 +75,7 @@ export function setSitemapHandlers({ dependencies: { server } }: TestRuntime) {
   server.setHandler('POST /inspect', ({ body }) =>
     createInspection({ url: body.url }),
   );
+  server.setHandler('POST /inspect/stored', () => ({}));
   server.setHandler('POST /sitemaps/check', ({ body }) => {
     const checkedCount = Math.min(body.maxCount, 60);
     coverage.indexedCount += checkedCount;

@@ -65,6 +65,17 @@ func TestUpgradeKeepsPageHashesValid(t *testing.T) {
 	assert.Equal(t, fixtureSiteURL+"maps", pages[1].URL)
 }
 
+func TestInspectionFromBeforeTheUpgradeHasNoStoredResult(t *testing.T) {
+	t.Parallel()
+	_, client := startUpgradedServer(t)
+	request := api.SitemapPagesRequest{SiteURL: fixtureSiteURL, Path: fixtureSiteURL + "sitemap.xml", State: "not_indexed"}
+	pages := apptest.DecodeBody[api.SitemapPageList](client.Send(http.MethodPost, "/sitemaps/pages", request)).Pages
+
+	response := client.Send(http.MethodPost, "/inspect/stored", api.InspectionRequest{SiteURL: fixtureSiteURL, URL: pages[0].URL})
+
+	assert.JSONEq(t, `{}`, response.Body)
+}
+
 func TestUpgradeKeepsTheNextSummary(t *testing.T) {
 	t.Parallel()
 	_, client := startUpgradedServer(t)

@@ -6,6 +6,7 @@ import (
 	"time"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"rankline/server/internal/app/apptest"
 	"rankline/server/internal/domain"
@@ -24,19 +25,50 @@ func sendInspection(server *apptest.Server, rawURL string) apptest.Response {
 	return server.NewClient("ana", "phone").Send(http.MethodPost, "/inspect", api.InspectionRequest{SiteURL: "sc-domain:example.com", URL: rawURL})
 }
 
-func TestInspectionReturnsGooglesFields(t *testing.T) {
-	t.Parallel()
-
-	actual := apptest.DecodeBody[api.Inspection](sendInspection(apptest.StartServer(t), " HTTPS://Example.com/old#top"))
-
+func assertIsRedirectInspection(t *testing.T, expectedURL string, actual api.Inspection) {
+	t.Helper()
 	assert.NotZero(t, actual.CheckedAt)
 	assert.Equal(t, api.Inspection{
-		URL: "https://example.com/old", Verdict: "NEUTRAL", CoverageState: "Page with redirect", CheckedAt: actual.CheckedAt,
+		URL: expectedURL, Verdict: "NEUTRAL", CoverageState: "Page with redirect", CheckedAt: actual.CheckedAt,
 		CrawledAs: new("DESKTOP"), LastCrawlTime: new(time.Date(2026, time.November, 3, 4, 12, 0, 0, time.UTC)),
 		RobotsTxtState: new("ALLOWED"), IndexingState: new("BLOCKED_BY_META_TAG"), PageFetchState: new("SUCCESSFUL"),
 		GoogleCanonical: new("https://example.com/new"), UserCanonical: new("https://example.com/old"),
 		SearchConsoleURL: new("https://console.test/inspect"),
 	}, actual)
+}
+
+func TestInspectionReturnsGooglesFields(t *testing.T) {
+	t.Parallel()
+
+	actual := apptest.DecodeBody[api.Inspection](sendInspection(apptest.StartServer(t), " HTTPS://Example.com/old#top"))
+
+	assertIsRedirectInspection(t, "https://example.com/old", actual)
+}
+
+func findStoredInspection(client *apptest.Client, pageURL string) *api.Inspection {
+	request := api.InspectionRequest{SiteURL: "https://example.com/", URL: pageURL}
+	return apptest.DecodeBody[api.StoredInspection](client.Send(http.MethodPost, "/inspect/stored", request)).Inspection
+}
+
+func TestPageOfABatchCheckOpensWithoutAnotherInspection(t *testing.T) {
+	t.Parallel()
+	server := apptest.StartServer(t)
+	client := server.SignIn("ana", "phone")
+	countSitemap(t, server, client, "https://example.com/")
+	client.Send(http.MethodPost, "/sitemaps/check", `{`+sitemapFields+`,"maxCount":1}`)
+
+	actual := findStoredInspection(client, "https://example.com/b")
+
+	require.NotNil(t, actual)
+	assertIsRedirectInspection(t, "https://example.com/b", *actual)
+	assert.Equal(t, 1, server.Google.CountCalls(googletest.InspectionRoute))
+}
+
+func TestPageThatWasNeverInspectedHasNoStoredInspection(t *testing.T) {
+	t.Parallel()
+	client := apptest.StartServer(t).SignIn("ana", "phone")
+
+	assert.Nil(t, findStoredInspection(client, "https://example.com/b"))
 }
 
 func TestInspectionAnswersWhilePostgreSQLIsDown(t *testing.T) {

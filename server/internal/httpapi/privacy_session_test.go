@@ -90,7 +90,7 @@ func startSession(t *testing.T) *session {
 	require.NoError(t, server.Database.Pool.QueryRow(t.Context(), "SELECT unsubscribe_key FROM accounts").Scan(&s.unsubscribeKey))
 	s.waitForJobs()
 	s.sendRequests(
-		"POST /sitemaps/check", "POST /sitemaps/pages", "POST /inspect", "GET /speed/"+speedRunID,
+		"POST /sitemaps/check", "POST /sitemaps/pages", "POST /inspect", "POST /inspect/stored", "GET /speed/"+speedRunID,
 		"GET /report-links", "GET /reports/"+s.reportLinkID, "GET /reports/"+s.reportLinkID+"/report.png",
 		"GET /alerts/unsubscribe?key="+s.unsubscribeKey,
 	)

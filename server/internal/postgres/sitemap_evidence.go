@@ -2,6 +2,8 @@ package postgres
 
 import (
 	"context"
+	"encoding/json"
+	"errors"
 	"time"
 
 	"github.com/jackc/pgx/v5"
@@ -40,7 +42,12 @@ func (s *SitemapStore) GetUnindexedTimes(ctx context.Context, site sitemap.Site)
 	return timesByHash, translateError(err)
 }
 
-func (s *SitemapStore) SaveInspection(ctx context.Context, site sitemap.Site, urlHash int64, evidence sitemap.Evidence) error {
+func (s *SitemapStore) SaveInspection(ctx context.Context, site sitemap.Site, urlHash int64, inspection sitemap.Inspection) error {
+	evidence := inspection.ToEvidence()
+	result, err := json.Marshal(inspection)
+	if err != nil {
+		return err
+	}
 	return s.upsertSite(ctx, site, func(transaction siteTransaction) error {
 		snapshotIDs, err := transaction.ListSnapshotIDs(ctx, transaction.propertyID)
 		if err != nil {
@@ -53,8 +60,28 @@ func (s *SitemapStore) SaveInspection(ctx context.Context, site sitemap.Site, ur
 			State:         string(evidence.State),
 			CoverageState: evidence.CoverageState,
 			CheckedAt:     evidence.CheckedAt,
+			Result:        result,
 		})
 	})
+}
+
+func (s *SitemapStore) FindInspection(ctx context.Context, site sitemap.Site, urlHash int64, checkedAfter time.Time) (*sitemap.Inspection, error) {
+	result, err := s.database.queries.GetInspectionResult(ctx, sqlc.GetInspectionResultParams{
+		AccountID: site.AccountID, SiteURL: site.SiteURL, URLHash: urlHash, CheckedAfter: checkedAfter,
+	})
+	if errors.Is(err, pgx.ErrNoRows) {
+		return nil, nil
+	}
+	if err != nil {
+		return nil, translateError(err)
+	}
+	var inspection *sitemap.Inspection
+	err = json.Unmarshal(result, &inspection)
+	return inspection, err
+}
+
+func (s *SitemapStore) ClearInspectionResults(ctx context.Context, checkedUntil time.Time) error {
+	return translateError(s.database.queries.ClearInspectionResults(ctx, checkedUntil))
 }
 
 func (s *SitemapStore) SaveFailedAttempt(ctx context.Context, site sitemap.Site, urlHash int64, now time.Time) error {

@@ -107,7 +107,7 @@ func (s *Service) inspectInParallel(ctx context.Context, accessToken string, sit
 func (s *Service) saveOutcome(ctx context.Context, site Site, outcome inspectionOutcome, result *CheckResult) error {
 	if outcome.err == nil {
 		result.CheckedCount++
-		return s.Evidence.SaveInspection(ctx, site, outcome.urlHash, outcome.inspection.toEvidence())
+		return s.Evidence.SaveInspection(ctx, site, outcome.urlHash, outcome.inspection)
 	}
 	result.FailedCount++
 	switch domain.CodeOf(outcome.err) {

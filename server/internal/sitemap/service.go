@@ -52,7 +52,10 @@ type EvidenceStore interface {
 	// GetUnindexedTimes maps the hash of each page inspected as not indexed to that time.
 	GetUnindexedTimes(ctx context.Context, site Site) (map[int64]time.Time, error)
 	// SaveInspection also updates every sitemap of site that lists the page.
-	SaveInspection(ctx context.Context, site Site, urlHash int64, evidence Evidence) error
+	SaveInspection(ctx context.Context, site Site, urlHash int64, inspection Inspection) error
+	// FindInspection returns nil unless the page has a result from after checkedAfter.
+	FindInspection(ctx context.Context, site Site, urlHash int64, checkedAfter time.Time) (*Inspection, error)
+	ClearInspectionResults(ctx context.Context, checkedUntil time.Time) error
 	SaveFailedAttempt(ctx context.Context, site Site, urlHash int64, now time.Time) error
 	// ReserveInspections adds decideCount's result to the usage, atomically, and returns it.
 	ReserveInspections(ctx context.Context, site Site, now time.Time, decideCount func(Usage) int) (int, error)

@@ -48,19 +48,20 @@ const (
 )
 
 // Inspection is what Google's index holds about a URL. Unspecified values are zero.
+// It is stored as JSON.
 type Inspection struct {
-	URL              string
-	Verdict          Verdict
-	CoverageState    string
-	RobotsTxtState   string
-	IndexingState    string
-	PageFetchState   string
-	CrawledAs        string
-	LastCrawlTime    time.Time
-	GoogleCanonical  string
-	UserCanonical    string
-	SearchConsoleURL string
-	CheckedAt        time.Time
+	URL              string    `json:"url"`
+	Verdict          Verdict   `json:"verdict"`
+	CoverageState    string    `json:"coverageState"`
+	RobotsTxtState   string    `json:"robotsTxtState"`
+	IndexingState    string    `json:"indexingState"`
+	PageFetchState   string    `json:"pageFetchState"`
+	CrawledAs        string    `json:"crawledAs"`
+	LastCrawlTime    time.Time `json:"lastCrawlTime"`
+	GoogleCanonical  string    `json:"googleCanonical"`
+	UserCanonical    string    `json:"userCanonical"`
+	SearchConsoleURL string    `json:"searchConsoleUrl"`
+	CheckedAt        time.Time `json:"checkedAt"`
 }
 
 // State is what the newest evidence says about a page.

@@ -27,13 +27,28 @@ WHERE property_id = (SELECT id FROM sitemap_properties WHERE account_id = $1 AND
 SELECT url_hash, state, coverage_state, checked_at FROM page_inspections
 WHERE property_id = @property_id AND url_hash = ANY (@url_hashes::bigint[]);
 
+-- name: GetInspectionResult :one
+SELECT result FROM page_inspections
+WHERE property_id = (SELECT id FROM sitemap_properties WHERE account_id = @account_id AND site_url = @site_url)
+    AND url_hash = @url_hash AND checked_at > @checked_after AND result IS NOT NULL;
+
+-- name: ClearInspectionResults :exec
+-- Skipping locked rows avoids a deadlock with a statement that deletes several.
+UPDATE page_inspections SET result = NULL
+WHERE (property_id, url_hash) IN (
+    SELECT expired.property_id, expired.url_hash FROM page_inspections expired
+    WHERE expired.result IS NOT NULL AND expired.checked_at <= @checked_until
+    FOR UPDATE SKIP LOCKED
+);
+
 -- name: SavePageInspection :exec
 -- Every part of the statement sees the pages as they were before it.
 WITH saved_inspection AS (
-    INSERT INTO page_inspections (property_id, url_hash, state, coverage_state, checked_at)
-    VALUES (@property_id::bigint, @url_hash::bigint, @state::text, @coverage_state::text, @checked_at::timestamptz)
+    INSERT INTO page_inspections (property_id, url_hash, state, coverage_state, checked_at, result)
+    VALUES (@property_id::bigint, @url_hash::bigint, @state::text, @coverage_state::text, @checked_at::timestamptz, @result::jsonb)
     ON CONFLICT (property_id, url_hash) DO UPDATE
-    SET state = excluded.state, coverage_state = excluded.coverage_state, checked_at = excluded.checked_at
+    SET state = excluded.state, coverage_state = excluded.coverage_state, checked_at = excluded.checked_at,
+        result = excluded.result
 ), updated_pages AS (
     UPDATE sitemap_pages
     SET state = @state::text, coverage_state = @coverage_state::text,

@@ -13,6 +13,7 @@ import { isSameUrl, parsePageUrl } from '../../../services/pageUrl';
 import { isUrlInProperty } from '../../../services/propertyUrl';
 import { useAppDispatch } from '../../../store/hooks';
 import type { FailureCode, Inspection, Resource } from '../../../types';
+import { useInspectionLookup } from './useInspectionLookup';
 import { useInspectionAllowance, useRecentInspections } from './useInspections';
 
 interface InspectionViewModel {
@@ -59,6 +60,12 @@ export function useInspectionViewModel(): InspectionViewModel {
   const request = useAsyncAction(() => dispatch(inspectUrl(property, url)));
   // A refused inspection stays due, so it runs after a purchase or once online.
   const [isDue, setIsDue] = useState(!isFresh);
+  const isLookingUp = useInspectionLookup({
+    url,
+    isNeeded: !isFresh && maxAgeMs >= millisecondsInDay,
+    onFound: () => setIsDue(false),
+  });
+  const needsInspection = isDue && !isLookingUp;
 
   function openPaywall(): void {
     navigation.navigate('Paywall');
@@ -74,14 +81,14 @@ export function useInspectionViewModel(): InspectionViewModel {
   }
 
   const attemptIfDue = useEffectEvent(() => {
-    if (isDue) {
+    if (needsInspection) {
       attemptInspection();
     }
   });
-  useEffect(() => attemptIfDue(), [refusalCode]);
+  useEffect(() => attemptIfDue(), [refusalCode, isLookingUp]);
 
   const failure =
-    isDue && refusalCode
+    needsInspection && refusalCode
       ? { code: refusalCode, message: `inspection of ${url} was refused` }
       : request.failure;
 
@@ -94,7 +101,7 @@ export function useInspectionViewModel(): InspectionViewModel {
       isLoading: stored === undefined && failure === undefined,
       refreshData: async () => attemptInspection(),
     },
-    isInspecting: request.isPending,
+    isInspecting: isLookingUp || request.isPending,
     openPaywall,
     testPageSpeed: () =>
       navigation.navigate('ToolsTab', {
