@@ -1,5 +1,12 @@
 import { TEST_SITES } from '../../dev/testLogins';
+import type { PerformanceReport } from '../../src/types';
 import { getButton } from '../support/controls';
+import {
+  applyPeriod,
+  getFirstTopQuery,
+  getPastDay,
+  typePeriod,
+} from '../support/dashboard';
 import { expect, test } from '../support/fixtures';
 import {
   chooseSegment,
@@ -7,7 +14,6 @@ import {
   getRow,
   getRows,
   openQueriesTab,
-  scrollScreen,
 } from '../support/queriesTab';
 
 test('query detail', async ({ app, account, page, capture }) => {
@@ -17,11 +23,30 @@ test('query detail', async ({ app, account, page, capture }) => {
   await getChart(page, 'Clicks').waitFor();
   await expect(page.getByRole('progressbar')).toHaveCount(0);
   await capture('query');
-  await scrollScreen(page, 560);
-  await capture('query-sections');
+  await capture('query-sections', getButton(page, 'See all countries'));
   await app.setPlan(null);
-  await scrollScreen(page, 560);
-  await capture('query-free');
+  await capture('query-free', page.getByText('Where it ranks'));
+});
+
+test('dates older than 16 months', async ({ app, account, page, capture }) => {
+  // Gives the property a stored day that Google no longer has.
+  const oldestDay = getPastDay(560);
+  await page.route('**/performance', async route => {
+    const response = await route.fetch();
+    const json: PerformanceReport = await response.json();
+    if (json.latestFinalDate !== undefined) {
+      json.rows.unshift({ ...json.rows[0]!, date: oldestDay });
+    }
+    await route.fulfill({ response, json });
+  });
+  await app.signIn(account, { plan: 'yearly' });
+  await getFirstTopQuery(page).click();
+  await getButton(page, 'See all pages').waitFor();
+  await typePeriod(page, oldestDay, getPastDay(533));
+  await applyPeriod(page);
+  await page.getByText('No details that far back').waitFor();
+  await expect(page.getByRole('progressbar')).toHaveCount(0);
+  await capture('query-too-old');
 });
 
 test('quick win', async ({ app, account, page, capture }) => {
@@ -62,8 +87,7 @@ test('click changes', async ({ app, createAccount, page, capture }) => {
     plan: 'yearly',
   });
   await page.getByRole('switch').click();
-  await getButton(page, 'See what lost clicks').scrollIntoViewIfNeeded();
-  await capture('click-changes-entry');
+  await capture('click-changes-entry', getButton(page, 'See what lost clicks'));
   await getButton(page, 'See what lost clicks').click();
   await getRows(page).first().waitFor();
   await capture('click-changes');

@@ -2,6 +2,7 @@ import { TEST_SITES } from '../../dev/testLogins';
 import {
   applyPeriod,
   chooseOption,
+  getChart,
   getDatesButton,
   getFirstTopQuery,
   getMetricCards,
@@ -20,10 +21,9 @@ test('report', async ({ app, account, page, capture }) => {
   await page.getByText(/^vs /).first().waitFor();
   await capture('comparison');
   await scrubChart(page, 0.7);
-  await capture('scrubbing');
+  await capture('scrubbing', getChart(page));
   await page.mouse.up();
-  await page.getByText(/^Google takes two/).scrollIntoViewIfNeeded();
-  await capture('top-queries');
+  await capture('top-queries', page.getByText(/^Google takes two/));
 });
 
 test('groupings', async ({ app, account, page, capture }) => {
@@ -33,15 +33,15 @@ test('groupings', async ({ app, account, page, capture }) => {
   await page.getByRole('button', { name: /^Chart grouping/ }).click();
   await chooseOption(page, 'Weekly');
   await page.getByRole('dialog').waitFor({ state: 'detached' });
-  await capture('weekly');
+  await capture('weekly', getChart(page));
   await scrubChart(page, 1);
-  await capture('weekly-scrubbing');
+  await capture('weekly-scrubbing', getChart(page));
   await page.mouse.up();
   await getDatesButton(page).click();
   await chooseOption(page, 'All time');
   await applyPeriod(page);
   await chooseOption(page, /^Avg. position/);
-  await capture('all-time-position');
+  await capture('all-time-position', getChart(page));
 });
 
 test('short ranges', async ({ app, account, page, capture }) => {
@@ -49,10 +49,10 @@ test('short ranges', async ({ app, account, page, capture }) => {
   await page.getByRole('switch').click();
   await typePeriod(page, getPastDay(14), getPastDay(1));
   await applyPeriod(page);
-  await capture('unfinished-days');
+  await capture('unfinished-days', getChart(page));
   await typePeriod(page, getPastDay(60), getPastDay(60));
   await applyPeriod(page);
-  await capture('single-day');
+  await capture('single-day', getChart(page));
   await app.openProperty(account, TEST_SITES.threeWeeksOld);
   await page.getByText('No data for these dates').waitFor();
   await capture('dates-without-data');

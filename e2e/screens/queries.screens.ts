@@ -1,5 +1,7 @@
 import { TEST_SITES } from '../../dev/testLogins';
+import type { PerformanceReport } from '../../src/types';
 import { getButton, getHeading } from '../support/controls';
+import { formatPastPeriod, getPastDay } from '../support/dashboard';
 import { test } from '../support/fixtures';
 import {
   chooseInSheet,
@@ -22,7 +24,7 @@ test('free tier', async ({ app, account, page, capture }) => {
   await openQueriesTab(page);
   await getRows(page).first().waitFor();
   await scrollScreen(page, 5000);
-  await capture('free-end');
+  await capture('free-end', page.getByText(/^That’s your top/));
   await chooseSegment(page, 'Movers');
   await capture('locked-movers');
   await chooseSegment(page, 'Quick Wins');
@@ -69,6 +71,30 @@ test('movers and quick wins', async ({ app, account, page, capture }) => {
   await app.setOffline(false);
   await chooseInSheet(page, /^Search type/, /^Discover/);
   await capture('state-discover');
+});
+
+test('earlier dates', async ({ app, account, page, capture }) => {
+  // The list is cached while the latest final day is one day earlier.
+  await page.route('**/performance', async route => {
+    const response = await route.fetch();
+    const json: PerformanceReport = await response.json();
+    json.latestFinalDate &&= getPastDay(4);
+    await route.fulfill({ response, json });
+  });
+  await app.signIn(account, { plan: 'yearly' });
+  await openQueriesTab(page);
+  await getRows(page).first().waitFor();
+  await page.unrouteAll({ behavior: 'wait' });
+  await page.clock.install({ time: Date.now() + 2 * 3_600_000 });
+  await app.reopen();
+  await getButton(page, `Date range: ${formatPastPeriod(30, 3)}`).waitFor();
+  await app.setOffline(true);
+  await openQueriesTab(page);
+  await page
+    .getByRole('status')
+    .getByText(/^These figures are for/)
+    .waitFor();
+  await capture('state-earlier-dates');
 });
 
 test('watchlist', async ({ app, account, page, capture }) => {

@@ -48,7 +48,7 @@ test('writes', async ({ startAtIndex, app, account, page, capture }) => {
   await capture('list');
 
   await swipeLeft(getPathRow(page, '/gear/sitemap.xml'));
-  await capture('delete-swipe');
+  await capture('delete-swipe', getButton(page, 'Delete'));
   await getButton(page, 'Delete').click();
   await capture('delete-confirmation');
 
@@ -66,15 +66,15 @@ test('check', async ({ startAtIndex, app, account, page, capture }) => {
 
   await getButton(page, /^Check 10 of/).click();
   await expect(page.getByText('Pro checks them all')).toBeVisible();
-  await capture('detail-free-limit');
+  await capture('detail-free-limit', page.getByText('Pro checks them all'));
 
   await app.setPlan('yearly');
   await expect(page.getByText('Daily inspection limit reached')).toBeVisible();
-  await capture('detail-daily-limit');
+  await capture('detail-daily-limit', getButton(page, 'Retry'));
 
   await page.route('**/sitemaps/check', () => undefined);
   await getButton(page, 'Retry').click();
-  await capture('detail-checking');
+  await capture('detail-checking', getButton(page, /^Stop/));
 
   await capture('detail-children', page.getByText('Counted by Rankline'));
   await getButton(page, 'Sitemap actions').click();
@@ -121,9 +121,9 @@ test('broken files', async ({ app, createAccount, page, capture }) => {
   const account = await createAccount('agency');
   await app.signIn(account, { siteUrl: TEST_SITES.sitemapFormats });
   await openIndexTab(page);
-  await page.getByText('Not a sitemap').scrollIntoViewIfNeeded();
+  await page.getByText('Not a sitemap').waitFor();
   await expect(page.getByText('Counting…')).toHaveCount(0);
-  await capture('list-failures');
+  await capture('list-failures', page.getByText('Not a sitemap'));
 
   await getPathRow(page, '/not-a-sitemap.html').click();
   await capture('detail-failed');

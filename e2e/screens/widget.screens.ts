@@ -28,6 +28,12 @@ test('widget', async ({ app, account, createAccount, page, capture }) => {
   await capture('no-property');
   await pressButton(page, /^Choose a property/);
   await capture('property-sheet');
+  const searchField = page.getByRole('textbox', { name: 'Search properties' });
+  await searchField.fill('unknown');
+  await capture('property-search-without-match');
+  await searchField.fill('fernway');
+  await capture('property-search');
+  await searchField.fill('worldatlas');
   await page.getByRole('radio', { name: 'worldatlas.example' }).click();
   await expect(figures).toBeVisible();
   await capture('extreme');

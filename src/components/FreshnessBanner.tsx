@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { usePeriodFormatter } from '../hooks/usePeriodFormatter';
+import { useTextWidth } from '../hooks/useTextWidth';
 import { useTimeFormatter } from '../hooks/useTimeFormatter';
 import { describeFailure } from '../services/failure';
 import type { Resource } from '../types';
@@ -22,14 +23,14 @@ export function FreshnessBanner({
 }: FreshnessBannerProps): ReactElement | null {
   const { formatAge, formatDateTime } = useTimeFormatter();
   const formatPeriod = usePeriodFormatter();
+  const { isNarrow } = useTextWidth();
   const action = useRecoveryAction(resource, accountId);
   const { data, failure, fetchedAt, earlierPeriods } = resource;
   if (data === undefined || failure === undefined || fetchedAt === undefined) {
     return null;
   }
-  const message = `Cached at ${formatDateTime(fetchedAt)} · ${formatAge(
-    fetchedAt,
-  )}`;
+  const timeText = `Cached at ${formatDateTime(fetchedAt)}`;
+  const timeAndAgeText = `${timeText} · ${formatAge(fetchedAt)}`;
   const periodNote =
     earlierPeriods &&
     `These figures are for ${formatPeriod(earlierPeriods.range)}.`;
@@ -37,16 +38,21 @@ export function FreshnessBanner({
     return (
       <NoticeBanner
         icon="cloud-off-outline"
-        message={message}
+        message={timeAndAgeText}
         detail={periodNote}
         style={style}
       />
     );
   }
+  // The Reconnect button already names the next step.
+  const cause =
+    failure.code === 'reconnect_required'
+      ? 'Your Google sign-in expired.'
+      : describeFailure(failure);
   return (
     <NoticeBanner
-      message={message}
-      detail={[periodNote, describeFailure(failure)].filter(Boolean).join(' ')}
+      message={isNarrow ? timeText : timeAndAgeText}
+      detail={[periodNote, cause].filter(Boolean).join(' ')}
       action={action}
       style={style}
     />

@@ -6,6 +6,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { useAppTheme } from '../hooks/useAppTheme';
+import { useTextWidth } from '../hooks/useTextWidth';
 import { useThemedStyles } from '../hooks/useThemedStyles';
 import type { Tone } from '../theme';
 import type { AppButtonProps } from './AppButton';
@@ -42,6 +43,9 @@ export function NoticeBanner({
 }: NoticeBannerProps): ReactElement {
   const styles = useThemedStyles(createStyles);
   const toneColors = useAppTheme().tones[tone];
+  const { isNarrow } = useTextWidth();
+  // An icon and an action together would leave the text too little width.
+  const hasIcon = !isNarrow || action === undefined;
   return (
     <View
       style={[styles.banner, { backgroundColor: toneColors.background }, style]}
@@ -52,7 +56,9 @@ export function NoticeBanner({
         aria-live="polite"
         style={styles.content}
       >
-        <AppIcon name={icon} size={18} color={tone} style={styles.icon} />
+        {hasIcon && (
+          <AppIcon name={icon} size={18} color={tone} style={styles.icon} />
+        )}
         <View style={styles.texts}>
           <AppText size="label" weight="medium" color={tone}>
             {message}

@@ -4,9 +4,8 @@ import { AppIcon } from './AppIcon';
 import { Avatar } from './Avatar';
 import { IconTile } from './IconTile';
 import { ListRow } from './ListRow';
-import { OptionSheet } from './overlay/OptionSheet';
+import { PropertySheet } from './PropertySheet';
 import { SectionCard } from './SectionCard';
-import { usePropertyOptions } from './viewmodel/usePropertyOptions';
 
 interface PropertySelectProps {
   /** From `selectProperty`. */
@@ -21,7 +20,6 @@ export function PropertySelect({
   subtitle,
   onChange,
 }: PropertySelectProps): ReactElement {
-  const options = usePropertyOptions();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   return (
     <>
@@ -37,17 +35,13 @@ export function PropertySelect({
           onPress={() => setIsSheetVisible(true)}
         />
       </SectionCard>
-      <OptionSheet<Property | null>
-        isVisible={isSheetVisible}
-        title="Property"
-        options={options.map(option => ({
-          ...option,
-          leading: <Avatar name={option.label} />,
-        }))}
-        value={value ?? null}
-        onSelect={property => property && onChange(property)}
-        onClose={() => setIsSheetVisible(false)}
-      />
+      {isSheetVisible && (
+        <PropertySheet
+          value={value}
+          onSelect={onChange}
+          onClose={() => setIsSheetVisible(false)}
+        />
+      )}
     </>
   );
 }

@@ -54,3 +54,19 @@ export function createPropertyNames(siteUrls: string[]): Map<string, string> {
     }),
   );
 }
+
+/** Drops what people add or omit when they type or paste a site's address. */
+export function normalizePropertyName(name: string): string {
+  return name
+    .trim()
+    .toLowerCase()
+    .replace(/^(https?:\/\/)?(www\.)?|\/$/g, '');
+}
+
+/** Every property matches an empty `searchText`. */
+export function matchesSearchText(
+  { name }: Property,
+  searchText: string,
+): boolean {
+  return name.toLowerCase().includes(normalizePropertyName(searchText));
+}

@@ -28,7 +28,15 @@ test.each([
 test('has no script and no remote resource', async () => {
   const { pageProps } = await renderGuide();
 
-  expect(pageProps.html).not.toMatch(/<script|<link|src=|url\(|@import/);
+  expect(pageProps.html).not.toMatch(
+    /<script|<link|src=|url\((?!data:)|@import/,
+  );
+});
+
+test('uses only the characters of its embedded font subset', async () => {
+  const { pageProps } = await renderGuide();
+
+  expect(pageProps.html.match(/[^\n -~’]/g)).toBeNull();
 });
 
 test('sends a link of the page to the system browser', async () => {

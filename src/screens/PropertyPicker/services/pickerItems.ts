@@ -1,4 +1,8 @@
 import type { GoogleAccount } from '../../../services/account';
+import {
+  matchesSearchText,
+  normalizePropertyName,
+} from '../../../services/property';
 import type { Failure, Property, PropertySort } from '../../../types';
 import type { ClickSummary } from './clickSummary';
 
@@ -26,14 +30,6 @@ export type PickerItem = { key: string } & (
 
 const nameCollator = new Intl.Collator();
 
-/** Drops what people add or omit when they type or paste a site's address. */
-function normalizeName(name: string): string {
-  return name
-    .trim()
-    .toLowerCase()
-    .replace(/^(https?:\/\/)?(www\.)?|\/$/g, '');
-}
-
 function getSortValue(
   { summary }: PropertyOverview,
   sort: PropertySort,
@@ -58,8 +54,8 @@ export function sortOverviews(
     const secondValue = getSortValue(second, sort);
     if (firstValue === secondValue) {
       return nameCollator.compare(
-        normalizeName(first.property.name),
-        normalizeName(second.property.name),
+        normalizePropertyName(first.property.name),
+        normalizePropertyName(second.property.name),
       );
     }
     if (firstValue === undefined || secondValue === undefined) {
@@ -88,9 +84,9 @@ export function createPickerItems(
   overviews: PropertyOverview[],
   searchText: string,
 ): PickerItem[] {
-  const searchTerm = normalizeName(searchText);
+  const isSearching = normalizePropertyName(searchText) !== '';
   const matches = overviews.filter(({ property }) =>
-    property.name.toLowerCase().includes(searchTerm),
+    matchesSearchText(property, searchText),
   );
   const pinnedItems = createPropertyItems(
     matches.filter(overview => overview.isPinned),
@@ -102,7 +98,7 @@ export function createPickerItems(
           property.accountId === account.id && !isPinned,
       ),
     );
-    return searchTerm !== '' && items.length === 0
+    return isSearching && items.length === 0
       ? []
       : [{ type: 'account', key: account.id, account }, ...items];
   });

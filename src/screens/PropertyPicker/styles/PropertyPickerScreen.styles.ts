@@ -15,5 +15,6 @@ export const createStyles = ({ spacing }: AppTheme) =>
       alignItems: 'center',
       gap: spacing.sm,
     },
-    searchField: { flexGrow: 1, flexBasis: 130 },
+    // With less width than flexBasis, the dates wrap to a second row.
+    searchField: { flexGrow: 1, flexBasis: 170 },
   });

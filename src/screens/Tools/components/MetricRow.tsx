@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Badge } from '../../../components/Badge';
 import { useDependencies } from '../../../hooks/useDependencies';
+import { useTextWidth } from '../../../hooks/useTextWidth';
 import { useThemedStyles } from '../../../hooks/useThemedStyles';
 import {
   formatRatedValue,
@@ -18,7 +19,7 @@ interface MetricRowProps {
   metric: SpeedMetric;
   value: number;
   thresholds: Thresholds;
-  /** Adds a second line: the good threshold, and then `note`. */
+  /** Adds a second line: the good threshold, and then `note`. A narrow row always has it. */
   isDetailed: boolean;
   note?: string;
   /** Shown below the texts. */
@@ -35,6 +36,7 @@ export function MetricRow({
 }: MetricRowProps): ReactElement {
   const styles = useThemedStyles(createStyles);
   const { locale } = useDependencies();
+  const { isNarrow } = useTextWidth();
   const label = SPEED_METRIC_LABELS[metric];
   const valueText = formatRatedValue(metric, value, thresholds, locale);
   const goal = `Good up to ${formatSpeedValue(
@@ -44,6 +46,8 @@ export function MetricRow({
   )}`;
   const detail = note === undefined ? goal : `${goal} · ${note}`;
   const { title, shortTitle, tone } = rateValue(value, thresholds);
+  // A narrow row has the badge on its second line, so that `label` does not wrap.
+  const badge = <Badge label={shortTitle} tone={tone} />;
   return (
     <View
       accessible
@@ -63,13 +67,16 @@ export function MetricRow({
         <AppText size="item" weight="semibold" isTabular>
           {valueText}
         </AppText>
-        <Badge label={shortTitle} tone={tone} />
+        {!isNarrow && badge}
       </View>
       {children}
-      {isDetailed && (
-        <AppText size="caption" color="secondary">
-          {detail}
-        </AppText>
+      {(isDetailed || isNarrow) && (
+        <View style={styles.figures}>
+          <AppText size="caption" color="secondary" style={styles.label}>
+            {detail}
+          </AppText>
+          {isNarrow && badge}
+        </View>
       )}
     </View>
   );

@@ -1,13 +1,23 @@
 import type { AppTheme } from '../../../theme';
+import { INTER_REGULAR_BASE64, INTER_SEMIBOLD_BASE64 } from './guideFonts';
+
+function createFontFace(weight: number, base64: string): string {
+  return `@font-face {
+    font-family: Inter;
+    font-weight: ${weight};
+    src: url(data:font/woff;base64,${base64}) format('woff');
+  }`;
+}
 
 export function createGuideStylesheet({
   colors,
-  fonts,
   isDark,
   radii,
   tones,
 }: AppTheme): string {
   return `
+    ${createFontFace(400, INTER_REGULAR_BASE64)}
+    ${createFontFace(600, INTER_SEMIBOLD_BASE64)}
     /* On iOS, -apple-system-body makes rem follow the system's text size. */
     html { font: -apple-system-body; color-scheme: ${
       isDark ? 'dark' : 'light'
@@ -17,15 +27,10 @@ export function createGuideStylesheet({
       padding: 0 16px 16px;
       background: ${colors.background};
       color: ${tones.neutral.text};
-      font: 0.875rem/1.45 ${fonts.regular}, system-ui, sans-serif;
+      font: 0.875rem/1.45 Inter, system-ui, sans-serif;
       overflow-wrap: anywhere;
     }
-    h2, strong {
-      color: ${colors.text};
-      font-family: ${fonts.semibold}, system-ui, sans-serif;
-      font-weight: 600;
-      font-synthesis: none;
-    }
+    h2, strong { color: ${colors.text}; font-weight: 600; }
     h2 { display: flex; align-items: center; gap: 10px; margin: 20px 0 8px; font-size: 1rem; }
     h2 span {
       flex: none;
