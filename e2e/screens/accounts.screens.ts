@@ -24,7 +24,10 @@ test('two accounts', async ({ app, account, createAccount, page, capture }) => {
   await revokeGrant(app, page, agency);
   await openPropertyPicker(page);
   await expect(page.getByRole('button', { name: 'Reconnect' })).toBeVisible();
-  await capture('properties-reconnect');
+  await capture(
+    'properties-reconnect',
+    page.getByRole('button', { name: 'Reconnect' }),
+  );
 
   await app.setOffline(true);
   await capture('properties-offline');

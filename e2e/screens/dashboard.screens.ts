@@ -23,7 +23,11 @@ test('report', async ({ app, account, page, capture }) => {
   await scrubChart(page, 0.7);
   await capture('scrubbing', getChart(page));
   await page.mouse.up();
-  await capture('top-queries', page.getByText(/^Google takes two/));
+  await capture(
+    'top-queries',
+    page.getByRole('button', { name: /impressions/ }).nth(2),
+  );
+  await capture('still-counting', page.getByText(/^Google takes two/));
 });
 
 test('groupings', async ({ app, account, page, capture }) => {

@@ -31,7 +31,7 @@ test('results', async ({ app, account, page, capture }) => {
 
   await getButton(page, 'Full report and fixes').click();
   await capture('report');
-  await capture('report-fixes', page.getByText('Real users'));
+  await capture('report-fixes', page.getByText(/^Saves /).first());
   await capture('report-real-users', page.getByLabel(/^Time to First Byte/));
 
   await getButton(page, 'Back').click();

@@ -32,8 +32,11 @@ test('typed dates', async ({ app, account, page, capture }) => {
   await page
     .getByRole('textbox', { name: 'Compare until' })
     .fill(getPastDay(90));
-  await capture('custom-comparison');
+  await capture(
+    'custom-comparison',
+    page.getByRole('textbox', { name: 'Compare until' }),
+  );
   await page.getByRole('textbox', { name: 'End' }).fill('2/30/2026');
   await page.getByRole('button', { name: 'Apply' }).click();
-  await capture('invalid-date');
+  await capture('invalid-date', page.getByRole('textbox', { name: 'End' }));
 });

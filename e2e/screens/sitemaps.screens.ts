@@ -70,7 +70,10 @@ test('check', async ({ startAtIndex, app, account, page, capture }) => {
 
   await app.setPlan('yearly');
   await expect(page.getByText('Daily inspection limit reached')).toBeVisible();
-  await capture('detail-daily-limit', getButton(page, 'Retry'));
+  await capture(
+    'detail-daily-limit',
+    page.getByRole('status').filter({ hasText: 'Daily inspection limit' }),
+  );
 
   await page.route('**/sitemaps/check', () => undefined);
   await getButton(page, 'Retry').click();
@@ -93,7 +96,7 @@ test('check', async ({ startAtIndex, app, account, page, capture }) => {
   await page.unrouteAll({ behavior: 'ignoreErrors' });
   await openIndexTab(page);
   await expect(getPathRow(page, '/sitemap_index.xml')).toContainText('Checked');
-  await capture('list-check');
+  await capture('list-check', getPathRow(page, '/sitemap_index.xml'));
 });
 
 test('pages', async ({ startAtIndex, page, capture }) => {
@@ -123,7 +126,7 @@ test('broken files', async ({ app, createAccount, page, capture }) => {
   await openIndexTab(page);
   await page.getByText('Not a sitemap').waitFor();
   await expect(page.getByText('Counting…')).toHaveCount(0);
-  await capture('list-failures', page.getByText('Not a sitemap'));
+  await capture('list-failures', getPathRow(page, '/not-a-sitemap.html'));
 
   await getPathRow(page, '/not-a-sitemap.html').click();
   await capture('detail-failed');
@@ -131,7 +134,10 @@ test('broken files', async ({ app, createAccount, page, capture }) => {
   await getButton(page, 'Back').click();
   await getPathRow(page, '/sitemap_index.xml').click();
   await expect(page.getByText('File unreachable (error 404)')).toBeVisible();
-  await capture('detail-failed-child');
+  await capture(
+    'detail-failed-child',
+    page.getByText('File unreachable (error 404)'),
+  );
 
   await app.openProperty(account, TEST_SITES.creatorProfile);
   await openIndexTab(page);

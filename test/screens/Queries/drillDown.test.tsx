@@ -113,17 +113,27 @@ describe('query detail', () => {
     expect(screen.queryByText('300')).toBeNull();
   });
 
-  test("a period before Google's 16 months shows no zeros", async () => {
-    await renderRoute(DimensionDetailScreen, {
-      filters: [QUERY_FILTER],
-      fixedReport: {
-        searchType: 'web',
-        range: createPeriod('2025-02-01', '2025-02-07'),
-        compareRange: createPeriod('2025-01-25', '2025-01-31'),
-      },
+  describe("for a period before Google's 16 months", () => {
+    beforeEach(() =>
+      renderRoute(DimensionDetailScreen, {
+        filters: [QUERY_FILTER],
+        fixedReport: {
+          searchType: 'web',
+          range: createPeriod('2025-02-01', '2025-02-07'),
+          compareRange: createPeriod('2025-01-25', '2025-01-31'),
+        },
+      }),
+    );
+
+    test('shows no zeros', async () => {
+      expect(await screen.findByText('No details that far back')).toBeVisible();
     });
 
-    expect(await screen.findByText('No details that far back')).toBeVisible();
+    test('shows no empty sections', async () => {
+      await screen.findByText('No details that far back');
+
+      expect(screen.queryByText('Pages ranking for it')).toBeNull();
+    });
   });
 
   test('competing pages are noted', async () => {

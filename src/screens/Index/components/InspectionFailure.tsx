@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { IconName } from '../../../components/AppIcon';
-import { ListRow } from '../../../components/ListRow';
+import { AppText } from '../../../components/AppText';
 import { NoticeBanner } from '../../../components/NoticeBanner';
 import { SectionCard } from '../../../components/SectionCard';
 import { StatusMessage } from '../../../components/StatusMessage';
@@ -63,13 +63,13 @@ export function InspectionFailure({
     />
   ) : (
     <>
-      <SectionCard hasDividers>
-        <ListRow
-          icon="link-variant"
-          iconTone="neutral"
-          title={formatInspectedUrl(url)}
-          titleLineCount={4}
-        />
+      <SectionCard>
+        <AppText size="caption" color="secondary">
+          URL
+        </AppText>
+        <AppText selectable size="label" weight="medium">
+          {formatInspectedUrl(url)}
+        </AppText>
       </SectionCard>
       <StatusMessage
         {...appearance}

@@ -49,8 +49,11 @@ export function DetailSection({
     ? 'Pages ranking for it'
     : DIMENSION_LABELS[dimension].plural;
   const isAgeShown = trend.failure === undefined || trend.data === undefined;
+  const isPeriodTooOld = trend.data === null;
+  const isFailureShown =
+    resource.failure && !rows && trend.failure && !trend.data;
 
-  if (resource.failure && !rows && trend.failure && !trend.data) {
+  if (isPeriodTooOld || isFailureShown) {
     return null;
   }
   return (

@@ -4,7 +4,12 @@ import type { AppTheme } from '../../../theme';
 export const createStyles = ({ colors, spacing }: AppTheme) =>
   StyleSheet.create({
     page: { backgroundColor: colors.surface },
-    header: { gap: 2, padding: spacing.lg, backgroundColor: colors.header },
+    header: {
+      gap: 2,
+      paddingHorizontal: spacing.lg,
+      paddingVertical: spacing.md,
+      backgroundColor: colors.header,
+    },
     overline: { letterSpacing: 0.6, textTransform: 'uppercase', opacity: 0.85 },
     metrics: {
       flexDirection: 'row',

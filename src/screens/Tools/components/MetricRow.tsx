@@ -48,6 +48,11 @@ export function MetricRow({
   const { title, shortTitle, tone } = rateValue(value, thresholds);
   // A narrow row has the badge on its second line, so that `label` does not wrap.
   const badge = <Badge label={shortTitle} tone={tone} />;
+  const detailText = (
+    <AppText size="caption" color="secondary">
+      {detail}
+    </AppText>
+  );
   return (
     <View
       accessible
@@ -69,14 +74,19 @@ export function MetricRow({
         </AppText>
         {!isNarrow && badge}
       </View>
-      {children}
-      {(isDetailed || isNarrow) && (
-        <View style={styles.figures}>
-          <AppText size="caption" color="secondary" style={styles.label}>
-            {detail}
-          </AppText>
-          {isNarrow && badge}
-        </View>
+      {isNarrow ? (
+        <>
+          <View style={styles.figures}>
+            <View style={styles.label}>{children ?? detailText}</View>
+            {badge}
+          </View>
+          {children && detailText}
+        </>
+      ) : (
+        <>
+          {children}
+          {isDetailed && detailText}
+        </>
       )}
     </View>
   );
