@@ -66,8 +66,9 @@ func (s *Service) readImpressions(ctx context.Context, accessToken, siteURL stri
 
 	// The keys keep Google's spelling, which is the only one that its filters match.
 	conflictsByPage := map[string]conflict{}
+	var parser pageurl.Parser
 	for _, row := range report.Rows {
-		pageURL, err := pageurl.Parse(row.Key[0])
+		pageURL, err := parser.Parse(row.Key[0])
 		if err != nil || row.Impressions == 0 {
 			continue
 		}

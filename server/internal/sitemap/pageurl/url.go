@@ -21,7 +21,6 @@ var ErrInvalid = errors.New("must be an absolute http or https URL of at most 20
 
 var (
 	defaultPorts = map[string]string{"http": "80", "https": "443"}
-	dotDecoder   = strings.NewReplacer("%2e", ".", "%2E", ".")
 	// Unlike idna.Lookup, this profile accepts hosts such as my_blog.example.com, as browsers do.
 	hostProfile = idna.New(idna.MapForLookup(), idna.StrictDomainName(false), idna.CheckHyphens(false))
 )
@@ -140,7 +139,7 @@ func normalizeHostname(hostname string) (string, error) {
 }
 
 func removeDotSegments(path string) string {
-	decodedPath := dotDecoder.Replace(path)
+	decodedPath := strings.ReplaceAll(strings.ReplaceAll(path, "%2e", "."), "%2E", ".")
 	if !strings.Contains(decodedPath, "/.") {
 		return path
 	}

@@ -131,6 +131,12 @@ func TestReadDecodesNoReferenceInCDATA(t *testing.T) {
 	assert.Equal(t, []string{"https://example.com/?a&amp;b"}, listAddresses(document))
 }
 
+func TestReadDecodesNoHTMLEntityInAnAtomLink(t *testing.T) {
+	document := readDocument(t, `<feed><entry><link href="https://example.com/?a&reg_id=1"/></entry></feed>`)
+
+	assert.Equal(t, []string{"https://example.com/?a&reg_id=1"}, listAddresses(document))
+}
+
 func TestReadAcceptsFiftyThousandURLs(t *testing.T) {
 	assert.Len(t, readDocument(t, buildURLList(50_000)).URLs, 50_000)
 }
@@ -152,6 +158,8 @@ func TestReadNamesTheReasonForARefusal(t *testing.T) {
 		"3 MB token":     {`<urlset note="` + strings.Repeat("x", 3<<20) + `"/>`, ReasonNotSitemap},
 		"101 attributes": {`<urlset><url` + buildAttributes(101) + `/></urlset>`, ReasonMalformed},
 		"unclosed CDATA": {`<urlset>` + twoEntries + `<url><loc><![CDATA[https://example.com/c</loc></url></urlset>`, ReasonMalformed},
+		"unclosed quote": {`<urlset><url note="a><loc>https://example.com/c</loc></url><url note=b"></url></urlset>`, ReasonMalformed},
+		"cut end tag":    {`<urlset><url><loc>https://example.com/c</loc></` + twoEntries + `</urlset>`, ReasonMalformed},
 		"relative URLs":  {`<urlset><url><loc>/about/</loc></url></urlset>`, ReasonInvalidURLs},
 		"50,001 URLs":    {buildURLList(50_001), ReasonTooManyURLs},
 		"51 MB unpacked": {strings.Repeat(gzipText(strings.Repeat(strings.Repeat("x", 4095)+"\n", 256)), 51), ReasonFileTooLarge},

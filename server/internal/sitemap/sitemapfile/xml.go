@@ -1,6 +1,7 @@
 package sitemapfile
 
 import (
+	"encoding/xml"
 	"io"
 	"strings"
 
@@ -33,8 +34,8 @@ func readXML(text io.Reader, builder *documentBuilder) error {
 		return Failure{Reason: ReasonNotSitemap}
 	}
 	builder.IsIndex = format.isIndex
-	return reader.visitContent(func(token html.Token) error {
-		if token.Type != html.StartTagToken || reader.getDepth() != format.entryDepth || getLocalName(token) != format.entryName {
+	return reader.visitContent(func(token xmlToken) error {
+		if token.kind != html.StartTagToken || reader.getDepth() != format.entryDepth || getLocalName(token) != format.entryName {
 			return nil
 		}
 		rawURL, err := reader.readEntryURL(token, format)
@@ -51,7 +52,7 @@ func (r *xmlReader) readFormat() (format xmlFormat, isKnown bool) {
 		if err != nil {
 			return xmlFormat{}, false
 		}
-		if token.Type == html.StartTagToken {
+		if token.kind == html.StartTagToken {
 			format, isKnown = xmlFormatsByRoot[getLocalName(token)]
 			return format, isKnown
 		}
@@ -60,16 +61,16 @@ func (r *xmlReader) readFormat() (format xmlFormat, isKnown bool) {
 
 // readEntryURL returns the entry's first link, or "" without one. The link must
 // share the entry's prefix, which excludes image:loc and atom:link.
-func (r *xmlReader) readEntryURL(entry html.Token, format xmlFormat) (string, error) {
-	linkName := strings.TrimSuffix(entry.Data, format.entryName) + format.linkName
+func (r *xmlReader) readEntryURL(entry xmlToken, format xmlFormat) (string, error) {
+	linkName := strings.TrimSuffix(entry.name, format.entryName) + format.linkName
 	var rawURL string
-	err := r.visitContent(func(token html.Token) (err error) {
-		if token.Type != html.StartTagToken || rawURL != "" || r.getDepth() != format.entryDepth+1 || token.Data != linkName {
+	err := r.visitContent(func(token xmlToken) (err error) {
+		if token.kind != html.StartTagToken || rawURL != "" || r.getDepth() != format.entryDepth+1 || token.name != linkName {
 			return nil
 		}
 		if format.hasHref {
-			rawURL = getPageHref(token)
-			return nil
+			rawURL, err = parsePageHref(token)
+			return err
 		}
 		rawURL, err = r.readElementText()
 		return err
@@ -77,23 +78,28 @@ func (r *xmlReader) readEntryURL(entry html.Token, format xmlFormat) (string, er
 	return rawURL, err
 }
 
-func getLocalName(tag html.Token) string {
-	if _, localName, hasPrefix := strings.Cut(tag.Data, ":"); hasPrefix {
+func getLocalName(tag xmlToken) string {
+	if _, localName, hasPrefix := strings.Cut(tag.name, ":"); hasPrefix {
 		return localName
 	}
-	return tag.Data
+	return tag.name
 }
 
-// getPageHref returns "" for an Atom link to anything but the entry's page.
-func getPageHref(link html.Token) string {
+// parsePageHref returns "" for an Atom link to anything but the entry's page.
+// The tokenizer's attribute values would have HTML's entities decoded.
+func parsePageHref(link xmlToken) (string, error) {
+	decoder := xml.NewDecoder(strings.NewReader(link.source))
+	decoder.Strict = false
+	token, err := decoder.RawToken()
+	element, _ := token.(xml.StartElement)
 	var href string
-	for _, attribute := range link.Attr {
-		if attribute.Key == "rel" && attribute.Val != "alternate" {
-			return ""
+	for _, attribute := range element.Attr {
+		if attribute.Name.Local == "rel" && attribute.Value != "alternate" {
+			return "", nil
 		}
-		if attribute.Key == "href" {
-			href = attribute.Val
+		if attribute.Name.Local == "href" {
+			href = attribute.Value
 		}
 	}
-	return href
+	return href, err
 }

@@ -1,6 +1,7 @@
 package sitemapfile
 
 import (
+	"bytes"
 	"io"
 	"regexp"
 	"strings"
@@ -16,12 +17,22 @@ const (
 	maxTokenBytes     = 2 << 20
 )
 
+const whitespace = " \t\r\n"
+
 // characterReferences leaves out HTML's entities, because generators leave the
 // "&" of a query such as ?a=1&copy=2 unescaped.
 var characterReferences = regexp.MustCompile(`&(?:amp|lt|gt|quot|apos|#[0-9]+|#x[0-9A-Fa-f]+);`)
 
-// xmlReader tokenizes with the HTML package, which is twice as fast as
-// encoding/xml. A tag's Data is its name in lower case, with its prefix.
+// xmlToken has a name and source only if it is a start tag.
+type xmlToken struct {
+	kind html.TokenType
+	// name includes the namespace prefix.
+	name   string
+	source string
+}
+
+// xmlReader finds tokens with the HTML tokenizer, which is twice as fast as
+// encoding/xml, and applies XML's rules for names, nesting and references itself.
 type xmlReader struct {
 	tokenizer    *html.Tokenizer
 	openElements []string
@@ -36,45 +47,70 @@ func newXMLReader(text io.Reader) *xmlReader {
 	return &xmlReader{tokenizer: tokenizer}
 }
 
-// readToken returns a self-closing tag as a start tag and an end tag. Tokens
-// other than tags have only their Type.
-func (r *xmlReader) readToken() (html.Token, error) {
+// readToken returns a self-closing tag as a start tag and an end tag.
+func (r *xmlReader) readToken() (xmlToken, error) {
 	if r.isSelfClosing {
 		r.isSelfClosing = false
-		return r.closeElement(html.Token{Type: html.EndTagToken, Data: r.openElements[r.getDepth()-1]})
+		return r.closeElement(), nil
 	}
-	switch tokenType := r.tokenizer.Next(); tokenType {
+	switch kind := r.tokenizer.Next(); kind {
 	case html.ErrorToken:
-		return html.Token{}, r.tokenizer.Err()
+		return xmlToken{}, r.tokenizer.Err()
 	case html.StartTagToken, html.SelfClosingTagToken:
-		// Unlike in HTML, elements such as title can hold markup.
-		r.tokenizer.NextIsNotRawText()
-		return r.openElement(r.tokenizer.Token())
+		r.isSelfClosing = kind == html.SelfClosingTagToken
+		return r.readStartTag()
 	case html.EndTagToken:
-		return r.closeElement(r.tokenizer.Token())
+		return r.readEndTag()
+	case html.CommentToken:
+		return r.readComment()
 	default:
-		return html.Token{Type: tokenType}, nil
+		return xmlToken{kind: kind}, nil
 	}
 }
 
-func (r *xmlReader) openElement(tag html.Token) (html.Token, error) {
-	if r.getDepth() == maxXMLDepth || len(tag.Attr) > maxAttributeCount {
-		return html.Token{}, Failure{Reason: ReasonMalformed}
+// readStartTag refuses a tag that contains another, which an unclosed quote
+// causes and which would drop entries without an error.
+func (r *xmlReader) readStartTag() (xmlToken, error) {
+	source := string(r.tokenizer.Raw())
+	if strings.Count(source, "<") > 1 || r.getDepth() == maxXMLDepth || r.hasTooManyAttributes() {
+		return xmlToken{}, Failure{Reason: ReasonMalformed}
 	}
-	r.openElements = append(r.openElements, tag.Data)
-	r.isSelfClosing = tag.Type == html.SelfClosingTagToken
-	tag.Type = html.StartTagToken
-	return tag, nil
+	// Unlike in HTML, elements such as title can hold markup.
+	r.tokenizer.NextIsNotRawText()
+	name := source[len("<"):strings.IndexAny(source, whitespace+"/>")]
+	r.openElements = append(r.openElements, name)
+	return xmlToken{kind: html.StartTagToken, name: name, source: source}, nil
 }
 
-// closeElement refuses an unmatched tag, which could drop entries without an error.
-func (r *xmlReader) closeElement(tag html.Token) (html.Token, error) {
-	depth := r.getDepth()
-	if depth == 0 || r.openElements[depth-1] != tag.Data {
-		return html.Token{}, Failure{Reason: ReasonMalformed}
+func (r *xmlReader) hasTooManyAttributes() bool {
+	for range maxAttributeCount {
+		if _, _, hasMore := r.tokenizer.TagAttr(); !hasMore {
+			return false
+		}
 	}
-	r.openElements = r.openElements[:depth-1]
-	return tag, nil
+	return true
+}
+
+func (r *xmlReader) readEndTag() (xmlToken, error) {
+	name := bytes.TrimRight(r.tokenizer.Raw()[len("</"):], whitespace+">")
+	if depth := r.getDepth(); depth == 0 || r.openElements[depth-1] != string(name) {
+		return xmlToken{}, Failure{Reason: ReasonMalformed}
+	}
+	return r.closeElement(), nil
+}
+
+// readComment refuses an end tag that is cut short, which the tokenizer takes
+// for a comment that includes the next tag.
+func (r *xmlReader) readComment() (xmlToken, error) {
+	if content, isEndTag := bytes.CutPrefix(r.tokenizer.Raw(), []byte("</")); isEndTag && bytes.ContainsRune(content, '<') {
+		return xmlToken{}, Failure{Reason: ReasonMalformed}
+	}
+	return xmlToken{kind: html.CommentToken}, nil
+}
+
+func (r *xmlReader) closeElement() xmlToken {
+	r.openElements = r.openElements[:r.getDepth()-1]
+	return xmlToken{kind: html.EndTagToken}
 }
 
 func (r *xmlReader) getDepth() int {
@@ -82,7 +118,7 @@ func (r *xmlReader) getDepth() int {
 }
 
 // visitContent passes each token to visit until the current element ends.
-func (r *xmlReader) visitContent(visit func(html.Token) error) error {
+func (r *xmlReader) visitContent(visit func(xmlToken) error) error {
 	for elementDepth := r.getDepth(); r.getDepth() >= elementDepth; {
 		token, err := r.readToken()
 		if err != nil {
@@ -97,8 +133,8 @@ func (r *xmlReader) visitContent(visit func(html.Token) error) error {
 
 func (r *xmlReader) readElementText() (string, error) {
 	var text strings.Builder
-	err := r.visitContent(func(token html.Token) error {
-		if token.Type == html.TextToken {
+	err := r.visitContent(func(token xmlToken) error {
+		if token.kind == html.TextToken {
 			text.WriteString(decodeText(string(r.tokenizer.Raw())))
 		}
 		return nil
