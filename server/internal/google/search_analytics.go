@@ -19,20 +19,6 @@ const (
 	searchAnalyticsFields = "rows(keys,clicks,impressions,position),metadata"
 )
 
-// searchAnalyticsReply replaces the generated client's type, whose custom
-// unmarshalers parse every row and number a second time.
-type searchAnalyticsReply struct {
-	Rows []struct {
-		Keys        domain.RowKey `json:"keys"`
-		Clicks      float64       `json:"clicks"`
-		Impressions float64       `json:"impressions"`
-		Position    float64       `json:"position"`
-	} `json:"rows"`
-	Metadata struct {
-		FirstIncompleteDate domain.Date `json:"firstIncompleteDate"`
-	} `json:"metadata"`
-}
-
 // QuerySearchAnalytics makes one call for up to rowLimit rows from startRow.
 // Unfinished days are included.
 func (c *Client) QuerySearchAnalytics(ctx context.Context, accessToken string, query domain.ReportQuery, startRow, rowLimit int) (domain.ReportPage, error) {
@@ -40,21 +26,18 @@ func (c *Client) QuerySearchAnalytics(ctx context.Context, accessToken string, q
 	if err != nil {
 		return domain.ReportPage{}, err
 	}
-	reply, err := callAPI(ctx, accessToken, func(ctx context.Context) (searchAnalyticsReply, error) {
-		return fetchJSON[searchAnalyticsReply](ctx, c.httpClient, http.MethodPost, buildSearchAnalyticsURL(query.SiteURL), body)
+	page, err := callAPI(ctx, accessToken, func(ctx context.Context) (domain.ReportPage, error) {
+		reply, err := openReply(ctx, c.httpClient, http.MethodPost, buildSearchAnalyticsURL(query.SiteURL), body)
+		if err != nil {
+			return domain.ReportPage{}, err
+		}
+		defer reply.Close()
+		return decodeReportPage(ctx, reply, rowLimit)
 	})
 	if domain.CodeOf(err) == domain.CodeInvalidRequest && strings.HasPrefix(query.SiteURL, creatorProfilePrefix) {
 		err = domain.Errorf(domain.CodeUnsupportedProperty, "siteUrl is a creator profile without this report: %w", err)
 	}
-	if err != nil {
-		return domain.ReportPage{}, err
-	}
-	rows := make([]domain.Row, len(reply.Rows))
-	for index, row := range reply.Rows {
-		metrics := domain.Metrics{Clicks: int(row.Clicks), Impressions: int(row.Impressions), Position: row.Position}
-		rows[index] = domain.Row{Key: row.Keys, Metrics: metrics}
-	}
-	return domain.ReportPage{Rows: rows, FirstIncompleteDate: reply.Metadata.FirstIncompleteDate}, nil
+	return page, err
 }
 
 func buildSearchAnalyticsURL(siteURL string) string {

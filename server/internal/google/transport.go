@@ -11,8 +11,6 @@ import (
 	"github.com/cenkalti/backoff/v5"
 	"github.com/segmentio/encoding/json"
 	"google.golang.org/api/googleapi"
-
-	"rankline/server/internal/admission"
 )
 
 const (
@@ -22,8 +20,6 @@ const (
 	maxAttemptCount   = 3
 	initialRetryDelay = 100 * time.Millisecond
 	retryDelayFactor  = 4
-
-	largeBodyBytes = 256 << 10
 )
 
 // NewTransport returns a transport that keeps connections open for many
@@ -79,26 +75,15 @@ func retryTransient[T any](ctx context.Context, call func(ctx context.Context) (
 	}, backoff.WithBackOff(delays), backoff.WithMaxTries(maxAttemptCount))
 }
 
-// fetchJSON sends one request and decodes the reply. A status outside 2xx gives
-// a *googleapi.Error, as it does in Google's generated clients.
+// fetchJSON sends one request and decodes the reply.
 func fetchJSON[T any](ctx context.Context, client *http.Client, method, url string, jsonBody []byte) (T, error) {
 	var reply T
-	request, err := http.NewRequestWithContext(ctx, method, url, bytes.NewReader(jsonBody))
+	body, err := openReply(ctx, client, method, url, jsonBody)
 	if err != nil {
 		return reply, err
 	}
-	if jsonBody != nil {
-		request.Header.Set("Content-Type", "application/json")
-	}
-	response, err := client.Do(request)
-	if err != nil {
-		return reply, err
-	}
-	defer response.Body.Close()
-	if err := googleapi.CheckResponse(response); err != nil {
-		return reply, err
-	}
-	content, err := readBody(ctx, response.Body)
+	defer body.Close()
+	content, err := io.ReadAll(body)
 	if err != nil {
 		return reply, err
 	}
@@ -106,14 +91,23 @@ func fetchJSON[T any](ctx context.Context, client *http.Client, method, url stri
 	return reply, err
 }
 
-// readBody waits for an admission slot before it reads past largeBodyBytes.
-func readBody(ctx context.Context, body io.Reader) ([]byte, error) {
-	prefix, err := io.ReadAll(io.LimitReader(body, largeBodyBytes))
-	if err != nil || len(prefix) < largeBodyBytes {
-		return prefix, err
-	}
-	if err := admission.AcquireSlot(ctx); err != nil {
+// openReply sends one request and returns the reply's body. A status outside 2xx
+// gives a *googleapi.Error, as it does in Google's generated clients.
+func openReply(ctx context.Context, client *http.Client, method, url string, jsonBody []byte) (io.ReadCloser, error) {
+	request, err := http.NewRequestWithContext(ctx, method, url, bytes.NewReader(jsonBody))
+	if err != nil {
 		return nil, err
 	}
-	return io.ReadAll(io.MultiReader(bytes.NewReader(prefix), body))
+	if jsonBody != nil {
+		request.Header.Set("Content-Type", "application/json")
+	}
+	response, err := client.Do(request)
+	if err != nil {
+		return nil, err
+	}
+	if err := googleapi.CheckResponse(response); err != nil {
+		response.Body.Close()
+		return nil, err
+	}
+	return response.Body, nil
 }
