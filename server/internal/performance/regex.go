@@ -11,10 +11,10 @@ import (
 )
 
 // compileRegex returns a case-insensitive matcher for an RE2 expression. It
-// first looks for the expression's literals, which is many times faster than
-// package regexp and rules out most rows.
+// first looks for the literals and repeated characters that a match requires,
+// which is many times faster than package regexp and rules out most rows.
 func compileRegex(expression string) (matchText func(string) bool, err error) {
-	tree, err := syntax.Parse(expression, syntax.Perl)
+	tree, err := syntax.Parse(expression, syntax.Perl|syntax.FoldCase)
 	if err != nil {
 		return nil, domain.Errorf(domain.CodeInvalidExpression, "expression is not valid RE2: %w", err)
 	}
@@ -22,15 +22,20 @@ func compileRegex(expression string) (matchText func(string) bool, err error) {
 	if err != nil {
 		return nil, domain.Errorf(domain.CodeInvalidExpression, "expression cannot be matched in any letter case: %w", err)
 	}
-	literals := findRequiredLiterals(tree)
-	if literals == nil {
-		return pattern.MatchString, nil
-	}
+	literals, repeats := findRequiredLiterals(tree), findRequiredRepeats(tree, 1)
 	return func(text string) bool {
-		lowerText := strings.ToLower(text)
-		hasLiteral := slices.ContainsFunc(literals, func(literal string) bool { return strings.Contains(lowerText, literal) })
-		return hasLiteral && pattern.MatchString(text)
+		return hasAnyLiteral(text, literals) && hasAllRepeats(text, repeats) && pattern.MatchString(text)
 	}, nil
+}
+
+// hasAnyLiteral is true for nil literals.
+func hasAnyLiteral(text string, literals []string) bool {
+	if literals == nil {
+		return true
+	}
+	// The long s matches "s" in any letter case, but is already lower case.
+	lowerText := strings.ReplaceAll(strings.ToLower(text), "ſ", "s")
+	return slices.ContainsFunc(literals, func(literal string) bool { return strings.Contains(lowerText, literal) })
 }
 
 // findRequiredLiterals returns lower-case strings of which every match of tree

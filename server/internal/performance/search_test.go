@@ -69,9 +69,8 @@ func TestABadExpressionIsRefusedBeforeAnyCall(t *testing.T) {
 	}
 }
 
-func TestCompileRegexAgreesWithPackageRegexp(t *testing.T) {
-	expressions := []string{`(wool|linen).*rug`, `^(how|what)\b`, `rugs?$`, `(big )?rug`, `wool|\d`, `wool|`, `(ru)+g`, `x*rug`, `(wool){0,2}rug`, `οδος`, `[^a-z ]`}
-	texts := []string{"Wool Rug", "linen rugs", "rug", "how to", "2027", "ΟΔΟΣ", "οδοσ", "towel"}
+func assertAgreementWithPackageRegexp(t *testing.T, expressions, texts []string) {
+	t.Helper()
 	for _, expression := range expressions {
 		matchText, err := compileRegex(expression)
 		require.NoError(t, err)
@@ -79,4 +78,18 @@ func TestCompileRegexAgreesWithPackageRegexp(t *testing.T) {
 			assert.Equal(t, regexp.MustCompile("(?i)"+expression).MatchString(text), matchText(text), "%s on %q", expression, text)
 		}
 	}
+}
+
+func TestCompileRegexAgreesWithPackageRegexpOnLiterals(t *testing.T) {
+	expressions := []string{`(wool|linen).*rug`, `^(how|what)\b`, `rugs?$`, `(big )?rug`, `wool|\d`, `wool|`, `(ru)+g`, `x*rug`, `(wool){0,2}rug`, `οδος`, `ſ`, `[^a-z ]`}
+	texts := []string{"Wool Rug", "linen rugs", "rug", "how to", "2027", "ΟΔΟΣ", "οδοσ", "rugſ", "towel"}
+
+	assertAgreementWithPackageRegexp(t, expressions, texts)
+}
+
+func TestCompileRegexAgreesWithPackageRegexpOnRepeats(t *testing.T) {
+	expressions := []string{`(\S+\s){2,}`, `^(\w+ ){2}\w+$`, `([^" "]*\s){3,}?`, `(\w+\s?){3}`, `(\s{2}){0,2}a`, `((ab){2}){2}`, `(a|\d){4}`, `[a-b]{4}`, `\d{4}|rug`, `σ{2}`, `[^\s\S]{2}`}
+	texts := []string{"", "rug", "wool rug", "a wool rug", "a\tbig wool rug", "ABab", "abABabab", "2027", "a1a1", "Σς"}
+
+	assertAgreementWithPackageRegexp(t, expressions, texts)
 }
