@@ -73,14 +73,14 @@ func (s *Service) FindMovers(ctx context.Context, caller domain.Caller, request 
 	if rows, err = searchRows(ctx, rows, matchKey); err != nil {
 		return Movers{}, err
 	}
-	risers, fallers := splitMovers(rows, periods.comparison, measureChange)
-	riserPage, hasMoreRisers := slicePage(sortMovers(risers, request.Sort), request)
-	fallerPage, hasMoreFallers := slicePage(sortMovers(fallers, request.Sort), request)
+	risers, fallers := splitMovers(rows, periods.comparison, measureChange, request)
+	riserPage, hasMoreRisers := risers.getPage()
+	fallerPage, hasMoreFallers := fallers.getPage()
 	return Movers{
-		Risers:      riserPage,
-		Fallers:     fallerPage,
-		RiserCount:  len(risers),
-		FallerCount: len(fallers),
+		Risers:      attachChanges(riserPage, periods.comparison, measureChange),
+		Fallers:     attachChanges(fallerPage, periods.comparison, measureChange),
+		RiserCount:  risers.rowCount,
+		FallerCount: fallers.rowCount,
 		HasMore:     hasMoreRisers || hasMoreFallers,
 		IsTruncated: periods.current.isTruncated || periods.comparison.isTruncated,
 	}, nil
@@ -118,26 +118,32 @@ func listRowsWithClicks(periods periodRows) []domain.Row {
 	return rows
 }
 
-func splitMovers(rows []domain.Row, comparison *rowSet, measureChange changeMeasure) (risers, fallers []Mover) {
-	for _, row := range rows {
+func splitMovers(rows []domain.Row, comparison *rowSet, measureChange changeMeasure, request Request) (risers, fallers *pageSelector) {
+	risers, fallers = newPageSelector(request.Offset, request.RowLimit), newPageSelector(request.Offset, request.RowLimit)
+	for index := range rows {
+		row := &rows[index]
 		previous := comparison.findMetrics(row.Key)
 		if previous == nil {
 			continue
 		}
-		mover := Mover{Row: Row{Row: row, Comparison: previous}, Change: measureChange(row.Metrics, *previous)}
-		if mover.Change > 0 {
-			risers = append(risers, mover)
-		} else if mover.Change < 0 {
-			fallers = append(fallers, mover)
+		change := measureChange(row.Metrics, *previous)
+		sortKey := -math.Abs(change)
+		if request.Sort != (Sort{}) {
+			sortKey = request.Sort.getSortKey(row.Metrics)
+		}
+		if change > 0 {
+			risers.addRow(row, sortKey)
+		} else if change < 0 {
+			fallers.addRow(row, sortKey)
 		}
 	}
 	return risers, fallers
 }
 
-func sortMovers(movers []Mover, sort Sort) []Mover {
-	getKey := func(mover Mover) float64 { return sort.getSortKey(mover.Metrics) }
-	if sort == (Sort{}) {
-		getKey = func(mover Mover) float64 { return -math.Abs(mover.Change) }
+func attachChanges(rows []domain.Row, comparison *rowSet, measureChange changeMeasure) []Mover {
+	movers := make([]Mover, len(rows))
+	for index, row := range attachComparisons(rows, comparison) {
+		movers[index] = Mover{Row: row, Change: measureChange(row.Metrics, *row.Comparison)}
 	}
-	return sortByKey(movers, getKey, func(a, b int) int { return compareByClicks(movers[a].Row.Row, movers[b].Row.Row) })
+	return movers
 }

@@ -3,7 +3,6 @@ package performance
 import (
 	"cmp"
 	"context"
-	"slices"
 
 	"rankline/server/internal/domain"
 )
@@ -34,7 +33,6 @@ func (s *Service) FindQuickWins(ctx context.Context, caller domain.Caller, reque
 	if rows, err = searchRows(ctx, rows, matchKey); err != nil {
 		return Page{}, err
 	}
-	slices.SortFunc(rows, compareByClicks)
 	request.Sort = cmp.Or(request.Sort, Sort{Metric: MetricImpressions})
 	return buildPage(rows, periods, request), nil
 }

@@ -32,8 +32,8 @@ type Report struct {
 	LatestFinalDate domain.Date
 
 	firstIncompleteDate domain.Date
-	// indexByKey is valid while Rows is in Google's order.
-	indexByKey map[string]int
+	// index is valid while Rows is in Google's order.
+	index *rowIndex
 }
 
 // Reader reads whole reports from Google, without a cache.
@@ -116,20 +116,16 @@ func joinPages(pages []domain.ReportPage) Report {
 	for _, page := range pages {
 		rowCount += len(page.Rows)
 	}
-	report := Report{
-		Rows:                make([]domain.Row, 0, rowCount),
-		IsTruncated:         !isLastPage(pages[len(pages)-1]),
-		firstIncompleteDate: pages[0].FirstIncompleteDate,
-		indexByKey:          make(map[string]int, rowCount),
-	}
+	index := newRowIndex(rowCount)
 	for _, page := range pages {
 		for _, row := range page.Rows {
-			key := joinKey(row.Key)
-			if _, isRepeated := report.indexByKey[key]; !isRepeated {
-				report.indexByKey[key] = len(report.Rows)
-				report.Rows = append(report.Rows, row)
-			}
+			index.addRow(row)
 		}
 	}
-	return report
+	return Report{
+		Rows:                index.rows,
+		IsTruncated:         !isLastPage(pages[len(pages)-1]),
+		firstIncompleteDate: pages[0].FirstIncompleteDate,
+		index:               index,
+	}
 }

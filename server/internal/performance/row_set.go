@@ -1,62 +1,27 @@
 package performance
 
-import (
-	"cmp"
-	"slices"
-	"sync"
+import "rankline/server/internal/domain"
 
-	"rankline/server/internal/domain"
-)
-
-// rowOverheadBytes covers a row in both orders and its index entry, without the
-// key's text.
-const rowOverheadBytes = 165
+// rowOverheadBytes covers a row and its index entry, without the key's text.
+const rowOverheadBytes = 80
 
 // rowSet is a cached report. Requests share it, so it never changes.
 type rowSet struct {
 	// rows is in Google's order.
 	rows        []domain.Row
-	indexByKey  map[string]int
+	index       *rowIndex
 	isTruncated bool
-	// getSortedRows sorts by compareByClicks on first use. Comparisons, movers
-	// and quick wins do without it.
-	getSortedRows func() []domain.Row
 }
 
 func newRowSet(report Report) *rowSet {
-	return &rowSet{
-		rows:        report.Rows,
-		indexByKey:  report.indexByKey,
-		isTruncated: report.IsTruncated,
-		getSortedRows: sync.OnceValue(func() []domain.Row {
-			rows := slices.Clone(report.Rows)
-			slices.SortFunc(rows, compareByClicks)
-			return rows
-		}),
-	}
-}
-
-// joinKey returns key as one string, for which Go's maps are fastest.
-func joinKey(key domain.RowKey) string {
-	if key[1] == "" {
-		return key[0]
-	}
-	return key[0] + "\x00" + key[1]
-}
-
-// compareByClicks is the default order: clicks, then impressions, then the key.
-func compareByClicks(a, b domain.Row) int {
-	if order := cmp.Or(b.Clicks-a.Clicks, b.Impressions-a.Impressions); order != 0 {
-		return order
-	}
-	return slices.Compare(a.Key[:], b.Key[:])
+	return &rowSet{rows: report.Rows, index: report.index, isTruncated: report.IsTruncated}
 }
 
 // findMetrics returns zeros for an absent key, or nil if the key may be among
 // the rows that were not read.
 func (s *rowSet) findMetrics(key domain.RowKey) *domain.Metrics {
-	if index, isFound := s.indexByKey[joinKey(key)]; isFound {
-		return &s.rows[index].Metrics
+	if row := s.index.findRow(key); row != nil {
+		return &row.Metrics
 	}
 	if s.isTruncated {
 		return nil

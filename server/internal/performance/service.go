@@ -1,7 +1,6 @@
 package performance
 
 import (
-	"cmp"
 	"context"
 	"slices"
 	"sync"
@@ -39,9 +38,9 @@ func (s *Service) GetReport(ctx context.Context, caller domain.Caller, request R
 	if err != nil {
 		return Page{}, err
 	}
-	rows := periods.current.getSortedRows()
+	rows := periods.current.rows
 	if request.TopRowCount > 0 {
-		rows = rows[:min(request.TopRowCount, len(rows))]
+		rows, _ = selectPage(rows, Sort{}, 0, request.TopRowCount)
 	}
 	if rows, err = searchRows(ctx, rows, matchKey); err != nil {
 		return Page{}, err
@@ -133,10 +132,7 @@ func (s *Service) loadPeriods(ctx context.Context, caller domain.Caller, request
 }
 
 func buildPage(rows []domain.Row, periods periodRows, request Request) Page {
-	if !request.Sort.isDefaultOrder() {
-		rows = sortByKey(rows, func(row domain.Row) float64 { return request.Sort.getSortKey(row.Metrics) }, cmp.Compare[int])
-	}
-	pageRows, hasMore := slicePage(rows, request)
+	pageRows, hasMore := selectPage(rows, request.Sort, request.Offset, request.RowLimit)
 	page := Page{Rows: attachComparisons(pageRows, periods.comparison), HasMore: hasMore}
 	if !periods.isPartial {
 		page.IsTruncated = periods.current.isTruncated

@@ -1,9 +1,7 @@
 package performance
 
 import (
-	"cmp"
 	"math"
-	"slices"
 
 	"rankline/server/internal/domain"
 )
@@ -24,7 +22,7 @@ type Sort struct {
 	IsAscending bool
 }
 
-// isDefaultOrder reports whether a rowSet is already in this order.
+// isDefaultOrder reports whether this is Google's order: most clicks first.
 func (s Sort) isDefaultOrder() bool {
 	return s == Sort{} || s == Sort{Metric: MetricClicks}
 }
@@ -48,29 +46,4 @@ func (s Sort) getSortKey(metrics domain.Metrics) float64 {
 	default:
 		return -value
 	}
-}
-
-// sortByKey returns a copy of items in ascending order of getKey. compareTie gets
-// the indexes of two items with equal keys. Sorting precomputed keys is several
-// times faster than a sort that moves whole rows.
-func sortByKey[T any](items []T, getKey func(T) float64, compareTie func(a, b int) int) []T {
-	type entry struct {
-		key   float64
-		index int
-	}
-	entries := make([]entry, len(items))
-	for index, item := range items {
-		entries[index] = entry{key: getKey(item), index: index}
-	}
-	slices.SortFunc(entries, func(a, b entry) int {
-		if a.key == b.key {
-			return compareTie(a.index, b.index)
-		}
-		return cmp.Compare(a.key, b.key)
-	})
-	sorted := make([]T, len(items))
-	for index, entry := range entries {
-		sorted[index] = items[entry.index]
-	}
-	return sorted
 }
