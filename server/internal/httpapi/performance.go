@@ -25,21 +25,11 @@ func (h *Handlers) GetPerformance(ctx context.Context, request api.GetPerformanc
 }
 
 func (h *Handlers) FindMovers(ctx context.Context, request api.FindMoversRequestObject) (api.FindMoversResponseObject, error) {
-	body := request.Body
-	listRequest := decodePerformanceRequest(api.PerformanceRequest{
-		SiteURL:      body.SiteURL,
-		Range:        body.Range,
-		CompareRange: &body.CompareRange,
-		Dimensions:   []api.Dimension{cmp.Or(api.Dimension(getValue(body.Dimension)), api.DimensionQuery)},
-		Filters:      body.Filters,
-		SearchType:   body.SearchType,
-		Search:       body.Search,
-		Sort:         body.Sort,
-		RowLimit:     body.RowLimit,
-		Offset:       body.Offset,
-		Refresh:      body.Refresh,
-	})
-	metric := cmp.Or(performance.Metric(getValue(body.Metric)), performance.MetricPosition)
+	listRequest, err := decodeListRequest(*request.Body, cmp.Or(api.Dimension(getValue(request.Body.Dimension)), api.DimensionQuery))
+	if err != nil {
+		return nil, err
+	}
+	metric := cmp.Or(performance.Metric(getValue(request.Body.Metric)), performance.MetricPosition)
 	movers, err := h.Performance.FindMovers(ctx, getCaller(ctx), listRequest, metric)
 	if err != nil {
 		return nil, err
@@ -56,20 +46,10 @@ func (h *Handlers) FindMovers(ctx context.Context, request api.FindMoversRequest
 }
 
 func (h *Handlers) FindQuickWins(ctx context.Context, request api.FindQuickWinsRequestObject) (api.FindQuickWinsResponseObject, error) {
-	body := request.Body
-	listRequest := decodePerformanceRequest(api.PerformanceRequest{
-		SiteURL:      body.SiteURL,
-		Range:        body.Range,
-		CompareRange: body.CompareRange,
-		Dimensions:   []api.Dimension{api.DimensionPage},
-		Filters:      body.Filters,
-		SearchType:   body.SearchType,
-		Search:       body.Search,
-		Sort:         body.Sort,
-		RowLimit:     body.RowLimit,
-		Offset:       body.Offset,
-		Refresh:      body.Refresh,
-	})
+	listRequest, err := decodeListRequest(*request.Body, api.DimensionPage)
+	if err != nil {
+		return nil, err
+	}
 	page, err := h.Performance.FindQuickWins(ctx, getCaller(ctx), listRequest)
 	if err != nil {
 		return nil, err

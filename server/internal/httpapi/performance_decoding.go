@@ -2,6 +2,7 @@ package httpapi
 
 import (
 	"cmp"
+	"encoding/json"
 
 	"rankline/server/internal/domain"
 	"rankline/server/internal/httpapi/api"
@@ -31,6 +32,20 @@ func decodePerformanceRequest(body api.PerformanceRequest) performance.Request {
 		request.ComparePeriod = new(decodePeriod(*body.CompareRange))
 	}
 	return request
+}
+
+// decodeListRequest decodes the fields that body shares with api.PerformanceRequest.
+// The generated types embed no common struct, so fields are matched by JSON name.
+func decodeListRequest[Body api.MoversRequest | api.QuickWinsRequest](body Body, dimension api.Dimension) (performance.Request, error) {
+	encoded, err := json.Marshal(body)
+	if err != nil {
+		return performance.Request{}, err
+	}
+	shared := api.PerformanceRequest{Dimensions: []api.Dimension{dimension}}
+	if err := json.Unmarshal(encoded, &shared); err != nil {
+		return performance.Request{}, err
+	}
+	return decodePerformanceRequest(shared), nil
 }
 
 func decodePeriod(period api.ReportPeriod) domain.Period {

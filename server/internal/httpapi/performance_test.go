@@ -3,6 +3,7 @@ package httpapi_test
 import (
 	"io"
 	"net/http"
+	"regexp"
 	"strings"
 	"testing"
 
@@ -78,6 +79,24 @@ func TestMoversByClicksListALostPage(t *testing.T) {
 			"comparison": {"clicks":4,"impressions":16,"ctr":0.25,"position":8}}],
 		"riserCount": 0, "fallerCount": 1, "hasMore": false, "isTruncated": false
 	}`, requestReport(server, "/performance/movers", `"dimension":"page","metric":"clicks",`+compareRangeField).Body)
+}
+
+func TestMoversAndQuickWinsApplyTheListOptions(t *testing.T) {
+	t.Parallel()
+	server := startServerWithReports(t, `{"rows":[
+		{"keys":["/rye-4"],"clicks":5,"impressions":500,"position":15},
+		{"keys":["/rye-3"],"clicks":4,"impressions":400,"position":15},
+		{"keys":["/rye-2"],"clicks":3,"impressions":300,"position":15},
+		{"keys":["/rye-1"],"clicks":2,"impressions":200,"position":15},
+		{"keys":["/oat"],"clicks":1,"impressions":100,"position":15}]}`, `{}`)
+	fields := `"search":{"operator":"contains","expression":"rye"},"sort":{"metric":"clicks","direction":"ascending"},
+		"offset":1,"rowLimit":1,"dimension":"page","metric":"clicks",` + compareRangeField
+
+	for _, path := range []string{"/performance/movers", "/performance/quick-wins"} {
+		pages := regexp.MustCompile(`/[\w-]+`).FindAllString(requestReport(server, path, fields).Body, -1)
+
+		assert.Equal(t, []string{"/rye-2"}, pages, path)
+	}
 }
 
 func TestEveryReportWorksWithoutPostgreSQL(t *testing.T) {
