@@ -66,7 +66,10 @@ export async function captureScreen(
     for (const viewport of VIEWPORTS_BY_THEME[theme]) {
       await page.setViewportSize(viewport);
       await waitForStableLayout(page);
-      await scrollTarget?.scrollIntoViewIfNeeded();
+      if (scrollTarget) {
+        await scrollTarget.scrollIntoViewIfNeeded();
+        await waitForStableLayout(page);
+      }
       const variant = `${theme}-${viewport.width}`;
       await page.screenshot({
         path: path.join(SCREENSHOT_DIRECTORY, feature, variant, `${name}.png`),

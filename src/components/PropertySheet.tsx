@@ -1,13 +1,10 @@
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
 import { useThemedStyles } from '../hooks/useThemedStyles';
 import { createPropertyKey } from '../services/account';
 import { matchesSearchText } from '../services/property';
 import type { Property } from '../types';
-import { AppIcon } from './AppIcon';
 import { Avatar } from './Avatar';
-import { ListRow } from './ListRow';
-import { ModalSheet } from './overlay/ModalSheet';
+import { OptionSheet } from './overlay/OptionSheet';
 import { SearchField } from './SearchField';
 import { StatusMessage } from './StatusMessage';
 import { createStyles } from './styles/PropertySheet.styles';
@@ -43,36 +40,25 @@ export function PropertySheet({
     />
   );
   return (
-    <ModalSheet isVisible title="Property" footer={footer} onClose={onClose}>
-      {matches.length === 0 && searchText !== '' ? (
+    <OptionSheet
+      isVisible
+      title="Property"
+      options={matches.map(option => ({
+        ...option,
+        leading: <Avatar name={option.label} />,
+      }))}
+      footer={footer}
+      value={value ?? null}
+      onSelect={onSelect}
+      onClose={onClose}
+    >
+      {matches.length === 0 && searchText !== '' && (
         <StatusMessage
           icon="magnify"
           title="No matching properties"
           message="Check the spelling. Only verified websites are listed here."
         />
-      ) : (
-        <View role="radiogroup" style={styles.options}>
-          {matches.map(({ value: property, label, description }) => (
-            <ListRow
-              key={createPropertyKey(property)}
-              leading={<Avatar name={label} />}
-              title={label}
-              subtitle={description}
-              trailing={
-                property === value && (
-                  <AppIcon name="check" size={22} color="accent" />
-                )
-              }
-              hasChevron={false}
-              isSelected={property === value}
-              onPress={() => {
-                onClose();
-                onSelect(property);
-              }}
-            />
-          ))}
-        </View>
       )}
-    </ModalSheet>
+    </OptionSheet>
   );
 }

@@ -1,4 +1,9 @@
-import { type PropsWithChildren, type ReactElement, useMemo } from 'react';
+import {
+  type PropsWithChildren,
+  type ReactElement,
+  useDeferredValue,
+  useMemo,
+} from 'react';
 import { StatusBar } from 'react-native';
 import {
   configureFonts,
@@ -42,9 +47,11 @@ interface ThemeProviderProps extends PropsWithChildren {
 }
 
 export function ThemeProvider({
-  theme,
+  theme: latestTheme,
   children,
 }: ThemeProviderProps): ReactElement {
+  // A new theme renders every mounted screen, which must not block input.
+  const theme = useDeferredValue(latestTheme);
   const paperTheme = useMemo(() => createPaperTheme(theme), [theme]);
   return (
     <ThemeContext value={theme}>

@@ -4,6 +4,7 @@ import Animated, {
   useAnimatedStyle,
   withTiming,
 } from 'react-native-reanimated';
+import { useDeferredAction } from '../hooks/useDeferredAction';
 import { useThemedStyles } from '../hooks/useThemedStyles';
 import { AppPressable } from './AppPressable';
 import { createStyles } from './styles/ToggleSwitch.styles';
@@ -26,7 +27,11 @@ export function ToggleSwitch({
   isDisabled = false,
 }: ToggleSwitchProps): ReactElement {
   const styles = useThemedStyles(createStyles);
-  const offset = value ? THUMB_OFFSET : 0;
+  const { isRequested, requestAction } = useDeferredAction(() =>
+    onChange(!value),
+  );
+  const isChecked = isRequested ? !value : value;
+  const offset = isChecked ? THUMB_OFFSET : 0;
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: withTiming(offset, { duration: DURATION_MS }) }],
   }));
@@ -34,12 +39,12 @@ export function ToggleSwitch({
     <AppPressable
       role="switch"
       aria-label={label}
-      aria-checked={value}
+      aria-checked={isChecked}
       disabled={isDisabled}
-      onPress={() => onChange(!value)}
+      onPress={requestAction}
       style={[styles.touchTarget, isDisabled && styles.disabled]}
     >
-      <View style={[styles.track, value && styles.checkedTrack]}>
+      <View style={[styles.track, isChecked && styles.checkedTrack]}>
         <Animated.View style={[styles.thumb, thumbStyle]} />
       </View>
     </AppPressable>

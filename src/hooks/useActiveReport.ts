@@ -8,7 +8,7 @@ import { createReportScope, type ReportScope } from '../services/reportScope';
 import type { Resource, SearchType } from '../types';
 import { useActivePropertyRef } from './useActiveProperty';
 import { useHistory } from './useHistory';
-import { useSearchType, useShownPeriodChoice } from './useReportOptions';
+import { useShownOptions } from './useReportOptions';
 import { useToday } from './useToday';
 
 interface ActiveReport {
@@ -23,8 +23,7 @@ interface ActiveReport {
 /** The chosen period, comparison and search type, for the active property. */
 export function useActiveReport(): ActiveReport {
   const property = useActivePropertyRef();
-  const [searchType] = useSearchType();
-  const choice = useShownPeriodChoice();
+  const { periodChoice: choice, searchType } = useShownOptions();
   const today = useToday();
   const history = useHistory(property, searchType);
   const periods = useMemo(

@@ -1,33 +1,27 @@
 import { createContext, useContext } from 'react';
 import type { PeriodChoice } from '../services/dates/periodChoice';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
-import { periodChosen, searchTypeChosen } from '../store/reportOptionsSlice';
+import {
+  periodChosen,
+  type ReportOptions,
+  searchTypeChosen,
+} from '../store/reportOptionsSlice';
 import type { SearchType } from '../types';
 
-export const ShownPeriodContext = createContext<PeriodChoice | null>(null);
+export const ShownOptionsContext = createContext<ReportOptions | null>(null);
 
-/**
- * For figures and the dates that label them. It follows `usePeriodChoice` once
- * the controls have painted, and changes for a whole screen in one commit.
- */
-export function useShownPeriodChoice(): PeriodChoice {
-  const choice = useContext(ShownPeriodContext);
-  if (choice === null) {
-    throw new Error(
-      'useShownPeriodChoice requires a ShownPeriodProvider ancestor',
-    );
-  }
-  return choice;
+/** The latest options, for the controls that change them. */
+export function useReportOptions(): ReportOptions {
+  return useAppSelector(state => state.reportOptions);
 }
 
-/** The latest choice, for the controls that change it. */
 export function usePeriodChoice(): [
   PeriodChoice,
   (choice: PeriodChoice) => void,
 ] {
   const dispatch = useAppDispatch();
   return [
-    useAppSelector(state => state.reportOptions.periodChoice),
+    useReportOptions().periodChoice,
     choice => dispatch(periodChosen(choice)),
   ];
 }
@@ -38,7 +32,19 @@ export function useSearchType(): [
 ] {
   const dispatch = useAppDispatch();
   return [
-    useAppSelector(state => state.reportOptions.searchType),
+    useReportOptions().searchType,
     searchType => dispatch(searchTypeChosen(searchType)),
   ];
+}
+
+/**
+ * For figures and the dates that label them. These options follow the latest
+ * ones once the controls have painted, in one commit for a whole screen.
+ */
+export function useShownOptions(): ReportOptions {
+  const options = useContext(ShownOptionsContext);
+  if (options === null) {
+    throw new Error('useShownOptions requires a ShownOptionsProvider ancestor');
+  }
+  return options;
 }

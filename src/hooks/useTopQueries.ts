@@ -8,13 +8,13 @@ import type { ReportScope } from '../services/reportScope';
 import { getSupportedDimensions } from '../services/searchTypes';
 import type { PerformanceReport, Resource } from '../types';
 import { useCachedResult } from './useCachedResult';
-import { useShownPeriodChoice } from './useReportOptions';
+import { useShownOptions } from './useReportOptions';
 
 /** Undefined without a `scope`, and for a search type that has no queries. */
 export function useTopQueries(
   scope: ReportScope | undefined,
 ): Resource<PerformanceReport> | undefined {
-  const choice = useShownPeriodChoice();
+  const { periodChoice } = useShownOptions();
   const hasQueries =
     scope !== undefined &&
     getSupportedDimensions(scope.searchType).includes('query');
@@ -25,7 +25,7 @@ export function useTopQueries(
           siteUrl: scope.siteUrl,
           searchType: scope.searchType,
           range: scope.range,
-          periodKey: createPeriodKey({ ...choice, isComparing: false }),
+          periodKey: createPeriodKey({ ...periodChoice, isComparing: false }),
         }
       : skipToken,
   );

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DeferredMount } from '../components/DeferredMount';
 import { HeaderPlaceholder } from './HeaderPlaceholder';
-import { ShownPeriodProvider } from './ShownPeriodProvider';
+import { ShownOptionsProvider } from './ShownOptionsProvider';
 
 interface RouteLayoutProps {
   route: { name: string };
@@ -20,7 +20,7 @@ export function renderRouteLayout({
   return (
     <DeferredMount placeholder={<HeaderPlaceholder routeName={route.name} />}>
       <View testID="route" style={StyleSheet.absoluteFill}>
-        <ShownPeriodProvider>{children}</ShownPeriodProvider>
+        <ShownOptionsProvider>{children}</ShownOptionsProvider>
       </View>
     </DeferredMount>
   );

@@ -19,7 +19,9 @@ export const zReportOptions = z.object({
   searchType: zSearchType,
 });
 
-const initialState: z.infer<typeof zReportOptions> = {
+export type ReportOptions = z.infer<typeof zReportOptions>;
+
+const initialState: ReportOptions = {
   periodChoice: DEFAULT_PERIOD_CHOICE,
   recentPeriods: [],
   searchType: 'web',

@@ -34,6 +34,8 @@ body {
 #root {
   display: flex;
   flex-direction: column;
+  /* A phone's text is selectable only where a view asks for it. */
+  user-select: none;
 }
 
 /* A phone detaches covered screens. Unlike `display`, this keeps their lists' offsets. */

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, type ReactNode, startTransition } from 'react';
 import { View } from 'react-native';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { AppIcon, type IconName } from '../AppIcon';
@@ -21,11 +21,14 @@ interface OptionSheetProps<Value> {
   isVisible: boolean;
   title: string;
   options: ReadonlyArray<SheetOption<Value>>;
-  /** The current choice. Without it, the sheet is a menu of actions. */
-  value?: Value;
+  /** The current choice, or null for none. If undefined, the sheet is a menu of actions. */
+  value?: Value | null;
   /** Called after `onClose`. */
   onSelect: (value: Value) => void;
   onClose: () => void;
+  footer?: ReactNode;
+  /** Shown above the options. */
+  children?: ReactNode;
 }
 
 export function OptionSheet<Value>({
@@ -35,11 +38,19 @@ export function OptionSheet<Value>({
   value,
   onSelect,
   onClose,
+  footer,
+  children,
 }: OptionSheetProps<Value>): ReactElement {
   const styles = useThemedStyles(createStyles);
   const isChoice = value !== undefined;
   return (
-    <ModalSheet isVisible={isVisible} title={title} onClose={onClose}>
+    <ModalSheet
+      isVisible={isVisible}
+      title={title}
+      footer={footer}
+      onClose={onClose}
+    >
+      {children}
       <View role={isChoice ? 'radiogroup' : undefined} style={styles.options}>
         {options.map((option, index) => (
           <ListRow
@@ -60,7 +71,10 @@ export function OptionSheet<Value>({
             isDisabled={option.isDisabled}
             onPress={() => {
               onClose();
-              onSelect(option.value);
+              // The sheet starts to close before the selection renders.
+              startTransition(() => {
+                onSelect(option.value);
+              });
             }}
           />
         ))}

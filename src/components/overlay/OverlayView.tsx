@@ -47,7 +47,6 @@ export function OverlayView({
   const topInset = useSafeAreaInsets().top;
   const closeOverlay = useEffectEvent(onClose);
   const reportExitEnd = useEffectEvent(onExitEnd);
-  const touchStyle = isClosing ? styles.closing : styles.open;
 
   // KeyboardAvoidingView misses a keyboard that opened before it mounted, and
   // the field of a closing sheet would keep the keyboard until it unmounts.
@@ -89,7 +88,7 @@ export function OverlayView({
     <View
       collapsable={false}
       aria-hidden={!isOnTop}
-      style={[StyleSheet.absoluteFill, touchStyle]}
+      style={StyleSheet.absoluteFill}
     >
       <TransitionView
         name="fade"
@@ -107,10 +106,9 @@ export function OverlayView({
         <KeyboardAvoidingView
           behavior="padding"
           style={[
-            styles.fill,
+            styles.area,
             styles[`${variant}Area`],
             { paddingTop: topInset },
-            touchStyle,
           ]}
         >
           <TransitionView
@@ -122,6 +120,10 @@ export function OverlayView({
           </TransitionView>
         </KeyboardAvoidingView>
       </DeferredMount>
+      {/* Takes the second press of a double tap. */}
+      {isClosing && (
+        <View collapsable={false} style={StyleSheet.absoluteFill} />
+      )}
     </View>
   );
 }

@@ -13,6 +13,7 @@ import {
 import { Snackbar } from 'react-native-paper';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { type ToastAction, ToastContext } from '../../hooks/useToast';
+import { DeferredMount } from '../DeferredMount';
 import { createStyles } from './styles/ToastHost.styles';
 
 const DURATION_MS = 4000;
@@ -53,17 +54,18 @@ export function ToastHost({ children }: ToastHostProps): ReactElement {
         style={[StyleSheet.absoluteFill, styles.layer]}
       >
         {toast && (
-          <Snackbar
-            key={toast.id}
-            visible
-            action={toast.action}
-            duration={toast.action ? DURATION_WITH_ACTION_MS : DURATION_MS}
-            onDismiss={dismissToast}
-            wrapperStyle={styles.wrapper}
-            style={styles.toast}
-          >
-            {toast.message}
-          </Snackbar>
+          <DeferredMount key={toast.id}>
+            <Snackbar
+              visible
+              action={toast.action}
+              duration={toast.action ? DURATION_WITH_ACTION_MS : DURATION_MS}
+              onDismiss={dismissToast}
+              wrapperStyle={styles.wrapper}
+              style={styles.toast}
+            >
+              {toast.message}
+            </Snackbar>
+          </DeferredMount>
         )}
       </KeyboardAvoidingView>
     </ToastContext>

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { usePeriodFormatter } from '../../hooks/usePeriodFormatter';
-import { useShownPeriodChoice } from '../../hooks/useReportOptions';
+import { useShownOptions } from '../../hooks/useReportOptions';
 import type { DailyHistory } from '../../services/dailyHistory';
 import { resolvePeriod } from '../../services/dates/periodChoice';
 import { ALL_PRESETS } from '../../services/dates/periodPresets';
@@ -19,13 +19,13 @@ export function PeriodButton({
   history,
   style,
 }: PeriodButtonProps): ReactElement | null {
-  const choice = useShownPeriodChoice();
+  const { periodChoice } = useShownOptions();
   const formatPeriod = usePeriodFormatter();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   if (history === undefined) {
     return null;
   }
-  const label = formatPeriod(resolvePeriod(choice, history));
+  const label = formatPeriod(resolvePeriod(periodChoice, history));
   return (
     <>
       <Chip

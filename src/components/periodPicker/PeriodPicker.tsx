@@ -1,31 +1,12 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { useThemedStyles } from '../../hooks/useThemedStyles';
+import {
+  usePeriodChoice,
+  useReportOptions,
+} from '../../hooks/useReportOptions';
 import type { DailyHistory } from '../../services/dailyHistory';
-import type {
-  ComparisonMode,
-  DraftPeriodName,
-} from '../../services/dates/periodDraft';
 import type { PeriodPreset } from '../../services/dates/periodPresets';
-import { AppButton } from '../AppButton';
-import { AppText } from '../AppText';
-import { Chip } from '../Chip';
-import { ChipRow } from '../ChipRow';
 import { Overlay } from '../overlay/Overlay';
-import { SheetPanel } from '../overlay/SheetPanel';
-import { SectionTitle } from '../SectionTitle';
-import { SegmentedControl } from '../SegmentedControl';
-import { DateField } from './DateField';
-import { RangeCalendar } from './RangeCalendar';
-import { createStyles } from './styles/PeriodPicker.styles';
-import { usePeriodPickerViewModel } from './viewmodel/usePeriodPickerViewModel';
-
-const COMPARISON_OPTIONS: { value: ComparisonMode; label: string }[] = [
-  { value: 'none', label: 'Nothing' },
-  { value: 'previous', label: 'Previous' },
-  { value: 'lastYear', label: 'Last year' },
-  { value: 'custom', label: 'Custom' },
-];
+import { PeriodPickerPanel } from './PeriodPickerPanel';
 
 interface PeriodPickerProps {
   /** Gives the days that can be chosen. */
@@ -34,86 +15,27 @@ interface PeriodPickerProps {
   onClose: () => void;
 }
 
-function PickerPanel({
+/** Edits the period that all tabs share. Mount it only while it is open. */
+export function PeriodPicker({
   history,
   presets,
   onClose,
 }: PeriodPickerProps): ReactElement {
-  const styles = useThemedStyles(createStyles);
-  const viewModel = usePeriodPickerViewModel(history, presets, onClose);
-
-  function renderFields(
-    periodName: DraftPeriodName,
-    startLabel: string,
-    endLabel: string,
-  ): ReactElement {
-    return (
-      <View style={styles.fields}>
-        <DateField
-          label={startLabel}
-          {...viewModel.getFieldProps({ periodName, edge: 'startDate' })}
-        />
-        <DateField
-          label={endLabel}
-          {...viewModel.getFieldProps({ periodName, edge: 'endDate' })}
-        />
-      </View>
-    );
-  }
-
+  const [savedChoice, saveChoice] = usePeriodChoice();
+  const { recentPeriods } = useReportOptions();
   return (
-    <SheetPanel
-      title="Date range"
-      subtitle={viewModel.subtitle}
-      onClose={onClose}
-      footer={
-        <>
-          <AppText
-            aria-live="polite"
-            size="caption"
-            color="secondary"
-            style={styles.summary}
-          >
-            {viewModel.summary}
-          </AppText>
-          <AppButton label="Apply" onPress={viewModel.applyChoice} />
-        </>
-      }
-    >
-      <ChipRow>
-        {viewModel.presets.map(preset => (
-          <Chip key={preset.label} {...preset} />
-        ))}
-      </ChipRow>
-      {viewModel.recentPeriods.length > 0 && (
-        <ChipRow>
-          {viewModel.recentPeriods.map(period => (
-            <Chip key={period.label} icon="history" {...period} />
-          ))}
-        </ChipRow>
-      )}
-      {renderFields('range', 'Start', 'End')}
-      {viewModel.comparisonMode === 'custom' &&
-        renderFields('compareRange', 'Compare from', 'Compare until')}
-      <RangeCalendar {...viewModel.calendar} />
-      <View style={styles.comparison}>
-        <SectionTitle title="Compare with" />
-        <SegmentedControl
-          label="Compare with"
-          options={COMPARISON_OPTIONS}
-          value={viewModel.comparisonMode}
-          onChange={viewModel.chooseComparisonMode}
-        />
-      </View>
-    </SheetPanel>
-  );
-}
-
-/** Edits the period that all tabs share. Mount it only while it is open. */
-export function PeriodPicker(props: PeriodPickerProps): ReactElement {
-  return (
-    <Overlay variant="sheet" onClose={props.onClose}>
-      <PickerPanel {...props} />
+    <Overlay variant="sheet" onClose={onClose}>
+      <PeriodPickerPanel
+        history={history}
+        presets={presets}
+        savedChoice={savedChoice}
+        recentPeriods={recentPeriods}
+        onApply={choice => {
+          saveChoice(choice);
+          onClose();
+        }}
+        onClose={onClose}
+      />
     </Overlay>
   );
 }

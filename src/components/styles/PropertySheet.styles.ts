@@ -1,9 +1,8 @@
 import { StyleSheet } from 'react-native';
 import type { AppTheme } from '../../theme';
 
-export const createStyles = ({ cardPadding, colors, spacing }: AppTheme) =>
+export const createStyles = ({ colors, spacing }: AppTheme) =>
   StyleSheet.create({
-    options: { marginHorizontal: -cardPadding },
     searchField: {
       marginHorizontal: -spacing.lg,
       paddingHorizontal: spacing.lg,

@@ -1,6 +1,5 @@
 import { type ReactElement, useState } from 'react';
 import { CsvButton } from '../../components/CsvButton';
-import { DeferredContent } from '../../components/DeferredContent';
 import { IconButton } from '../../components/IconButton';
 import { PropertyHeader } from '../../components/PropertyHeader';
 import { ScreenLayout } from '../../components/ScreenLayout';
@@ -85,7 +84,7 @@ export function QueriesScreen(): ReactElement {
         }
         isScrollable={lockedSegment !== undefined}
       >
-        <DeferredContent>{renderContent()}</DeferredContent>
+        {renderContent()}
       </ScreenLayout>
       <KeywordSheet
         isVisible={isKeywordSheetVisible}

@@ -5,8 +5,7 @@ export const createStyles = ({ colors, spacing }: AppTheme) =>
   StyleSheet.create({
     fill: { flex: 1 },
     backdrop: { backgroundColor: colors.backdrop },
-    open: { pointerEvents: 'box-none' },
-    closing: { pointerEvents: 'none' },
+    area: { flex: 1, pointerEvents: 'box-none' },
     sheetArea: { justifyContent: 'flex-end' },
     sheet: { flexShrink: 1, marginTop: spacing.md },
     dialogArea: {

@@ -1,7 +1,6 @@
 import { useCallback, useMemo, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useDependencies } from '../../../hooks/useDependencies';
-import { usePeriodChoice } from '../../../hooks/useReportOptions';
 import { useToday } from '../../../hooks/useToday';
 import {
   type DailyHistory,
@@ -43,7 +42,7 @@ import {
   hasOverlap,
   isSamePeriod,
 } from '../../../services/dates/periods';
-import { useAppSelector } from '../../../store/hooks';
+import type { ReportPeriod } from '../../../types';
 import type { DateFieldProps } from '../DateField';
 import type { RangeCalendarProps } from '../RangeCalendar';
 
@@ -65,17 +64,23 @@ interface PeriodPickerViewModel {
   applyChoice: () => void;
 }
 
-export function usePeriodPickerViewModel(
-  history: DailyHistory,
-  presets: readonly PeriodPreset[],
-  onClose: () => void,
-): PeriodPickerViewModel {
+export interface PeriodPickerOptions {
+  history: DailyHistory;
+  presets: readonly PeriodPreset[];
+  savedChoice: PeriodChoice;
+  recentPeriods: ReportPeriod[];
+  onApply: (choice: PeriodChoice) => void;
+}
+
+export function usePeriodPickerViewModel({
+  history,
+  presets,
+  savedChoice,
+  recentPeriods,
+  onApply,
+}: PeriodPickerOptions): PeriodPickerViewModel {
   const { locale } = useDependencies();
   const today = useToday();
-  const [savedChoice, saveChoice] = usePeriodChoice();
-  const recentPeriods = useAppSelector(
-    state => state.reportOptions.recentPeriods,
-  );
   const [draft, setDraft] = useState(() => createDraft(savedChoice, history));
   const [visibleDay, setVisibleDay] = useState(
     () => resolvePeriod(savedChoice, history).endDate,
@@ -147,8 +152,7 @@ export function usePeriodPickerViewModel(
   function applyChoice(): void {
     setIsTyping(false);
     if (choice !== undefined) {
-      saveChoice(choice);
-      onClose();
+      onApply(choice);
     }
   }
 

@@ -2,14 +2,14 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { SectionCard } from '../../../components/SectionCard';
 import { Skeleton } from '../../../components/Skeleton';
-import { useSearchType } from '../../../hooks/useReportOptions';
+import { useShownOptions } from '../../../hooks/useReportOptions';
 import { useThemedStyles } from '../../../hooks/useThemedStyles';
 import { getSupportedMetrics } from '../../../services/searchTypes';
 import { createStyles } from '../styles/PerformanceSection.styles';
 
 export function DashboardSkeleton(): ReactElement {
   const styles = useThemedStyles(createStyles);
-  const [searchType] = useSearchType();
+  const { searchType } = useShownOptions();
   return (
     <View
       accessible

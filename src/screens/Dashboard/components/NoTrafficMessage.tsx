@@ -1,7 +1,10 @@
 import type { ReactElement } from 'react';
 import { StatusMessage } from '../../../components/StatusMessage';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
-import { useSearchType } from '../../../hooks/useReportOptions';
+import {
+  useSearchType,
+  useShownOptions,
+} from '../../../hooks/useReportOptions';
 import { SEARCH_TYPE_LABELS } from '../../../services/searchTypes';
 
 interface NoTrafficMessageProps {
@@ -11,7 +14,8 @@ interface NoTrafficMessageProps {
 export function NoTrafficMessage({
   onRefresh,
 }: NoTrafficMessageProps): ReactElement {
-  const [searchType, chooseSearchType] = useSearchType();
+  const { searchType } = useShownOptions();
+  const [, chooseSearchType] = useSearchType();
   const refresh = useAsyncAction(onRefresh);
   if (searchType === 'web') {
     return (

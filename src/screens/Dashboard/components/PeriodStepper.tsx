@@ -4,7 +4,10 @@ import { AppPressable } from '../../../components/AppPressable';
 import { AppText, COMPACT_FONT_SCALE_LIMIT } from '../../../components/AppText';
 import { IconButton } from '../../../components/IconButton';
 import { usePeriodFormatter } from '../../../hooks/usePeriodFormatter';
-import { usePeriodChoice } from '../../../hooks/useReportOptions';
+import {
+  usePeriodChoice,
+  useShownOptions,
+} from '../../../hooks/useReportOptions';
 import { useThemedStyles } from '../../../hooks/useThemedStyles';
 import type { DailyHistory } from '../../../services/dailyHistory';
 import {
@@ -33,6 +36,8 @@ export function PeriodStepper({
   const styles = useThemedStyles(createStyles);
   const [choice, choosePeriod] = usePeriodChoice();
   const formatPeriod = usePeriodFormatter();
+  // The dates change together with the figures, and fade until then.
+  const isOutdated = useShownOptions().periodChoice !== choice;
 
   function renderArrow(direction: StepDirection): ReactElement {
     return (
@@ -62,6 +67,7 @@ export function PeriodStepper({
               key={dateText}
               size="label"
               weight="medium"
+              color={isOutdated ? 'disabled' : 'primary'}
               maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
               style={styles.datesText}
             >

@@ -1,6 +1,6 @@
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useIsPro } from '../../../hooks/useIsPro';
-import { useSearchType } from '../../../hooks/useReportOptions';
+import { useShownOptions } from '../../../hooks/useReportOptions';
 import { getSupportedDimensions } from '../../../services/searchTypes';
 import type { DimensionFilter } from '../../../types';
 
@@ -15,7 +15,7 @@ interface DrillDownViewModel {
 export function useDrillDownViewModel(): DrillDownViewModel {
   const navigation = useAppNavigation();
   const isPro = useIsPro();
-  const [searchType] = useSearchType();
+  const { searchType } = useShownOptions();
   return {
     dimensions: getSupportedDimensions(searchType),
     isPro,

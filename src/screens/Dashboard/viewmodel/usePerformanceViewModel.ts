@@ -1,9 +1,6 @@
 import { useDeferredValue, useMemo, useState } from 'react';
 import { useDependencies } from '../../../hooks/useDependencies';
-import {
-  useSearchType,
-  useShownPeriodChoice,
-} from '../../../hooks/useReportOptions';
+import { useShownOptions } from '../../../hooks/useReportOptions';
 import { useToday } from '../../../hooks/useToday';
 import type { Grouping } from '../../../services/chart/buckets';
 import type { ChartSeries } from '../../../services/chart/chartSeries';
@@ -34,8 +31,8 @@ export function usePerformanceViewModel(
 ): PerformanceViewModel {
   const { locale } = useDependencies();
   const today = useToday();
-  const [searchType] = useSearchType();
-  const { isComparing } = useShownPeriodChoice();
+  const { periodChoice, searchType } = useShownOptions();
+  const { isComparing } = periodChoice;
   const [chosenMetric, chooseMetric] = useState<MetricName>('clicks');
   const [chosenGrouping, chooseGrouping] = useState<Grouping>();
   const { range } = periods;

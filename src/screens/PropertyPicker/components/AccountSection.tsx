@@ -12,7 +12,7 @@ import { StatusMessage } from '../../../components/StatusMessage';
 import { useRecoveryAction } from '../../../components/viewmodel/useRecoveryAction';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { usePropertyList } from '../../../hooks/usePropertyList';
-import { useSearchType } from '../../../hooks/useReportOptions';
+import { useShownOptions } from '../../../hooks/useReportOptions';
 import { useThemedStyles } from '../../../hooks/useThemedStyles';
 import type { GoogleAccount } from '../../../services/account';
 import { SEARCH_TYPE_LABELS } from '../../../services/searchTypes';
@@ -26,7 +26,7 @@ interface AccountSectionProps {
 export function AccountSection({ account }: AccountSectionProps): ReactElement {
   const styles = useThemedStyles(createStyles);
   const navigation = useAppNavigation();
-  const [searchType] = useSearchType();
+  const { searchType } = useShownOptions();
   const list = usePropertyList(account.id);
   const recovery = useRecoveryAction(list, account.id);
   const hasProperties = Boolean(list.data?.length);

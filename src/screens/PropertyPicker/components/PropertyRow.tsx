@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Avatar } from '../../../components/Avatar';
 import { IconButton } from '../../../components/IconButton';
 import { ListRow } from '../../../components/ListRow';
+import { useDeferredAction } from '../../../hooks/useDeferredAction';
 import { useDependencies } from '../../../hooks/useDependencies';
 import { useTextWidth } from '../../../hooks/useTextWidth';
 import type { Day } from '../../../services/dates/days';
@@ -39,6 +40,7 @@ export function PropertyRow({
     locale,
   );
   const togglePin = (): void => actions.togglePin(overview);
+  const selection = useDeferredAction(() => actions.selectProperty(overview));
 
   const action = isEditingPins ? (
     <IconButton
@@ -72,9 +74,8 @@ export function PropertyRow({
       trailing={<PropertyFigures overview={overview} hasSparkline={!action} />}
       action={action}
       hasChevron={false}
-      onPress={
-        isEditingPins ? togglePin : () => actions.selectProperty(overview)
-      }
+      isDisabled={selection.isRequested}
+      onPress={isEditingPins ? togglePin : selection.requestAction}
       onLongPress={togglePin}
     />
   );

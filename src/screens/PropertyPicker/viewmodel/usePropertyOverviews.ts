@@ -1,10 +1,7 @@
 import { useMemo } from 'react';
 import { shallowEqual } from 'react-redux';
 import { useDependencies } from '../../../hooks/useDependencies';
-import {
-  useShownPeriodChoice,
-  useSearchType,
-} from '../../../hooks/useReportOptions';
+import { useShownOptions } from '../../../hooks/useReportOptions';
 import { createPropertyKey } from '../../../services/account';
 import type { DailyHistory } from '../../../services/dailyHistory';
 import { selectStoredHistory } from '../../../store/historySlice';
@@ -27,8 +24,7 @@ interface PropertyOverviews {
 /** Summarizes the stored history of every property for the chosen period. */
 export function usePropertyOverviews(): PropertyOverviews {
   const { locale } = useDependencies();
-  const choice = useShownPeriodChoice();
-  const [searchType] = useSearchType();
+  const { periodChoice: choice, searchType } = useShownOptions();
   const properties = useAppSelector(selectAllProperties);
   const activeProperty = useAppSelector(selectActiveProperty);
   const pins = useAppSelector(state => state.pinnedProperties);

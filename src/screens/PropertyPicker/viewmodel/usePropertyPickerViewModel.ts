@@ -1,9 +1,6 @@
 import { useMemo, useState } from 'react';
 import { useCsvSharing } from '../../../hooks/useCsvSharing';
-import {
-  useShownPeriodChoice,
-  useSearchType,
-} from '../../../hooks/useReportOptions';
+import { useShownOptions } from '../../../hooks/useReportOptions';
 import type { DailyHistory } from '../../../services/dailyHistory';
 import type { Day } from '../../../services/dates/days';
 import { resolvePeriod } from '../../../services/dates/periodChoice';
@@ -45,8 +42,7 @@ export function usePropertyPickerViewModel(): PropertyPickerViewModel {
   const dispatch = useAppDispatch();
   const accounts = useAppSelector(selectAccounts);
   const sort = useAppSelector(state => state.settings.propertySort);
-  const choice = useShownPeriodChoice();
-  const [searchType] = useSearchType();
+  const { periodChoice: choice, searchType } = useShownOptions();
   const csvSharing = useCsvSharing();
   const [searchText, setSearchText] = useState('');
   const [isEditingPins, setIsEditingPins] = useState(false);

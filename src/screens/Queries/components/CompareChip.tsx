@@ -3,7 +3,7 @@ import { Chip } from '../../../components/Chip';
 import { useDependencies } from '../../../hooks/useDependencies';
 import {
   usePeriodChoice,
-  useShownPeriodChoice,
+  useShownOptions,
 } from '../../../hooks/useReportOptions';
 import { useToday } from '../../../hooks/useToday';
 import type { ComparedPeriods } from '../../../types';
@@ -19,20 +19,25 @@ export function CompareChip({
   periods,
 }: CompareChipProps): ReactElement | null {
   const [choice, choosePeriod] = usePeriodChoice();
-  const { isComparing } = useShownPeriodChoice();
+  const isComparisonShown = useShownOptions().periodChoice.isComparing;
   const { locale } = useDependencies();
   const today = useToday();
 
   function toggleComparison(): void {
-    choosePeriod({ ...choice, isComparing: !isComparing });
+    choosePeriod({ ...choice, isComparing: !choice.isComparing });
   }
 
   if (periods === undefined) {
     return null;
   }
-  if (!isComparing) {
+  if (!choice.isComparing) {
     return (
       <Chip icon="swap-horizontal" label="Compare" onPress={toggleComparison} />
+    );
+  }
+  if (!isComparisonShown) {
+    return (
+      <Chip label="Compare" trailingIcon="close" onPress={toggleComparison} />
     );
   }
   const label =

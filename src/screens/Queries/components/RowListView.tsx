@@ -2,6 +2,7 @@ import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
 import {
   type ReactElement,
   type ReactNode,
+  useCallback,
   useEffect,
   useMemo,
   useRef,
@@ -71,11 +72,8 @@ export function RowListView({
     listRef.current?.scrollToTop();
   }, [contentKey]);
 
-  function renderItem({
-    item,
-    index,
-  }: ListRenderItemInfo<PerformanceRow>): ReactElement {
-    return (
+  const renderItem = useCallback(
+    ({ item, index }: ListRenderItemInfo<PerformanceRow>) => (
       <CardRow isFirst={false} isLast={index === rowCount - 1}>
         {request && (
           <ReportRow
@@ -86,8 +84,9 @@ export function RowListView({
           />
         )}
       </CardRow>
-    );
-  }
+    ),
+    [fixedReport, request, rowCount, shareScale],
+  );
 
   const header = (
     <View style={[styles.header, rowCount === 0 && styles.headerWithoutRows]}>

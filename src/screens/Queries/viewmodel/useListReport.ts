@@ -1,10 +1,7 @@
 import { useMemo } from 'react';
 import { useActivePropertyRef } from '../../../hooks/useActiveProperty';
 import { useHistory } from '../../../hooks/useHistory';
-import {
-  useSearchType,
-  useShownPeriodChoice,
-} from '../../../hooks/useReportOptions';
+import { useShownOptions } from '../../../hooks/useReportOptions';
 import { useToday } from '../../../hooks/useToday';
 import type { FixedReport } from '../../../navigation/types';
 import type { DailyHistory } from '../../../services/dailyHistory';
@@ -50,9 +47,9 @@ export function useListReport({
 }: ListReportOptions): ListReport {
   const property = useActivePropertyRef();
   const today = useToday();
-  const sharedChoice = useShownPeriodChoice();
-  const [chosenSearchType] = useSearchType();
-  const searchType = fixedReport?.searchType ?? chosenSearchType;
+  const { periodChoice: sharedChoice, searchType: sharedSearchType } =
+    useShownOptions();
+  const searchType = fixedReport?.searchType ?? sharedSearchType;
   const history = useHistory(property, searchType);
   const choice = useMemo(
     () => (isAlwaysCompared ? enableComparison(sharedChoice) : sharedChoice),

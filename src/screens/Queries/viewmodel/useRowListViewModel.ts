@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import type { CsvSource } from '../../../hooks/useCsvSharing';
 import { useIsPro } from '../../../hooks/useIsPro';
 import type { FixedReport } from '../../../navigation/types';
@@ -69,7 +69,7 @@ function useCsvSource(
 function findUnavailableReason(
   subject: ListSubject,
   filters: DimensionFilter[],
-  { searchType, scope }: ListReport,
+  { searchType, scope }: Pick<ListReport, 'searchType' | 'scope'>,
 ): RowListViewModel['unavailableReason'] {
   if (!isListSupported(subject, filters, searchType)) {
     return 'searchType';
@@ -83,23 +83,38 @@ export function useRowListViewModel({
   subject,
   report,
   filters = NO_FILTERS,
-  direction,
+  direction: chosenDirection,
   initialSort,
 }: RowListOptions): RowListViewModel {
   const isPro = useIsPro();
   const searchState = useRowSearch();
   const [sort, chooseSort] = useState(initialSort);
-  const { history, scope, fixedReport } = report;
+  const { history, scope, searchType, fixedReport } = report;
   const { search } = searchState;
-  const unavailableReason =
-    subject && findUnavailableReason(subject, filters, report);
-  const request = useMemo(
-    () =>
-      subject && scope && unavailableReason === undefined
-        ? createListRequest(subject, scope, { filters, isPro, search, sort })
-        : undefined,
-    [filters, isPro, scope, search, sort, subject, unavailableReason],
-  );
+  const chosenList = useMemo(() => {
+    const reason =
+      subject && findUnavailableReason(subject, filters, { searchType, scope });
+    return {
+      direction: chosenDirection,
+      unavailableReason: reason,
+      request:
+        subject && scope && reason === undefined
+          ? createListRequest(subject, scope, { filters, isPro, search, sort })
+          : undefined,
+    };
+  }, [
+    chosenDirection,
+    filters,
+    isPro,
+    scope,
+    search,
+    searchType,
+    sort,
+    subject,
+  ]);
+  // The control that chose the list paints before its rows.
+  const { request, direction, unavailableReason } =
+    useDeferredValue(chosenList);
   const pagedList = useRowList(request, direction);
   const { resource } = pagedList;
 

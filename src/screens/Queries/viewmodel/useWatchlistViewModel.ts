@@ -1,5 +1,6 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useMemo } from 'react';
+import { shallowEqual } from 'react-redux';
 import { useActivePropertyRef } from '../../../hooks/useActiveProperty';
 import type { CsvSource } from '../../../hooks/useCsvSharing';
 import { useResource } from '../../../hooks/useResource';
@@ -42,7 +43,11 @@ export function useWatchlistViewModel({
   isVisible,
 }: WatchlistOptions): WatchlistViewModel {
   const ref = { ...useActivePropertyRef(), searchType };
-  const items = useAppSelector(state => selectWatchItems(state, ref));
+  // While another list is visible, a new star must not render the screen.
+  const items = useAppSelector(
+    state => (isVisible ? selectWatchItems(state, ref) : []),
+    shallowEqual,
+  );
   const histories = useAppSelector(state => selectWatchHistories(state, ref));
   const isSupported = getSupportedDimensions(searchType).includes('query');
   const isActive = isVisible && isSupported;

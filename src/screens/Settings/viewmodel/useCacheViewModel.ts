@@ -1,4 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
+import { useDeferredValue } from 'react';
 import {
   type AsyncAction,
   useAsyncAction,
@@ -32,9 +33,10 @@ export function useCacheViewModel(): CacheViewModel {
   });
   useFailureToast(cacheClearing.failure);
 
+  const isFocused = useDeferredValue(useIsFocused());
   // Each time that `skip` turns false, the size is read again.
   const { data: cacheSize } = useGetCacheSizeQuery(undefined, {
-    skip: !useIsFocused() || cacheClearing.isPending,
+    skip: !isFocused || cacheClearing.isPending,
     refetchOnMountOrArgChange: true,
   });
 
