@@ -137,3 +137,34 @@ test('an inspected page leaves the list of unchecked pages', async ({
   await page.getByRole('radio', { name: 'Not indexed' }).click();
   await expect(getPathRow(page, pathname)).toContainText('Not found (404)');
 });
+
+test('a page of a free check opens without another inspection', async ({
+  startAtIndex,
+  account,
+  page,
+}) => {
+  const { pages } = await account.getIndexTruth(
+    TEST_SITES.blog,
+    'https://trailnotes.example/sitemap_index.xml',
+  );
+  const { pathname } = new URL(
+    pages.find(
+      ({ hasImpressions, coverageState }) =>
+        !hasImpressions && coverageState === 'Submitted and indexed',
+    )!.url,
+  );
+  await startAtIndex();
+  await getPathRow(page, '/sitemap_index.xml').click();
+  const checkResponse = page.waitForResponse('**/sitemaps/check');
+  await getButton(page, /^Check 10 of/).click();
+  await checkResponse;
+  await getButton(page, /^Indexed: /).click();
+  await page.getByRole('textbox', { name: 'Search pages' }).fill(pathname);
+
+  await getPathRow(page, pathname).click();
+
+  await expect(
+    page.getByRole('heading', { name: 'This page is indexed' }),
+  ).toBeVisible();
+  expect(await account.getRequests('inspect')).toHaveLength(10);
+});
