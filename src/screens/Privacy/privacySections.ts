@@ -42,7 +42,7 @@ export const PRIVACY_SECTIONS: PrivacySection[] = [
         icon: 'file-tree-outline',
         title: 'Sitemaps and inspections',
         description:
-          'To count indexed pages, we download your sitemaps and keep their page addresses, which pages appear in search and what each inspection found.',
+          'To count indexed pages, we download your sitemaps and keep their page addresses, which pages appear in search and whether an inspected page is indexed. An inspection’s full result is kept for a day.',
       },
       {
         icon: 'bell-outline',

@@ -71,13 +71,20 @@ test('a checked page opened with maxAgeMs 0 is inspected again', async () => {
   expect(await screen.findByLabelText(NEW_FACT)).toBeVisible();
 });
 
-test('a page is inspected while the server’s database is down', async () => {
-  const { runtime, server } = await startIndexRuntime();
-  server.setHandler('POST /inspect/stored', () =>
-    createErrorResponse(503, 'database_unavailable'),
-  );
+test.each([
+  ['has no database', 503, 'database_unavailable'],
+  ['lacks the route for stored results', 404, 'not_found'],
+] as const)(
+  'a page is inspected when the server %s',
+  async (_, status, code) => {
+    const { runtime, server } = await startIndexRuntime();
+    server.setHandler('POST /inspect/stored', () =>
+      createErrorResponse(status, code),
+    );
 
-  await renderScreen(runtime, InspectionScreen, { url });
+    await renderScreen(runtime, InspectionScreen, { url });
 
-  expect(await screen.findByLabelText(NEW_FACT)).toBeVisible();
-});
+    expect(await screen.findByLabelText(NEW_FACT)).toBeVisible();
+    expect(selectInspectionAllowance(runtime.store.getState())).toBe(9);
+  },
+);
