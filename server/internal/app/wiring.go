@@ -62,7 +62,9 @@ func (s *Server) wireFeatures(ctx context.Context, settings config.Config, depen
 	sitemapStore := postgres.NewSitemapStore(s.database, jobRunner)
 	handlers.Sitemaps = &sitemap.Service{Google: googleClient, Reports: reportReader, Coverage: sitemapStore, Evidence: sitemapStore, Logger: s.logger, Now: time.Now}
 	jobRunner.RegisterInspectionExpiry(handlers.Sitemaps)
-	sitemapCounter := sitemap.NewCounter(sitemapfile.NewDownloader(dependencies.SiteTransport), sitemapStore, time.Now)
+	temporaryStorage := sitemapfile.NewTemporaryStorage(sitemapfile.MaxTemporaryBytes)
+	sitemapDownloader := sitemapfile.NewDownloader(dependencies.SiteTransport, temporaryStorage)
+	sitemapCounter := sitemap.NewCounter(sitemapDownloader, temporaryStorage, sitemapStore, time.Now)
 	if err := jobRunner.RegisterSitemapCount(sitemapCounter); err != nil {
 		return err
 	}

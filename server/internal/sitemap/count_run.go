@@ -16,17 +16,22 @@ import (
 const (
 	maxIndexURLs          = 1_000_000
 	parallelDownloadCount = 4
+	// pageChunkSize bounds the rows in memory, and the time for which storing them
+	// makes an inspection wait.
+	pageChunkSize = 5000
 )
 
-// countRun adds the files of one sitemap to its snapshot. It holds the pages of
-// one file at a time.
+// countRun adds the files of one sitemap to its snapshot. Whatever grows with the
+// sitemap is in memory only while the count holds a processing slot.
 type countRun struct {
 	*Counter
 	snapshot Snapshot
 	property pageurl.Property
-	spool    *pageSpool
-	files    []File
-	urlCount int
+	// childBatches holds the addresses of an index's children, parallelDownloadCount an item.
+	childBatches spool[[]string]
+	files        spool[File]
+	chunks       spool[PageChunk]
+	urlCount     int
 	// childError is the failure of the first child that could not be read.
 	childError error
 }
@@ -37,31 +42,41 @@ type download struct {
 	err     error
 }
 
+func (c *Counter) newCountRun(snapshot Snapshot, property pageurl.Property) *countRun {
+	return &countRun{
+		Counter:      c,
+		snapshot:     snapshot,
+		property:     property,
+		childBatches: spool[[]string]{storage: c.storage},
+		files:        spool[File]{storage: c.storage},
+		chunks:       spool[PageChunk]{storage: c.storage},
+	}
+}
+
 // countPages reads every file before it stores a page. Storing is the slow step,
 // so an index past maxIndexURLs fails without it.
 func (r *countRun) countPages(ctx context.Context) error {
+	defer r.childBatches.deleteFile()
+	defer r.files.deleteFile()
+	defer r.chunks.deleteFile()
+
 	if err := r.readSitemap(ctx); err != nil {
 		return err
 	}
-	for range r.spool.chunkCount {
-		if err := r.storeChunk(ctx); err != nil {
+	for range r.chunks.itemCount {
+		if err := r.runInProcessingSlot(ctx, func() error { return r.storeChunk(ctx) }); err != nil {
 			return err
 		}
 	}
-	return r.Store.AddFiles(ctx, r.snapshot, r.files)
+	return r.runInProcessingSlot(ctx, func() error { return r.storeFiles(ctx) })
 }
 
 func (r *countRun) readSitemap(ctx context.Context) error {
-	sitemapURL, err := pageurl.Parse(r.snapshot.Path)
-	if err != nil {
-		return sitemapfile.Failure{Reason: sitemapfile.ReasonBlockedAddress}
-	}
-	childURLs, err := r.readRoot(ctx, r.downloadFile(ctx, sitemapURL))
-	if err != nil {
+	if err := r.readRoot(ctx); err != nil {
 		return err
 	}
-	for batch := range slices.Chunk(childURLs, parallelDownloadCount) {
-		if err := r.readChildren(ctx, batch); err != nil {
+	for range r.childBatches.itemCount {
+		if err := r.readChildBatch(ctx); err != nil {
 			return err
 		}
 	}
@@ -72,34 +87,55 @@ func (r *countRun) readSitemap(ctx context.Context) error {
 	return nil
 }
 
-// readRoot adds the sitemap's own file, and returns its children if it is an index.
-func (r *countRun) readRoot(ctx context.Context, root download) ([]pageurl.URL, error) {
-	defer root.closeContent()
-	if err := r.processingSlots.Acquire(ctx, 1); err != nil {
-		return nil, err
+func (r *countRun) readRoot(ctx context.Context) error {
+	sitemapURL, err := pageurl.Parse(r.snapshot.Path)
+	if err != nil {
+		return sitemapfile.Failure{Reason: sitemapfile.ReasonBlockedAddress}
 	}
-	defer r.processingSlots.Release(1)
+	root := r.downloadFile(ctx, sitemapURL.Address)
+	defer root.closeContent()
+	return r.runInProcessingSlot(ctx, func() error { return r.addRoot(root) })
+}
 
+// addRoot adds the sitemap's own file, and queues its children if it is an index.
+func (r *countRun) addRoot(root download) error {
 	document, err := root.readDocument()
 	if err != nil {
-		return nil, err
+		return err
 	}
 	if document.IsIndex {
-		return document.URLs, r.addFile(File{SkippedCount: document.InvalidURLCount, CountedAt: r.Now()}, nil)
+		return r.addIndex(document)
 	}
 	file, pageURLs, err := r.buildFile(document)
 	if err != nil {
-		return nil, err
+		return err
 	}
-	return nil, r.addFile(file, pageURLs)
+	return r.addFile(file, pageURLs)
 }
 
-// readChildren downloads in parallel, then reads in order.
-func (r *countRun) readChildren(ctx context.Context, childURLs []pageurl.URL) error {
-	downloads := make([]download, len(childURLs))
+func (r *countRun) addIndex(document sitemapfile.Document) error {
+	for childURLs := range slices.Chunk(document.URLs, parallelDownloadCount) {
+		var childPaths []string
+		for _, childURL := range childURLs {
+			childPaths = append(childPaths, childURL.Address)
+		}
+		if err := r.childBatches.writeItem(childPaths); err != nil {
+			return err
+		}
+	}
+	return r.addFile(File{SkippedCount: document.InvalidURLCount, CountedAt: r.Now()}, nil)
+}
+
+// readChildBatch downloads in parallel, then reads in order.
+func (r *countRun) readChildBatch(ctx context.Context) error {
+	childPaths, err := r.childBatches.readItem()
+	if err != nil {
+		return err
+	}
+	downloads := make([]download, len(childPaths))
 	var group sync.WaitGroup
-	for index, childURL := range childURLs {
-		group.Go(func() { downloads[index] = r.downloadFile(ctx, childURL) })
+	for index, childPath := range childPaths {
+		group.Go(func() { downloads[index] = r.downloadFile(ctx, childPath) })
 	}
 	group.Wait()
 	for _, child := range downloads {
@@ -107,7 +143,7 @@ func (r *countRun) readChildren(ctx context.Context, childURLs []pageurl.URL) er
 	}
 
 	for index, child := range downloads {
-		if err := r.addChild(ctx, childURLs[index].Address, child); err != nil {
+		if err := r.runInProcessingSlot(ctx, func() error { return r.addChild(ctx, childPaths[index], child) }); err != nil {
 			return err
 		}
 	}
@@ -115,11 +151,6 @@ func (r *countRun) readChildren(ctx context.Context, childURLs []pageurl.URL) er
 }
 
 func (r *countRun) addChild(ctx context.Context, childPath string, child download) error {
-	if err := r.processingSlots.Acquire(ctx, 1); err != nil {
-		return err
-	}
-	defer r.processingSlots.Release(1)
-
 	file, pageURLs, err := r.readChild(child)
 	if failure, isFailure := errors.AsType[sitemapfile.Failure](err); isFailure {
 		r.childError = cmp.Or(r.childError, err)
@@ -166,30 +197,43 @@ func (r *countRun) buildFile(document sitemapfile.Document) (File, []pageurl.URL
 }
 
 func (r *countRun) addFile(file File, pageURLs []pageurl.URL) error {
-	file.Index, file.FirstPosition, file.URLCount = len(r.files), r.urlCount, len(pageURLs)
-	r.files = append(r.files, file)
+	file.Index, file.FirstPosition, file.URLCount = r.files.itemCount, r.urlCount, len(pageURLs)
 	r.urlCount += file.URLCount
 	if r.urlCount > maxIndexURLs {
 		return sitemapfile.Failure{Reason: sitemapfile.ReasonIndexTooLarge}
 	}
-	return r.spool.writePages(file, pageURLs)
+	position := file.FirstPosition
+	for chunkURLs := range slices.Chunk(pageURLs, pageChunkSize) {
+		if err := r.chunks.writeItem(PageChunk{File: file, FirstPosition: position, URLs: chunkURLs}); err != nil {
+			return err
+		}
+		position += len(chunkURLs)
+	}
+	return r.files.writeItem(file)
 }
 
 func (r *countRun) storeChunk(ctx context.Context) error {
-	if err := r.processingSlots.Acquire(ctx, 1); err != nil {
-		return err
-	}
-	defer r.processingSlots.Release(1)
-
-	chunk, err := r.spool.readChunk()
+	chunk, err := r.chunks.readItem()
 	if err != nil {
 		return err
 	}
 	return r.Store.AddPages(ctx, r.snapshot, chunk)
 }
 
-func (r *countRun) downloadFile(ctx context.Context, fileURL pageurl.URL) download {
-	content, err := r.Downloader.Download(ctx, fileURL.Address)
+func (r *countRun) storeFiles(ctx context.Context) error {
+	var files []File
+	for range r.files.itemCount {
+		file, err := r.files.readItem()
+		if err != nil {
+			return err
+		}
+		files = append(files, file)
+	}
+	return r.Store.AddFiles(ctx, r.snapshot, files)
+}
+
+func (r *countRun) downloadFile(ctx context.Context, address string) download {
+	content, err := r.Downloader.Download(ctx, address)
 	return download{content: content, err: err}
 }
 

@@ -17,7 +17,7 @@ const (
 	// CountTimeout bounds the reading and storing of all files of one sitemap.
 	CountTimeout = 30 * time.Minute
 	// maxProcessingCounts bounds memory, CPU and database connections. A count
-	// holds a slot to parse one file or store one chunk, and none to download.
+	// holds a slot to parse one file or run one transaction, and none to download.
 	maxProcessingCounts = 4
 )
 
@@ -34,17 +34,19 @@ type Counter struct {
 	// RenewalInterval is how often a running count renews its snapshot.
 	RenewalInterval time.Duration
 
+	storage         *sitemapfile.TemporaryStorage
 	limiter         countLimiter
 	processingSlots *semaphore.Weighted
 }
 
 // NewCounter returns the Counter of one replica.
-func NewCounter(downloader Downloader, store SnapshotStore, getNow func() time.Time) *Counter {
+func NewCounter(downloader Downloader, storage *sitemapfile.TemporaryStorage, store SnapshotStore, getNow func() time.Time) *Counter {
 	return &Counter{
 		Downloader:      downloader,
 		Store:           store,
 		Now:             getNow,
 		RenewalInterval: pendingLifetime / 4,
+		storage:         storage,
 		processingSlots: semaphore.NewWeighted(maxProcessingCounts),
 	}
 }
@@ -73,15 +75,30 @@ func (c *Counter) countSnapshot(ctx context.Context, snapshotID int64, isLastAtt
 
 	renewedContext, stopRenewal := c.startRenewal(ctx, snapshotID)
 	defer stopRenewal()
-	snapshot, err := c.Store.StartSnapshot(ctx, snapshotID)
+	var snapshot Snapshot
+	err = c.runInProcessingSlot(ctx, func() (err error) {
+		snapshot, err = c.Store.StartSnapshot(ctx, snapshotID)
+		return err
+	})
 	if err != nil {
 		return err
 	}
-	return c.finishSnapshot(ctx, snapshot, c.fillSnapshot(renewedContext, snapshot), isLastAttempt)
+	readError := c.fillSnapshot(renewedContext, snapshot)
+	return c.runInProcessingSlot(ctx, func() error { return c.finishSnapshot(ctx, snapshot, readError, isLastAttempt) })
 }
 
-// startRenewal renews the snapshot until stop is called. A failed renewal cancels
-// the returned context, with its error as the cause.
+// runInProcessingSlot waits for one of maxProcessingCounts slots. work must not wait for another.
+func (c *Counter) runInProcessingSlot(ctx context.Context, work func() error) error {
+	if err := c.processingSlots.Acquire(ctx, 1); err != nil {
+		return err
+	}
+	defer c.processingSlots.Release(1)
+	return work()
+}
+
+// startRenewal renews the snapshot until stop is called, and cancels the returned
+// context once the snapshot is deleted or replaced. Other errors are safe to
+// ignore, because each write checks that the snapshot is still pending.
 func (c *Counter) startRenewal(ctx context.Context, snapshotID int64) (_ context.Context, stop func()) {
 	ctx, cancel := context.WithCancelCause(ctx)
 	var group sync.WaitGroup
@@ -90,7 +107,8 @@ func (c *Counter) startRenewal(ctx context.Context, snapshotID int64) (_ context
 			select {
 			case <-ctx.Done():
 			case <-time.After(c.RenewalInterval):
-				if _, err := c.Store.RenewSnapshot(ctx, snapshotID, c.Now().Add(pendingLifetime)); err != nil {
+				_, err := c.Store.RenewSnapshot(ctx, snapshotID, c.Now().Add(pendingLifetime))
+				if domain.CodeOf(err) == domain.CodeNotFound {
 					cancel(err)
 				}
 			}
@@ -107,16 +125,10 @@ func (c *Counter) fillSnapshot(ctx context.Context, snapshot Snapshot) error {
 	if err != nil {
 		return err
 	}
-	spool, err := newPageSpool()
-	if err != nil {
-		return err
-	}
-	defer spool.Close()
 	ctx, cancel := context.WithTimeoutCause(ctx, CountTimeout, sitemapfile.Failure{Reason: sitemapfile.ReasonTimeout})
 	defer cancel()
 
-	run := countRun{Counter: c, snapshot: snapshot, property: property, spool: spool}
-	err = run.countPages(ctx)
+	err = c.newCountRun(snapshot, property).countPages(ctx)
 	if ctx.Err() != nil {
 		return context.Cause(ctx)
 	}

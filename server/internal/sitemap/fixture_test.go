@@ -53,7 +53,7 @@ func newFixture(t testing.TB, pagePaths ...string) *fixture {
 		Google: client, Reports: performance.NewReader(client), Coverage: store, Evidence: store,
 		Logger: slog.New(slog.NewTextHandler(t.Output(), nil)), Now: getNow,
 	}
-	f.counter = sitemap.NewCounter(sitemapfile.NewDownloader(f.google), store, getNow)
+	f.createCounter(store, sitemapfile.MaxTemporaryBytes)
 
 	f.executeSQL("INSERT INTO accounts (id) VALUES ('ana'), ('ben')")
 	f.setListedSitemaps("/sitemap.xml")
@@ -61,6 +61,13 @@ func newFixture(t testing.TB, pagePaths ...string) *fixture {
 	f.setUnindexedPages(nil)
 	f.servePages("/sitemap.xml", pagePaths...)
 	return f
+}
+
+// createCounter replaces f.counter, and returns its storage.
+func (f *fixture) createCounter(store sitemap.SnapshotStore, maxTemporaryBytes int64) *sitemapfile.TemporaryStorage {
+	storage := sitemapfile.NewTemporaryStorage(maxTemporaryBytes)
+	f.counter = sitemap.NewCounter(sitemapfile.NewDownloader(f.google, storage), storage, store, f.service.Now)
+	return storage
 }
 
 func (f *fixture) EnqueueSitemapCount(_ context.Context, _ pgx.Tx, snapshotID int64) error {

@@ -143,3 +143,18 @@ func TestNoPageIsStoredBeforeTheLastChildIsRead(t *testing.T) {
 
 	assert.Zero(t, <-storedPageCounts)
 }
+
+func TestChildrenKeepTheirOrderAcrossDownloadBatches(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	childPaths := buildPaths("/", 5)
+	f.serveIndex(childPaths...)
+	for _, childPath := range childPaths {
+		f.servePages(childPath, childPath+"/a")
+	}
+
+	f.countSitemap(target)
+
+	list := f.listPages(target, sitemap.PageQuery{State: "unchecked"})
+	assert.Equal(t, []string{"/0/a", "/1/a", "/2/a", "/3/a", "/4/a"}, getPagePaths(list))
+}

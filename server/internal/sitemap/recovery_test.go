@@ -2,15 +2,19 @@ package sitemap_test
 
 import (
 	"context"
+	"io"
 	"net/http"
 	"sync"
+	"sync/atomic"
 	"testing"
 	"time"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"rankline/server/internal/postgres/postgrestest"
 	"rankline/server/internal/sitemap"
+	"rankline/server/internal/sitemap/sitemapfile"
 )
 
 const (
@@ -123,4 +127,53 @@ func TestCountStopsWaitingForItsSiteWhenItsAccountIsRemoved(t *testing.T) {
 
 	require.Eventually(t, func() bool { return len(results) == 1 }, waitTimeout, pollInterval)
 	assert.NoError(t, <-results)
+}
+
+func TestLateJobDoesNotChangeTheResultOfItsReplacement(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t, "/old")
+	f.getCoverage(target)
+	lateCounter, lateID := f.counter, f.queuedIDs[0]
+	f.createCounter(lateCounter.Store, sitemapfile.MaxTemporaryBytes)
+	f.queuedIDs = nil
+	lateCounter.Store = observedStore{SnapshotStore: lateCounter.Store, onPagesAdded: func() {
+		f.advanceClock(time.Minute)
+		f.servePages("/sitemap.xml", "/a", "/b")
+		f.countSitemap(target)
+	}}
+
+	require.NoError(t, lateCounter.CountSitemap(t.Context(), lateID, true))
+
+	coverage := f.getCoverage(target)
+	assert.Equal(t, sitemap.StatusReady, coverage.Status)
+	assert.Equal(t, sitemap.Counts{"unchecked": 2}, coverage.Counts)
+}
+
+// renewalStore counts the renewals that fail.
+type renewalStore struct {
+	sitemap.SnapshotStore
+	failureCount atomic.Int32
+}
+
+func (s *renewalStore) RenewSnapshot(ctx context.Context, snapshotID int64, expiresAt time.Time) (string, error) {
+	accountID, err := s.SnapshotStore.RenewSnapshot(ctx, snapshotID, expiresAt)
+	if err != nil {
+		s.failureCount.Add(1)
+	}
+	return accountID, err
+}
+
+func TestCountContinuesAfterADatabaseOutageDuringItsDownload(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	store := &renewalStore{SnapshotStore: f.counter.Store}
+	f.counter.Store, f.counter.RenewalInterval = store, pollInterval
+	f.google.Handle("GET /sitemap.xml", func(w http.ResponseWriter, _ *http.Request) {
+		endOutage := postgrestest.StartOutage(t, f.database)
+		assert.Eventually(t, func() bool { return store.failureCount.Load() > 0 }, waitTimeout, pollInterval)
+		endOutage()
+		_, _ = io.WriteString(w, origin+"/a")
+	})
+
+	assert.Equal(t, sitemap.Counts{"unchecked": 1}, f.countSitemap(target).Counts)
 }

@@ -12,7 +12,7 @@ import (
 // How long a snapshot in each stage keeps a request from starting another count.
 const (
 	// pendingLifetime is renewed by a job that runs or waits for a slot, so it
-	// ends only if the job was lost in a crash.
+	// ends only if the job was lost in a crash or cannot reach PostgreSQL.
 	pendingLifetime = time.Minute
 	readyLifetime   = 24 * time.Hour
 	failedLifetime  = 15 * time.Minute

@@ -19,20 +19,22 @@ const (
 // Downloader fetches sitemap files. It buffers them on disk, so that concurrent
 // downloads cost no memory.
 type Downloader struct {
-	client *http.Client
+	client  *http.Client
+	storage *TemporaryStorage
 }
 
-// NewDownloader returns a Downloader that connects through transport.
-func NewDownloader(transport http.RoundTripper) *Downloader {
+// NewDownloader returns a Downloader that connects through transport and writes to storage.
+func NewDownloader(transport http.RoundTripper, storage *TemporaryStorage) *Downloader {
 	return &Downloader{
-		client: &http.Client{Transport: transport, CheckRedirect: checkRedirect, Timeout: downloadTimeout},
+		client:  &http.Client{Transport: transport, CheckRedirect: checkRedirect, Timeout: downloadTimeout},
+		storage: storage,
 	}
 }
 
 // Download returns the complete file at address, which the caller must close.
 // A fault of the site is returned as a Failure.
 func (d *Downloader) Download(ctx context.Context, address string) (io.ReadCloser, error) {
-	file, err := CreateTemporaryFile()
+	file, err := d.storage.CreateFile()
 	if err != nil {
 		return nil, err
 	}
@@ -42,7 +44,7 @@ func (d *Downloader) Download(ctx context.Context, address string) (io.ReadClose
 	return file, nil
 }
 
-func (d *Downloader) copyResponse(ctx context.Context, address string, file io.WriteSeeker) error {
+func (d *Downloader) copyResponse(ctx context.Context, address string, file io.Writer) error {
 	request, err := http.NewRequestWithContext(ctx, http.MethodGet, address, nil)
 	if err != nil {
 		return err
@@ -68,8 +70,7 @@ func (d *Downloader) copyResponse(ctx context.Context, address string, file io.W
 	if byteCount > MaxFileBytes {
 		return Failure{Reason: ReasonFileTooLarge}
 	}
-	_, err = file.Seek(0, io.SeekStart)
-	return err
+	return nil
 }
 
 func checkRedirect(request *http.Request, previousRequests []*http.Request) error {

@@ -19,6 +19,10 @@ func startSite(t *testing.T, handler http.Handler) *httptest.Server {
 	return site
 }
 
+func newTestDownloader(transport http.RoundTripper) *Downloader {
+	return NewDownloader(transport, NewTemporaryStorage(MaxTemporaryBytes))
+}
+
 func serveContent(content string, headers map[string]string) http.HandlerFunc {
 	return func(writer http.ResponseWriter, _ *http.Request) {
 		for name, value := range headers {
@@ -38,7 +42,7 @@ func TestDownloadReturnsAReadableFile(t *testing.T) {
 		t.Run(name, func(t *testing.T) {
 			site := startSite(t, handler)
 
-			file, err := NewDownloader(site.Client().Transport).Download(t.Context(), site.URL+"/sitemap.xml.gz")
+			file, err := newTestDownloader(site.Client().Transport).Download(t.Context(), site.URL+"/sitemap.xml.gz")
 			require.NoError(t, err)
 			defer file.Close()
 			document, err := Read(file)
@@ -59,7 +63,7 @@ func TestDownloadNamesTheFailureButNotTheSite(t *testing.T) {
 		t.Run(string(expected.Reason), func(t *testing.T) {
 			site := startSite(t, handler)
 
-			_, err := NewDownloader(site.Client().Transport).Download(t.Context(), site.URL)
+			_, err := newTestDownloader(site.Client().Transport).Download(t.Context(), site.URL)
 
 			require.ErrorIs(t, err, expected)
 			assert.NotContains(t, err.Error(), site.Listener.Addr().String())
@@ -69,7 +73,7 @@ func TestDownloadNamesTheFailureButNotTheSite(t *testing.T) {
 
 func TestDownloadTimesOutOnASiteThatHangs(t *testing.T) {
 	site := startSite(t, http.HandlerFunc(func(_ http.ResponseWriter, request *http.Request) { <-request.Context().Done() }))
-	downloader := NewDownloader(site.Client().Transport)
+	downloader := newTestDownloader(site.Client().Transport)
 	downloader.client.Timeout = time.Millisecond
 
 	_, err := downloader.Download(t.Context(), site.URL)
@@ -82,7 +86,7 @@ func TestCanceledDownloadIsNotAFailureOfTheSite(t *testing.T) {
 	ctx, cancel := context.WithCancel(t.Context())
 	cancel()
 
-	_, err := NewDownloader(site.Client().Transport).Download(ctx, site.URL)
+	_, err := newTestDownloader(site.Client().Transport).Download(ctx, site.URL)
 
 	assert.ErrorIs(t, err, context.Canceled)
 }

@@ -28,7 +28,7 @@ func TestIsPublicAddressRejectsSpecialPurposeAddresses(t *testing.T) {
 func TestPublicTransportRefusesLoopbackByAddressAndByName(t *testing.T) {
 	site := startSite(t, serveContent(plainURLSet, nil))
 	for _, address := range []string{site.URL, strings.Replace(site.URL, "127.0.0.1", "localhost", 1)} {
-		_, err := NewDownloader(NewPublicTransport()).Download(t.Context(), address)
+		_, err := newTestDownloader(NewPublicTransport()).Download(t.Context(), address)
 
 		assert.ErrorIs(t, err, Failure{Reason: ReasonBlockedAddress}, address)
 	}
@@ -41,7 +41,7 @@ func TestGuardChecksTheTargetOfARedirect(t *testing.T) {
 		return target.String() != blockedSite.Listener.Addr().String()
 	})
 
-	_, err := NewDownloader(transport).Download(t.Context(), allowedSite.URL)
+	_, err := newTestDownloader(transport).Download(t.Context(), allowedSite.URL)
 
 	assert.ErrorIs(t, err, Failure{Reason: ReasonBlockedAddress})
 }
@@ -51,7 +51,7 @@ func TestDownloadRefusesARedirectToAnotherScheme(t *testing.T) {
 		http.Redirect(writer, request, "ftp://"+request.Host+"/sitemap.xml", http.StatusFound)
 	}))
 
-	_, err := NewDownloader(site.Client().Transport).Download(t.Context(), site.URL)
+	_, err := newTestDownloader(site.Client().Transport).Download(t.Context(), site.URL)
 
 	assert.ErrorIs(t, err, Failure{Reason: ReasonBlockedAddress})
 }
