@@ -125,6 +125,13 @@ func TestReadDecodesNoReferenceInCDATA(t *testing.T) {
 	assert.Equal(t, []string{"https://example.com/?a&amp;b"}, listAddresses(document))
 }
 
+func TestReadRefusesALinkWhoseCDATAEndsInALaterEntry(t *testing.T) {
+	_, err := Read(strings.NewReader(`<urlset><url><loc><![CDATA[https://example.com/c</loc></url>` + twoEntries +
+		`<url><loc><![CDATA[https://example.com/d]]></loc></url></urlset>`))
+
+	assert.Equal(t, Failure{Reason: ReasonMalformed}, err)
+}
+
 func TestReadDecodesNoHTMLEntityInAnAtomLink(t *testing.T) {
 	document := readDocument(t, `<feed><entry><link href="https://example.com/?a&reg_id=1"/></entry></feed>`)
 

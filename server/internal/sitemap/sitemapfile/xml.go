@@ -62,8 +62,17 @@ func readXML(text io.Reader, builder *documentBuilder) error {
 		if err != nil {
 			return err
 		}
+		if hasUnclosedCDATA(rawURL) {
+			return Failure{Reason: ReasonMalformed}
+		}
 		return builder.addURL(rawURL)
 	})
+}
+
+// hasUnclosedCDATA reports a section that ran on to the "]]>" of a later link.
+// The XML is then well-formed, but the entries between the two are lost.
+func hasUnclosedCDATA(linkText string) bool {
+	return strings.Contains(linkText, "<![CDATA[") && strings.Contains(linkText, "</")
 }
 
 func (r *xmlReader) readFormat() (format xmlFormat, isKnown bool) {
