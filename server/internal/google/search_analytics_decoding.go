@@ -17,38 +17,43 @@ const (
 	// largeBodyBytes is the size from which reading a reply needs an admission slot.
 	largeBodyBytes = 8 * batchBytes
 
-	// rowSeparator precedes each row but the first. No string can contain it,
-	// since a string's quotes are escaped.
-	rowSeparator = `,{"keys":`
 	rowsOpening  = `{"rows":[`
-	rowsClosing  = `]}`
+	rowSeparator = `,{"keys":`
 )
 
 // searchAnalyticsReply replaces the generated client's type, whose custom
 // unmarshalers parse every row and number a second time.
 type searchAnalyticsReply struct {
-	Rows []struct {
-		Keys        domain.RowKey `json:"keys"`
-		Clicks      float64       `json:"clicks"`
-		Impressions float64       `json:"impressions"`
-		Position    float64       `json:"position"`
-	} `json:"rows"`
+	Rows     []searchAnalyticsRow `json:"rows"`
 	Metadata struct {
 		FirstIncompleteDate domain.Date `json:"firstIncompleteDate"`
 	} `json:"metadata"`
 }
 
-// pageDecoder decodes a reply in batches of rows while it arrives, so that its
-// megabytes of JSON are never in memory at once. Each batch is a valid reply.
-type pageDecoder struct {
-	undecoded bytes.Buffer
-	batch     searchAnalyticsReply
-	rows      []domain.Row
+type searchAnalyticsRow struct {
+	Keys        domain.RowKey `json:"keys"`
+	Clicks      float64       `json:"clicks"`
+	Impressions float64       `json:"impressions"`
+	Position    float64       `json:"position"`
 }
 
-// decodeReportPage reads the reply to a request for up to rowLimit rows.
+// pageDecoder decodes a reply in batches of rows while it arrives, so that its
+// megabytes of JSON are never in memory at once.
+type pageDecoder struct {
+	// undecoded is the reply so far, less the rows that are already decoded.
+	undecoded bytes.Buffer
+	rows      []domain.Row
+
+	// Every batch reuses these two.
+	batchText bytes.Buffer
+	batch     []searchAnalyticsRow
+}
+
+// decodeReportPage reads the reply to a request for up to rowLimit rows. Once a
+// batch fails, as in an indented reply, the remainder is decoded in one call.
 func decodeReportPage(ctx context.Context, body io.Reader, rowLimit int) (domain.ReportPage, error) {
 	var decoder pageDecoder
+	isBatching := true
 	for byteCount := 0; ; byteCount += batchBytes {
 		if byteCount == largeBodyBytes {
 			if err := admission.AcquireSlot(ctx); err != nil {
@@ -58,49 +63,53 @@ func decodeReportPage(ctx context.Context, body io.Reader, rowLimit int) (domain
 		}
 		_, err := io.CopyN(&decoder.undecoded, body, batchBytes)
 		if errors.Is(err, io.EOF) {
-			break
+			return decoder.decodeRemainder()
 		}
 		if err != nil {
 			return domain.ReportPage{}, err
 		}
-		if err := decoder.decodeCompleteRows(); err != nil {
-			return domain.ReportPage{}, err
-		}
+		isBatching = isBatching && decoder.decodeBatch()
 	}
-	if err := decoder.decodeBatch(); err != nil {
+}
+
+// decodeBatch moves the rows before the last rowSeparator from d.undecoded to
+// d.rows. Their text makes a valid array only if that separator is between two
+// rows, so one inside or after an unknown field gives false.
+func (d *pageDecoder) decodeBatch() (isDecoded bool) {
+	text, hasOpening := bytes.CutPrefix(d.undecoded.Bytes(), []byte(rowsOpening))
+	commaIndex := bytes.LastIndex(text, []byte(rowSeparator))
+	if !hasOpening || commaIndex < 0 {
+		return false
+	}
+	d.batchText.Reset()
+	d.batchText.WriteByte('[')
+	d.batchText.Write(text[:commaIndex])
+	d.batchText.WriteByte(']')
+	// Unmarshal would keep the last batch's values for absent fields.
+	clear(d.batch)
+	if json.Unmarshal(d.batchText.Bytes(), &d.batch) != nil {
+		return false
+	}
+	d.appendRows(d.batch)
+
+	remainder := bytes.Clone(text[commaIndex+1:])
+	d.undecoded.Truncate(len(rowsOpening))
+	d.undecoded.Write(remainder)
+	return true
+}
+
+func (d *pageDecoder) decodeRemainder() (domain.ReportPage, error) {
+	var reply searchAnalyticsReply
+	if err := json.Unmarshal(d.undecoded.Bytes(), &reply); err != nil {
 		return domain.ReportPage{}, err
 	}
-	return domain.ReportPage{Rows: decoder.rows, FirstIncompleteDate: decoder.batch.Metadata.FirstIncompleteDate}, nil
+	d.appendRows(reply.Rows)
+	return domain.ReportPage{Rows: d.rows, FirstIncompleteDate: reply.Metadata.FirstIncompleteDate}, nil
 }
 
-// decodeCompleteRows leaves the last row undecoded, since it may be incomplete.
-// A reply without rowSeparator, such as an indented one, stays a single batch.
-func (d *pageDecoder) decodeCompleteRows() error {
-	commaIndex := bytes.LastIndex(d.undecoded.Bytes(), []byte(rowSeparator))
-	if commaIndex < 0 {
-		return nil
-	}
-	lastRow := string(d.undecoded.Bytes()[commaIndex+1:])
-	d.undecoded.Truncate(commaIndex)
-	d.undecoded.WriteString(rowsClosing)
-	if err := d.decodeBatch(); err != nil {
-		return err
-	}
-	d.undecoded.WriteString(rowsOpening + lastRow)
-	return nil
-}
-
-// decodeBatch moves all of d.undecoded to d.rows.
-func (d *pageDecoder) decodeBatch() error {
-	// Unmarshal reuses the rows of the last batch, and would keep their values for absent fields.
-	clear(d.batch.Rows)
-	if err := json.Unmarshal(d.undecoded.Bytes(), &d.batch); err != nil {
-		return err
-	}
-	d.undecoded.Reset()
-	for _, row := range d.batch.Rows {
+func (d *pageDecoder) appendRows(rows []searchAnalyticsRow) {
+	for _, row := range rows {
 		metrics := domain.Metrics{Clicks: int(row.Clicks), Impressions: int(row.Impressions), Position: row.Position}
 		d.rows = append(d.rows, domain.Row{Key: row.Keys, Metrics: metrics})
 	}
-	return nil
 }

@@ -34,6 +34,12 @@ func buildReply(rowCount int) string {
 	return `{"rows":[` + strings.Join(rows, ",") + `]}`
 }
 
+// padReply inserts spaces before the first row, so that the first batch ends
+// after byteCount bytes of reply.
+func padReply(reply string, byteCount int) string {
+	return strings.Replace(reply, rowsOpening, rowsOpening+strings.Repeat(" ", batchBytes-byteCount), 1)
+}
+
 func decodeWithGeneratedClient(t *testing.T, reply string) []domain.Row {
 	t.Helper()
 	var response searchconsole.SearchAnalyticsQueryResponse
@@ -64,13 +70,21 @@ func TestABatchCanEndAtAnyByteOfAReply(t *testing.T) {
 	t.Parallel()
 	reply := buildReply(4)
 	for byteCount := range len(reply) + 1 {
-		padding := strings.Repeat(" ", batchBytes-byteCount)
-
-		page, err := decodeReportPage(t.Context(), strings.NewReader(padding+reply), domain.MaxPageSize)
+		page, err := decodeReportPage(t.Context(), strings.NewReader(padReply(reply, byteCount)), domain.MaxPageSize)
 
 		require.NoError(t, err, byteCount)
 		assert.Equal(t, decodeWithGeneratedClient(t, reply), page.Rows, byteCount)
 	}
+}
+
+func TestCompleteRowsAreDecodedBeforeTheReplyEnds(t *testing.T) {
+	t.Parallel()
+	var decoder pageDecoder
+	decoder.undecoded.WriteString(`{"rows":[{"keys":["rye"]},{"keys":["oat"]},{"keys":["spe`)
+
+	require.True(t, decoder.decodeBatch())
+
+	assert.Equal(t, []domain.Row{{Key: domain.RowKey{"rye"}}, {Key: domain.RowKey{"oat"}}}, decoder.rows)
 }
 
 func TestMetadataIsReadOnEitherSideOfManyBatches(t *testing.T) {
@@ -87,10 +101,8 @@ func TestMetadataIsReadOnEitherSideOfManyBatches(t *testing.T) {
 func TestAReplyTruncatedAtAnyByteIsAnError(t *testing.T) {
 	t.Parallel()
 	reply := buildReply(8)
-	// The first batch ends in the middle of reply.
-	padding := strings.Repeat(" ", batchBytes-len(reply)/2)
 	for byteCount := range len(reply) {
-		_, err := decodeReportPage(t.Context(), strings.NewReader(padding+reply[:byteCount]), domain.MaxPageSize)
+		_, err := decodeReportPage(t.Context(), strings.NewReader(padReply(reply[:byteCount], len(reply)/2)), domain.MaxPageSize)
 
 		assert.Error(t, err, byteCount)
 	}
