@@ -112,16 +112,7 @@ func joinPages(pages []domain.ReportPage) Report {
 	if lastIndex := slices.IndexFunc(pages, isLastPage); lastIndex >= 0 {
 		pages = pages[:lastIndex+1]
 	}
-	rowCount := 0
-	for _, page := range pages {
-		rowCount += len(page.Rows)
-	}
-	index := newRowIndex(rowCount)
-	for _, page := range pages {
-		for _, row := range page.Rows {
-			index.addRow(row)
-		}
-	}
+	index := newRowIndex(pages)
 	return Report{
 		Rows:                index.rows,
 		IsTruncated:         !isLastPage(pages[len(pages)-1]),

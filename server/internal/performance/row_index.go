@@ -20,21 +20,27 @@ type rowIndex struct {
 	seed    maphash.Seed
 }
 
-// newRowIndex returns an index for at most capacity rows.
-func newRowIndex(capacity int) *rowIndex {
-	return &rowIndex{
-		rows:    make([]domain.Row, 0, capacity),
-		buckets: make([]int32, bucketsPerRow*capacity+1),
+// newRowIndex keeps the first row of each key. The index never changes
+// afterwards, so findBucket always reaches an empty bucket.
+func newRowIndex(pages []domain.ReportPage) *rowIndex {
+	rowCount := 0
+	for _, page := range pages {
+		rowCount += len(page.Rows)
+	}
+	index := &rowIndex{
+		rows:    make([]domain.Row, 0, rowCount),
+		buckets: make([]int32, bucketsPerRow*rowCount+1),
 		seed:    maphash.MakeSeed(),
 	}
-}
-
-// addRow ignores a row whose key is already present.
-func (x *rowIndex) addRow(row domain.Row) {
-	if bucket := x.findBucket(row.Key); *bucket == 0 {
-		x.rows = append(x.rows, row)
-		*bucket = int32(len(x.rows))
+	for _, page := range pages {
+		for _, row := range page.Rows {
+			if bucket := index.findBucket(row.Key); *bucket == 0 {
+				index.rows = append(index.rows, row)
+				*bucket = int32(len(index.rows))
+			}
+		}
 	}
+	return index
 }
 
 // findRow returns nil for an absent key.

@@ -1,19 +1,18 @@
 package performance
 
 import (
+	"fmt"
+	"math/rand/v2"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"rankline/server/internal/domain"
 )
 
 func buildIndex(rows ...domain.Row) *rowIndex {
-	index := newRowIndex(len(rows))
-	for _, row := range rows {
-		index.addRow(row)
-	}
-	return index
+	return newRowIndex([]domain.ReportPage{{Rows: rows}})
 }
 
 func TestAFullIndexFindsEveryRow(t *testing.T) {
@@ -41,4 +40,26 @@ func TestKeysThatDifferInTheSecondDimensionAreDistinct(t *testing.T) {
 	rows := []domain.Row{{Key: domain.RowKey{"rye", "usa"}}, {Key: domain.RowKey{"rye", "deu"}}}
 
 	assert.Equal(t, rows, buildIndex(rows...).rows)
+}
+
+func TestAnIndexOfRandomRowsAgreesWithAMap(t *testing.T) {
+	random := rand.New(rand.NewPCG(1, 0))
+	pickKey := func() domain.RowKey { return domain.RowKey{fmt.Sprint(random.IntN(20)), fmt.Sprint(random.IntN(20))} }
+	for rowCount := range 200 {
+		rows, expected := make([]domain.Row, rowCount), map[domain.RowKey]*domain.Row{}
+		for index := range rows {
+			key := pickKey()
+			rows[index] = domain.Row{Key: key, Metrics: domain.Metrics{Clicks: index}}
+			if expected[key] == nil {
+				expected[key] = &rows[index]
+			}
+		}
+
+		index := buildIndex(rows...)
+
+		for range 200 {
+			key := pickKey()
+			require.Equal(t, expected[key], index.findRow(key), "%q among %d rows", key, rowCount)
+		}
+	}
 }

@@ -74,8 +74,9 @@ func assertAgreementWithPackageRegexp(t *testing.T, expressions, texts []string)
 	for _, expression := range expressions {
 		matchText, err := compileRegex(expression)
 		require.NoError(t, err)
+		pattern := regexp.MustCompile("(?i)" + expression)
 		for _, text := range texts {
-			assert.Equal(t, regexp.MustCompile("(?i)"+expression).MatchString(text), matchText(text), "%s on %q", expression, text)
+			require.Equal(t, pattern.MatchString(text), matchText(text), "%s on %q", expression, text)
 		}
 	}
 }
