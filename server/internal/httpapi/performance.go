@@ -25,10 +25,7 @@ func (h *Handlers) GetPerformance(ctx context.Context, request api.GetPerformanc
 }
 
 func (h *Handlers) FindMovers(ctx context.Context, request api.FindMoversRequestObject) (api.FindMoversResponseObject, error) {
-	listRequest, err := decodeListRequest(*request.Body, cmp.Or(api.Dimension(getValue(request.Body.Dimension)), api.DimensionQuery))
-	if err != nil {
-		return nil, err
-	}
+	listRequest := decodeMoversRequest(*request.Body)
 	metric := cmp.Or(performance.Metric(getValue(request.Body.Metric)), performance.MetricPosition)
 	movers, err := h.Performance.FindMovers(ctx, getCaller(ctx), listRequest, metric)
 	if err != nil {
@@ -46,10 +43,7 @@ func (h *Handlers) FindMovers(ctx context.Context, request api.FindMoversRequest
 }
 
 func (h *Handlers) FindQuickWins(ctx context.Context, request api.FindQuickWinsRequestObject) (api.FindQuickWinsResponseObject, error) {
-	listRequest, err := decodeListRequest(*request.Body, api.DimensionPage)
-	if err != nil {
-		return nil, err
-	}
+	listRequest := decodeQuickWinsRequest(*request.Body)
 	page, err := h.Performance.FindQuickWins(ctx, getCaller(ctx), listRequest)
 	if err != nil {
 		return nil, err

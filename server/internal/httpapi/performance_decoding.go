@@ -2,7 +2,6 @@ package httpapi
 
 import (
 	"cmp"
-	"encoding/json"
 
 	"rankline/server/internal/domain"
 	"rankline/server/internal/httpapi/api"
@@ -34,18 +33,36 @@ func decodePerformanceRequest(body api.PerformanceRequest) performance.Request {
 	return request
 }
 
-// decodeListRequest decodes the fields that body shares with api.PerformanceRequest.
-// The generated types embed no common struct, so fields are matched by JSON name.
-func decodeListRequest[Body api.MoversRequest | api.QuickWinsRequest](body Body, dimension api.Dimension) (performance.Request, error) {
-	encoded, err := json.Marshal(body)
-	if err != nil {
-		return performance.Request{}, err
-	}
-	shared := api.PerformanceRequest{Dimensions: []api.Dimension{dimension}}
-	if err := json.Unmarshal(encoded, &shared); err != nil {
-		return performance.Request{}, err
-	}
-	return decodePerformanceRequest(shared), nil
+func decodeMoversRequest(body api.MoversRequest) performance.Request {
+	return decodePerformanceRequest(api.PerformanceRequest{
+		SiteURL:      body.SiteURL,
+		Range:        body.Range,
+		CompareRange: &body.CompareRange,
+		Dimensions:   []api.Dimension{cmp.Or(api.Dimension(getValue(body.Dimension)), api.DimensionQuery)},
+		Filters:      body.Filters,
+		SearchType:   body.SearchType,
+		Search:       body.Search,
+		Sort:         body.Sort,
+		RowLimit:     body.RowLimit,
+		Offset:       body.Offset,
+		Refresh:      body.Refresh,
+	})
+}
+
+func decodeQuickWinsRequest(body api.QuickWinsRequest) performance.Request {
+	return decodePerformanceRequest(api.PerformanceRequest{
+		SiteURL:      body.SiteURL,
+		Range:        body.Range,
+		CompareRange: body.CompareRange,
+		Dimensions:   []api.Dimension{api.DimensionPage},
+		Filters:      body.Filters,
+		SearchType:   body.SearchType,
+		Search:       body.Search,
+		Sort:         body.Sort,
+		RowLimit:     body.RowLimit,
+		Offset:       body.Offset,
+		Refresh:      body.Refresh,
+	})
 }
 
 func decodePeriod(period api.ReportPeriod) domain.Period {
