@@ -9,6 +9,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"rankline/server/internal/app/apptest"
+	"rankline/server/internal/google/googletest"
 	"rankline/server/internal/httpapi/api"
 	"rankline/server/internal/postgres/postgrestest"
 )
@@ -26,6 +27,7 @@ func TestRemovalDoesNotRepeatTheAlertOfASharedProperty(t *testing.T) {
 	t.Parallel()
 	ana, ben := subscribeTwoAccounts(startServer(t), createDropSettings())
 	acknowledgeEvent(t, ana, checkAlerts(ana).Events[0])
+	checkAlerts(ben)
 
 	removeAccount(t, ana, "ana")
 
@@ -38,6 +40,7 @@ func TestRemovalDoesNotRepeatTheSummaryOfASharedProperty(t *testing.T) {
 	ana, ben := subscribeTwoAccounts(server, createDailySettings(bakeryURL))
 	checkAlerts(ana)
 	runSummariesDueAt(t, server, time.Now())
+	checkAlerts(ben)
 
 	removeAccount(t, ana, "ana")
 
@@ -49,6 +52,7 @@ func TestRemovalTransfersAnUndeliveredAlertToTheOtherAccount(t *testing.T) {
 	ana, ben := subscribeTwoAccounts(startServer(t), createSettings(createRules(bakeryURL, api.AlertTypeReachedOne)))
 	expected := checkAlerts(ana).Events
 	expected[0].Alert.AccountID = "ben"
+	checkAlerts(ben)
 
 	removeAccount(t, ana, "ana")
 
@@ -73,10 +77,70 @@ func TestRemovalDeletesAnAlertThatNoOtherRuleOnThePhoneMatches(t *testing.T) {
 			ana := subscribeDevice(server, "ana", "phone", createSettings(createRules(bakeryURL, api.AlertTypeDrop, api.AlertTypeReachedOne)))
 			subscribeDevice(server, "ben", testCase.deviceName, createSettings(testCase.rules))
 			require.Len(t, checkAlerts(ana).Events, 2)
+			setProofAge(t, server, time.Hour)
 
 			removeAccount(t, ana, "ana")
 
 			assert.Empty(t, postgrestest.DumpTables(t, server.Database)["alert_events"])
+		})
+	}
+}
+
+func TestRemovalTransfersNoAlertToAnAccountThatNeverReadTheProperty(t *testing.T) {
+	t.Parallel()
+	ana, ben := subscribeTwoAccounts(startServer(t), createDropSettings())
+	require.Len(t, checkAlerts(ana).Events, 1)
+
+	removeAccount(t, ana, "ana")
+
+	assert.Empty(t, listEvents(ben))
+}
+
+func TestRemovalTransfersNoAlertToAnAccountThatLostAccess(t *testing.T) {
+	t.Parallel()
+	server := startServer(t)
+	ana, ben := subscribeTwoAccounts(server, createDropSettings())
+	require.Len(t, checkAlerts(ana).Events, 1)
+	checkAlerts(ben)
+	server.Google.Handle(googletest.SearchAnalyticsRoute, replyForbidden)
+	checkAlerts(ben)
+
+	removeAccount(t, ana, "ana")
+
+	assert.Empty(t, listEvents(ben))
+}
+
+func TestATransferLeavesNoRowThatNamesTheRemovedAccount(t *testing.T) {
+	t.Parallel()
+	server := startServer(t, startSMTPServer(t).applySettings)
+	settings := enableEmail(createDropSettings())
+	removed := subscribeDevice(server, "removed-account", "phone", settings)
+	checkAlerts(removed)
+	checkAlerts(subscribeDevice(server, "ben", "phone", settings))
+
+	removeAccount(t, removed, "removed-account")
+
+	assert.NotContains(t, dumpDatabase(t, server), "removed-account")
+}
+
+func TestRemovalDeletesAnEmailThatNoRuleOnAnotherPhoneMatches(t *testing.T) {
+	t.Parallel()
+	for name, tabletRules := range map[string]api.PropertyAlertRules{
+		"another type":  createRules(bakeryURL, api.AlertTypeSpike),
+		"another query": {SiteURL: bakeryURL, Types: []api.AlertType{api.AlertTypeReachedOne}, WatchedQueries: []string{"spelt"}},
+	} {
+		t.Run(name, func(t *testing.T) {
+			t.Parallel()
+			mailServer := startSMTPServer(t)
+			server := startServer(t, mailServer.applySettings)
+			phone := subscribeDevice(server, "ana", "phone", enableEmail(createSettings(createRules(bakeryURL, api.AlertTypeReachedOne))))
+			subscribeDevice(server, "ana", "tablet", enableEmail(createSettings(tabletRules)))
+			checkAlerts(phone)
+			mailServer.waitForMessage(t)
+
+			removeAccount(t, phone, "ana")
+
+			assert.Empty(t, postgrestest.DumpTables(t, server.Database)["alert_emails"])
 		})
 	}
 }

@@ -32,6 +32,8 @@ JOIN alert_settings AS settings ON settings.link_id = other.id
 JOIN alert_subscriptions AS subscription ON subscription.link_id = other.id
 WHERE email.link_id = $1 AND other.id <> email.link_id AND other.account_id = email.account_id
     AND email.alert ->> 'siteUrl' = subscription.site_url
+    AND (email.alert ->> 'type' = ANY (subscription.types) OR email.alert ->> 'type' = 'proofLapsed')
+    AND (email.alert -> 'ranking' IS NULL OR email.alert #>> '{ranking,query}' = ANY (subscription.watched_queries))
     AND settings.email_address IS NOT NULL;
 
 -- name: DeleteAlertEmailsBefore :exec

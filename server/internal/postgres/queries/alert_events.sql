@@ -18,11 +18,12 @@ SELECT deduplication_key FROM alert_events WHERE device_id = @device_id AND dedu
 UPDATE alert_events SET is_acknowledged = true WHERE device_id = @device_id AND id = ANY (@event_ids::text[]);
 
 -- name: TransferAlertEvents :exec
+-- A rule can name any property, so the other account must also have proved its access.
 UPDATE alert_events AS event
-SET link_id = other.id, alert = event.alert || jsonb_build_object('accountId', other.account_id)
-FROM device_links AS other
-JOIN alert_subscriptions AS subscription ON subscription.link_id = other.id
-WHERE event.link_id = $1 AND other.id <> event.link_id AND other.device_id = event.device_id
+SET link_id = subscription.link_id, alert = event.alert || jsonb_build_object('accountId', subscription.account_id)
+FROM alert_subscription_details AS subscription
+WHERE event.link_id = $1 AND subscription.link_id <> event.link_id AND subscription.device_id = event.device_id
+    AND subscription.access_proved_at IS NOT NULL
     AND event.alert ->> 'siteUrl' = subscription.site_url
     AND event.alert ->> 'type' = ANY (subscription.types)
     AND (event.alert -> 'ranking' IS NULL OR event.alert #>> '{ranking,query}' = ANY (subscription.watched_queries));
