@@ -7,6 +7,7 @@ import (
 
 	"rankline/server/internal/app/apptest"
 	"rankline/server/internal/httpapi/api"
+	"rankline/server/internal/postgres/postgrestest"
 )
 
 // subscribeAgency subscribes two accounts on one phone to two properties each,
@@ -77,4 +78,31 @@ func TestSecondLapseIsReportedOnlyIfItsProofIsNewerThanTheFirstLapse(t *testing.
 			assert.Len(t, listEvents(phone), testCase.expectedEventCount)
 		})
 	}
+}
+
+// startUpgradedServer migrates a database that has two reported lapses of one day.
+func startUpgradedServer(t *testing.T) *apptest.Server {
+	t.Helper()
+	databaseURL := postgrestest.CreateDatabase(t)
+	postgrestest.LoadFixtures(t, databaseURL, "testdata/lapses_by_property")
+	return apptest.StartServerOnDatabase(t, postgrestest.OpenDatabase(t, databaseURL), withServiceAccount(t))
+}
+
+func TestLapseFromBeforeTheUpgradeIsNotReportedAgain(t *testing.T) {
+	t.Parallel()
+	server := startUpgradedServer(t)
+
+	runScheduledChecks(t, server)
+
+	tables := postgrestest.DumpTables(t, server.Database)
+	assert.Len(t, tables["alert_events"], 2)
+	assert.Len(t, tables["alert_emails"], 2)
+}
+
+func TestUndeliveredLapsesFromBeforeTheUpgradeAreDeliveredOnce(t *testing.T) {
+	t.Parallel()
+
+	events := listEvents(startUpgradedServer(t).NewClient("ana", "phone"))
+
+	assert.ElementsMatch(t, []bool{false, true}, []bool{events[0].IsAcknowledged, events[1].IsAcknowledged})
 }
