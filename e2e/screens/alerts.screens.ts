@@ -73,6 +73,7 @@ test('received alerts', async ({ app, account, page, capture }) => {
   await capture('dashboard-card');
   await page.getByRole('button', { name: /^Past alerts/ }).click();
   await capture('past');
+  await capture('past-lapsed', page.getByText(/^All properties · /));
 });
 
 test('options', async ({ app, createAccount, page, capture }) => {

@@ -49,7 +49,8 @@ export function PastAlertList({
               pastAlert={item}
               footer={
                 <AppText size="caption" weight="medium" color="neutral">
-                  {item.propertyName} · {formatTime(item.fireTime)}
+                  {item.propertyName ?? 'All properties'} ·{' '}
+                  {formatTime(item.fireTime)}
                 </AppText>
               }
             />

@@ -5,6 +5,7 @@ import type { PastAlert } from '../../../services/alerts/pastAlerts';
 import type { Property } from '../../../types';
 
 export interface PastAlertItem extends PastAlert {
+  /** Undefined for a lapsed proof, which concerns all properties. */
   propertyName: string | undefined;
   /** Epoch milliseconds. */
   fireTime: number;
@@ -26,10 +27,11 @@ export function createPastAlertItems(
   }
 
   return pastAlerts.map((pastAlert, index) => {
-    const fireTime = Date.parse(pastAlert.alert.firedAt);
+    const { type, siteUrl, firedAt } = pastAlert.alert;
+    const fireTime = Date.parse(firedAt);
     return {
       ...pastAlert,
-      propertyName: names.get(pastAlert.alert.siteUrl),
+      propertyName: type === 'proofLapsed' ? undefined : names.get(siteUrl),
       fireTime,
       isFirstOfDay: !isOnDay(index - 1, fireTime),
       isLastOfDay: !isOnDay(index + 1, fireTime),
