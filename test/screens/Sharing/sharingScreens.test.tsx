@@ -77,6 +77,14 @@ test('warns who can see a link before anything is uploaded', async () => {
   expect(server.getRequests('POST /report-links')).toEqual([]);
 });
 
+test('says that a repeated report keeps its link', async () => {
+  await renderReport();
+
+  await pressButton('Share as link');
+
+  expect(screen.getByText(/again renews the same link/)).toBeOnTheScreen();
+});
+
 test('an upload beyond the quota says how to continue', async () => {
   const { server } = await renderReport();
   server.setHandler('POST /report-links', () =>

@@ -53,7 +53,7 @@ export function ShareButtons({
       {actions.isLinkDialogVisible && (
         <LinkDialog
           title="Share a link?"
-          message="Anyone with the link can see this report, without signing in. It works for 7 days, and you can revoke it sooner under Links."
+          message="Anyone with the link can see this report, without signing in. It works for 7 days, and you can revoke it sooner under Links. Sharing the same report again renews the same link."
           confirmLabel="Create link"
           request={linkCreation}
           onConfirm={linkCreation.runAction}
