@@ -91,7 +91,7 @@ const phoneRules = {
 
 module.exports = {
   root: true,
-  extends: '@react-native',
+  extends: ['@react-native', 'plugin:react-hooks/recommended'],
   plugins: ['import'],
   ignorePatterns: ['build/', 'test-results/', 'src/api/generated/'],
   settings: {
@@ -100,6 +100,8 @@ module.exports = {
   rules: {
     'import/no-duplicates': 'error',
     'import/no-restricted-paths': ['error', { zones: importZones }],
+    // It also reports an effect that starts an action and records that it did.
+    'react-hooks/set-state-in-effect': 'off',
   },
   overrides: [
     {

@@ -50,12 +50,13 @@ export function ListRow({
   action,
   onPress,
   onLongPress,
-  hasChevron = onPress !== undefined && !action,
+  hasChevron,
   isSelected,
   isDisabled = false,
   accessibilityLabel,
 }: ListRowProps): ReactElement {
   const styles = useThemedStyles(createStyles);
+  const isChevronShown = hasChevron ?? (onPress !== undefined && !action);
   const contentStyle = [
     styles.content,
     Boolean(action) && styles.contentBeforeAction,
@@ -93,7 +94,9 @@ export function ListRow({
         </AppText>
       ) : null}
       {trailing}
-      {hasChevron && <AppIcon name="chevron-right" style={styles.chevron} />}
+      {isChevronShown && (
+        <AppIcon name="chevron-right" style={styles.chevron} />
+      )}
     </>
   );
   return (

@@ -1,6 +1,5 @@
 import { type ReactElement, useState } from 'react';
 import { useThemedStyles } from '../hooks/useThemedStyles';
-import { createPropertyKey } from '../services/account';
 import { matchesSearchText } from '../services/property';
 import type { Property } from '../types';
 import { Avatar } from './Avatar';

@@ -74,7 +74,7 @@ interface ResourceViewProps<Data> {
 /** Prefers stale data to a failure, so use it with a FreshnessBanner. */
 export function ResourceView<Data>({
   resource,
-  skeleton = <ListSkeleton />,
+  skeleton,
   accountId,
   children,
 }: ResourceViewProps<Data>): ReactNode {
@@ -82,7 +82,7 @@ export function ResourceView<Data>({
     return children(resource.data);
   }
   if (resource.failure === undefined) {
-    return skeleton;
+    return skeleton === undefined ? <ListSkeleton /> : skeleton;
   }
   return (
     <FailureMessage

@@ -33,7 +33,6 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   error?: string;
   /** Shown below the field while there is no `error`. */
   hint?: string;
-  isClearable?: boolean;
   style?: StyleProp<ViewStyle>;
   ref?: Ref<TextInput>;
 }
@@ -61,7 +60,6 @@ export function TextField({
   icon,
   error,
   hint,
-  isClearable = mode !== 'text',
   style,
   onFocus,
   onBlur,
@@ -124,7 +122,7 @@ export function TextField({
             {...MODE_PROPS[mode]}
             {...inputProps}
           />
-          {isClearable && text !== '' && (
+          {mode !== 'text' && text !== '' && (
             <View style={styles.clearButton}>
               <IconButton
                 icon="close-circle"

@@ -27,16 +27,16 @@ export function useAsyncAction<Args extends unknown[]>(
     isPendingRef.current = true;
     setIsPending(true);
     clearFailure();
+    let hasSucceeded = true;
     try {
       await action(...args);
-      return true;
     } catch (error) {
+      hasSucceeded = false;
       setFailure(toFailure(error));
-      return false;
-    } finally {
-      isPendingRef.current = false;
-      setIsPending(false);
     }
+    isPendingRef.current = false;
+    setIsPending(false);
+    return hasSucceeded;
   }
 
   return { runAction, isPending, failure, clearFailure };

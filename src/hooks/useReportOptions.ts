@@ -21,7 +21,7 @@ export function usePeriodChoice(): [
 ] {
   const dispatch = useAppDispatch();
   return [
-    useReportOptions().periodChoice,
+    useAppSelector(state => state.reportOptions.periodChoice),
     choice => dispatch(periodChosen(choice)),
   ];
 }
@@ -32,7 +32,7 @@ export function useSearchType(): [
 ] {
   const dispatch = useAppDispatch();
   return [
-    useReportOptions().searchType,
+    useAppSelector(state => state.reportOptions.searchType),
     searchType => dispatch(searchTypeChosen(searchType)),
   ];
 }

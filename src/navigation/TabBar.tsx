@@ -1,22 +1,9 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { Platform, View } from 'react-native';
-import { AppIcon, type IconName } from '../components/AppIcon';
-import { AppPressable } from '../components/AppPressable';
-import { AppText } from '../components/AppText';
+import { View } from 'react-native';
 import { useThemedStyles } from '../hooks/useThemedStyles';
 import { createStyles } from './styles/TabBar.styles';
-
-const TAB_ICONS: Record<string, IconName> = {
-  DashboardTab: 'view-dashboard-outline',
-  QueriesTab: 'magnify',
-  IndexTab: 'file-tree-outline',
-  ToolsTab: 'speedometer',
-  SettingsTab: 'cog-outline',
-};
-
-// VoiceOver has no trait for the role `tab`.
-const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+import { TabButton } from './TabButton';
 
 export function TabBar({
   state,
@@ -27,48 +14,15 @@ export function TabBar({
   const styles = useThemedStyles(createStyles);
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      {state.routes.map((route, index) => {
-        const title = descriptors[route.key]?.options.title;
-        const icon = TAB_ICONS[route.name];
-        const isSelected = index === state.index;
-        const color = isSelected ? 'accent' : 'secondary';
-
-        function selectTab(): void {
-          // On `tabPress`, the stack of the selected tab returns to its first screen.
-          navigation.emit({
-            type: 'tabPress',
-            target: route.key,
-            canPreventDefault: true,
-          });
-          if (!isSelected) {
-            navigation.navigate(route.name, route.params);
-          }
-        }
-
-        return (
-          <AppPressable
-            key={route.key}
-            role={TAB_ROLE}
-            aria-label={title}
-            aria-selected={isSelected}
-            accessibilityShowsLargeContentViewer
-            accessibilityLargeContentTitle={title}
-            onPress={selectTab}
-            style={styles.tab}
-          >
-            {icon && <AppIcon name={icon} size={24} color={color} />}
-            <AppText
-              size="caption"
-              weight={isSelected ? 'semibold' : 'medium'}
-              color={color}
-              allowFontScaling={false}
-              style={styles.label}
-            >
-              {title}
-            </AppText>
-          </AppPressable>
-        );
-      })}
+      {state.routes.map((route, index) => (
+        <TabButton
+          key={route.key}
+          navigation={navigation}
+          route={route}
+          title={descriptors[route.key]?.options.title}
+          isSelected={index === state.index}
+        />
+      ))}
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, useDeferredValue } from 'react';
 import { View } from 'react-native';
 import { useDependencies } from '../../hooks/useDependencies';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
@@ -33,10 +33,14 @@ export const DayButton = memo(function DayButtonView({
   const styles = useThemedStyles(createStyles);
   const { locale } = useDependencies();
   const isEdge = isStart || isEnd;
+  // A pressed day paints before the band of its range.
+  const isInRange = useDeferredValue(isSelected && !isComparison);
+  const isInComparison = useDeferredValue(isSelected && isComparison);
   const label = [
     formatDay(day, locale, 'full'),
     isUnfinished && 'still counting',
-    isSelected && (isComparison ? 'in the comparison' : 'selected'),
+    isInRange && 'selected',
+    isInComparison && 'in the comparison',
   ];
 
   function getTextColor(): TextColor {
@@ -46,7 +50,7 @@ export const DayButton = memo(function DayButtonView({
     if (isDisabled) {
       return 'disabled';
     }
-    return isSelected && !isComparison ? 'accent' : 'primary';
+    return isInRange ? 'accent' : 'primary';
   }
 
   return (
@@ -56,11 +60,11 @@ export const DayButton = memo(function DayButtonView({
       onPress={() => onPress(day)}
       style={styles.cell}
     >
-      {isSelected && (
+      {(isInRange || isInComparison) && (
         <View
           style={[
             styles.band,
-            isComparison && styles.comparisonBand,
+            isInComparison && styles.comparisonBand,
             isStart && styles.bandStart,
             isEnd && styles.bandEnd,
           ]}

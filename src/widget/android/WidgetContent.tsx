@@ -1,3 +1,5 @@
+'use no memo';
+
 import type { ReactElement } from 'react';
 import { FlexWidget, SvgWidget } from 'react-native-android-widget';
 import type { WidgetMetric, WidgetSnapshot } from '../widgetSnapshot';
@@ -5,7 +7,8 @@ import type { WidgetStyles } from './styles/TrafficWidget.styles';
 import { createChartSvg, LOGO_SVG } from './widgetSvg';
 import { WidgetText } from './WidgetText';
 
-// The library calls these components as plain functions, so they use no hooks.
+// The library calls these components as plain functions, so they use no hooks,
+// and the React Compiler must add none.
 interface StyleProps {
   styles: WidgetStyles;
 }

@@ -1,3 +1,5 @@
+'use no memo';
+
 import type { ReactElement } from 'react';
 import { TextWidget, type TextWidgetStyle } from 'react-native-android-widget';
 

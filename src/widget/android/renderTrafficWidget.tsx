@@ -1,3 +1,5 @@
+'use no memo';
+
 import type { ReactElement } from 'react';
 import { FlexWidget, type WidgetRepresentation } from 'react-native-android-widget';
 import { darkTheme, lightTheme, type AppTheme } from '../../theme';

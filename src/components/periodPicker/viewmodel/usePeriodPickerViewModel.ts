@@ -111,7 +111,7 @@ export function usePeriodPickerViewModel({
 
   function chooseBase(base: PeriodChoice['base']): void {
     Keyboard.dismiss();
-    setDraft(setDraftBase(draft, base, history));
+    setDraft(current => setDraftBase(current, base, history));
     setVisibleDay(resolvePeriod({ base, stepCount: 0 }, history).endDate);
   }
 

@@ -45,7 +45,7 @@ export const ReportRow = memo(function ReportRowContent({
   request,
   fixedReport,
   shareScale,
-  isNearPageOne = request.kind === 'quickWins',
+  isNearPageOne = false,
 }: ReportRowProps): ReactElement {
   const navigation = useAppNavigation();
   const { locale } = useDependencies();
@@ -53,7 +53,8 @@ export const ReportRow = memo(function ReportRowContent({
   const { kind, dimension, filters, siteUrl } = request;
   const expression = row[dimension] ?? '';
   const title = formatRowKey(dimension, expression, siteUrl);
-  const summary = isNearPageOne
+  const isLedByPosition = isNearPageOne || kind === 'quickWins';
+  const summary = isLedByPosition
     ? summarizeQuickWin(row, request, locale)
     : summarizeRow(row, request, locale);
   return (
@@ -61,7 +62,7 @@ export const ReportRow = memo(function ReportRowContent({
       title={title}
       subtitle={isNarrow ? wrapRowDetails(summary.details) : summary.details}
       footer={shareScale && <ShareBar row={row} scale={shareScale} />}
-      trailing={<RowFigures summary={summary} isQuickWin={isNearPageOne} />}
+      trailing={<RowFigures summary={summary} isQuickWin={isLedByPosition} />}
       action={
         kind === 'all' &&
         dimension === 'query' && <WatchStar query={expression} />

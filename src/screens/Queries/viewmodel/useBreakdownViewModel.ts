@@ -1,8 +1,5 @@
-import { useMemo } from 'react';
-import {
-  useAppNavigation,
-  useRouteParams,
-} from '../../../hooks/useAppNavigation';
+import { useMemo, useState } from 'react';
+import { useRouteParams } from '../../../hooks/useAppNavigation';
 import { useIsPro } from '../../../hooks/useIsPro';
 import type { ListDimension, ListSubject } from '../../../services/rowList';
 import type { DimensionFilter } from '../../../types';
@@ -23,19 +20,19 @@ interface BreakdownViewModel {
 }
 
 export function useBreakdownViewModel(): BreakdownViewModel {
-  const navigation = useAppNavigation();
   const {
-    dimension: routeDimension,
+    dimension: initialDimension,
     filters,
     sort,
     fixedReport,
   } = useRouteParams<'Breakdown'>();
+  const [chosenDimension, setChosenDimension] = useState(initialDimension);
   const isPro = useIsPro();
   const report = useListReport({ fixedReport });
   const dimensions = getRemainingDimensions(filters, report.searchType);
-  const dimension = dimensions.includes(routeDimension)
-    ? routeDimension
-    : dimensions[0] ?? routeDimension;
+  const dimension = dimensions.includes(chosenDimension)
+    ? chosenDimension
+    : dimensions[0] ?? chosenDimension;
   const subject = useMemo(
     (): ListSubject => ({ kind: 'all', dimension }),
     [dimension],
@@ -50,9 +47,9 @@ export function useBreakdownViewModel(): BreakdownViewModel {
     isLocked: !isPro,
     dimension,
     dimensions,
-    chooseDimension(chosenDimension) {
+    chooseDimension(newDimension) {
       list.searchState.changeText('');
-      navigation.setParams({ dimension: chosenDimension });
+      setChosenDimension(newDimension);
     },
     filters,
     list,
