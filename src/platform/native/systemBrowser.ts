@@ -88,7 +88,7 @@ export function createSystemBrowser(addresses: ServerAddresses): SystemBrowser {
     async requestAuthorization(request) {
       // On iOS, react-native-app-auth intercepts only custom-scheme redirects.
       if (NativeHttpsAuthorizationIOS && redirectUrl.startsWith('https:')) {
-        const result = await NativeHttpsAuthorizationIOS.authorize(
+        const result = await NativeHttpsAuthorizationIOS.requestAuthorization(
           apiBaseUrl + AUTHORIZATION_PATH,
           redirectUrl,
           request.scopes,

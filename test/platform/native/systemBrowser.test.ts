@@ -5,7 +5,9 @@ jest.mock('react-native-app-auth', () => ({ authorize: jest.fn() }));
 
 // The adapter looks its native module up when it is loaded.
 const authorizeWithHttps = jest.fn();
-NativeModules.HttpsAuthorizationIOS = { authorize: authorizeWithHttps };
+NativeModules.HttpsAuthorizationIOS = {
+  requestAuthorization: authorizeWithHttps,
+};
 const {
   createSystemBrowser,
 } = require('../../../src/platform/native/systemBrowser');

@@ -9,7 +9,7 @@ export type HttpsAuthorizationResult = {
 
 export interface Spec extends TurboModule {
   /** Resolves to no value when the user closes the browser. */
-  authorize(
+  requestAuthorization(
     authorizationEndpoint: string,
     redirectUrl: string,
     scopes: string[],
