@@ -5,6 +5,7 @@ import { Platform } from 'react-native';
 import { AppIcon, type IconName } from '../components/AppIcon';
 import { AppPressable } from '../components/AppPressable';
 import { AppText } from '../components/AppText';
+import { useDeferredAction } from '../hooks/useDeferredAction';
 import { useThemedStyles } from '../hooks/useThemedStyles';
 import { createStyles } from './styles/TabBar.styles';
 
@@ -33,7 +34,11 @@ export function TabButton({
 }: TabButtonProps): ReactElement {
   const styles = useThemedStyles(createStyles);
   const icon = TAB_ICONS[route.name];
-  const color = isSelected ? 'accent' : 'secondary';
+  const { isRequested, requestAction } = useDeferredAction(() =>
+    navigation.navigate(route.name, route.params),
+  );
+  const isHighlighted = isSelected || isRequested;
+  const color = isHighlighted ? 'accent' : 'secondary';
 
   function selectTab(): void {
     // On `tabPress`, the stack of the selected tab returns to its first screen.
@@ -43,7 +48,7 @@ export function TabButton({
       canPreventDefault: true,
     });
     if (!isSelected) {
-      navigation.navigate(route.name, route.params);
+      requestAction();
     }
   }
 
@@ -60,7 +65,7 @@ export function TabButton({
       {icon && <AppIcon name={icon} size={24} color={color} />}
       <AppText
         size="caption"
-        weight={isSelected ? 'semibold' : 'medium'}
+        weight={isHighlighted ? 'semibold' : 'medium'}
         color={color}
         allowFontScaling={false}
         style={styles.label}

@@ -115,6 +115,15 @@ export function usePeriodPickerViewModel({
     setVisibleDay(resolvePeriod({ base, stepCount: 0 }, history).endDate);
   }
 
+  function chooseComparisonMode(mode: ComparisonMode): void {
+    setDraft(current => {
+      const currentChoice = toPeriodChoice(current, context);
+      const comparison =
+        currentChoice && resolvePeriods(currentChoice, history).comparison;
+      return setComparisonMode(current, mode, comparison?.period);
+    });
+  }
+
   function getFieldProps(field: DraftField): Omit<DateFieldProps, 'label'> {
     const { periodName, edge } = field;
     const result = results[periodName][edge];
@@ -188,8 +197,7 @@ export function usePeriodPickerViewModel({
       onDayPress: chooseDay,
     },
     comparisonMode: draft.comparisonMode,
-    chooseComparisonMode: mode =>
-      setDraft(setComparisonMode(draft, mode, periods?.comparison.period)),
+    chooseComparisonMode,
     summary: getSummary(),
     applyChoice,
   };
