@@ -1,7 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { renderAsync } from '@testing-library/react-native';
-import type { ComponentType, PropsWithChildren } from 'react';
+import type { ComponentType, PropsWithChildren, ReactElement } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import type { AppRuntime } from '../../src/appRuntime';
 import { AppProviders } from '../../src/components/AppProviders';
@@ -25,6 +25,11 @@ function PhoneFrame({ children }: PropsWithChildren) {
   );
 }
 
+/** Renders `element` with a phone's size and safe area. */
+export function renderOnPhone(element: ReactElement) {
+  return renderAsync(element, { wrapper: PhoneFrame });
+}
+
 /**
  * Renders one screen or component without loading the other features.
  * `openedRoutes` collects the `{name, params}` of each route that it opens.
@@ -35,7 +40,7 @@ export async function renderScreen(
   params?: object,
 ) {
   const openedRoutes: { name?: string; params?: object }[] = [];
-  await renderAsync(
+  await renderOnPhone(
     <AppProviders runtime={runtime}>
       <ActivePropertyContext
         value={selectActiveProperty(runtime.store.getState())}
@@ -63,7 +68,6 @@ export async function renderScreen(
         </NavigationContainer>
       </ActivePropertyContext>
     </AppProviders>,
-    { wrapper: PhoneFrame },
   );
   return { openedRoutes };
 }
