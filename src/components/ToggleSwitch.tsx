@@ -27,10 +27,13 @@ export function ToggleSwitch({
   isDisabled = false,
 }: ToggleSwitchProps): ReactElement {
   const styles = useThemedStyles(createStyles);
-  const { isRequested, requestAction } = useDeferredAction(() =>
-    onChange(!value),
-  );
-  const isChecked = isRequested ? !value : value;
+  const change = useDeferredAction((newValue: boolean) => {
+    // A second press may have cancelled the first.
+    if (newValue !== value) {
+      onChange(newValue);
+    }
+  });
+  const isChecked = change.pendingArgument ?? value;
   const offset = isChecked ? THUMB_OFFSET : 0;
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: withTiming(offset, { duration: DURATION_MS }) }],
@@ -41,7 +44,7 @@ export function ToggleSwitch({
       aria-label={label}
       aria-checked={isChecked}
       disabled={isDisabled}
-      onPress={requestAction}
+      onPress={() => change.requestAction(!isChecked)}
       style={[styles.touchTarget, isDisabled && styles.disabled]}
     >
       <View style={[styles.track, isChecked && styles.checkedTrack]}>

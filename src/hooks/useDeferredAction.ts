@@ -1,26 +1,35 @@
 import { useDeferredValue, useEffect, useEffectEvent, useState } from 'react';
 
-interface DeferredAction {
+interface DeferredAction<Argument> {
   /** True from `requestAction` until the action runs. */
   isRequested: boolean;
-  requestAction: () => void;
+  pendingArgument: Argument | undefined;
+  /** Replaces a request that is still pending. */
+  requestAction: (argument: Argument) => void;
 }
 
 /**
  * Lets a control paint its answer before `action` runs. This is for an action
  * that updates the store, which React renders at once even in a transition.
  */
-export function useDeferredAction(action: () => void): DeferredAction {
-  const [isRequested, setIsRequested] = useState(false);
-  const isDue = useDeferredValue(isRequested) && isRequested;
+export function useDeferredAction<Argument = void>(
+  action: (argument: Argument) => void,
+): DeferredAction<Argument> {
+  // The object tells apart two requests with the same argument.
+  const [request, setRequest] = useState<{ argument: Argument }>();
+  const dueRequest = useDeferredValue(request);
   const runAction = useEffectEvent(action);
 
   useEffect(() => {
-    if (isDue) {
-      setIsRequested(false);
-      runAction();
+    if (dueRequest !== undefined) {
+      setRequest(current => (current === dueRequest ? undefined : current));
+      runAction(dueRequest.argument);
     }
-  }, [isDue]);
+  }, [dueRequest]);
 
-  return { isRequested, requestAction: () => setIsRequested(true) };
+  return {
+    isRequested: request !== undefined,
+    pendingArgument: request?.argument,
+    requestAction: argument => setRequest({ argument }),
+  };
 }

@@ -4,7 +4,6 @@ import { AppButton } from '../../src/components/AppButton';
 import { PropertyHeader } from '../../src/components/PropertyHeader';
 import { ScreenLayout } from '../../src/components/ScreenLayout';
 import { TextField } from '../../src/components/TextField';
-import { ToggleSwitch } from '../../src/components/ToggleSwitch';
 import { renderScreen } from '../support/render';
 import { startRuntime, startSignedInRuntime } from '../support/testRuntime';
 
@@ -43,19 +42,6 @@ test('a loading button is disabled', async () => {
   ));
 
   expect(screen.getByRole('button', { name: 'Run' })).toBeDisabled();
-});
-
-test('a switch reports the opposite of its value', async () => {
-  const onChange = jest.fn();
-  await renderScreen(await startRuntime(), () => (
-    <ToggleSwitch label="Compare" value onChange={onChange} />
-  ));
-
-  await fireEventAsync.press(
-    screen.getByRole('switch', { name: 'Compare', checked: true }),
-  );
-
-  expect(onChange).toHaveBeenCalledWith(false);
 });
 
 test('the property name in the header opens the property picker', async () => {

@@ -40,7 +40,8 @@ export function PropertyRow({
     locale,
   );
   const togglePin = (): void => actions.togglePin(overview);
-  const selection = useDeferredAction(() => actions.selectProperty(overview));
+  const selection = useDeferredAction(actions.selectProperty);
+  const selectProperty = (): void => selection.requestAction(overview);
 
   const action = isEditingPins ? (
     <IconButton
@@ -75,7 +76,7 @@ export function PropertyRow({
       action={action}
       hasChevron={false}
       isDisabled={selection.isRequested}
-      onPress={isEditingPins ? togglePin : selection.requestAction}
+      onPress={isEditingPins ? togglePin : selectProperty}
       onLongPress={togglePin}
     />
   );
