@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, startTransition, useEffect, useState } from 'react';
 import type { ViewProps, ViewStyle } from 'react-native';
 import Animated, {
   css,
@@ -10,12 +10,14 @@ import Animated, {
 export const TRANSITION_DURATION_MS = 200;
 
 interface Transition {
+  hiddenStyle: ViewStyle;
   enterKeyframes: CSSKeyframesRule;
   exitKeyframes: CSSKeyframesRule;
 }
 
 function createTransition(hidden: ViewStyle, visible: ViewStyle): Transition {
   return {
+    hiddenStyle: hidden,
     enterKeyframes: css.keyframes({ from: hidden, to: visible }),
     exitKeyframes: css.keyframes({ from: visible, to: hidden }),
   };
@@ -41,13 +43,22 @@ export function TransitionView({
   style,
   children,
 }: TransitionViewProps): ReactElement {
-  const { enterKeyframes, exitKeyframes } = TRANSITIONS[name];
+  const { hiddenStyle, enterKeyframes, exitKeyframes } = TRANSITIONS[name];
   const isMotionReduced = useReducedMotion();
+  // On a phone, Reanimated applies the first keyframe only after the view has
+  // mounted. Without `hiddenStyle`, it would be fully visible until then.
+  const [isMounted, setIsMounted] = useState(false);
+  useEffect(() => startTransition(() => setIsMounted(true)), []);
+
   const animation: CSSAnimationProperties = {
     animationName: isExiting ? exitKeyframes : enterKeyframes,
-    animationFillMode: isExiting ? 'forwards' : 'backwards',
+    animationFillMode: 'both',
     animationDuration: isMotionReduced ? 0 : TRANSITION_DURATION_MS,
     animationTimingFunction: isExiting ? 'ease-in' : 'ease-out',
   };
-  return <Animated.View style={[style, animation]}>{children}</Animated.View>;
+  return (
+    <Animated.View style={[style, !isMounted && hiddenStyle, animation]}>
+      {children}
+    </Animated.View>
+  );
 }
