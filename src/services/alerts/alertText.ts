@@ -16,7 +16,8 @@ interface AlertText {
 }
 
 function preventLineBreaks(text: string): string {
-  return text.replace(/ /g, '\u00a0');
+  // Without a word joiner, a line may break after a dash.
+  return text.replace(/ /g, '\u00a0').replace(/–/g, '–\u2060');
 }
 
 function describeTraffic(

@@ -4,7 +4,7 @@ import type { Alert } from '../../../src/types';
 import { createAlert } from '../../support/testAlerts';
 
 function normalizeSpaces(text: string): string {
-  return text.replace(/\u00a0/g, ' ');
+  return text.replace(/\u2060?\u00a0/g, ' ');
 }
 
 test.each<[Partial<Alert>, string, string]>([
@@ -48,6 +48,12 @@ test.each<[Partial<Alert>, string, string]>([
     expectedTitle,
     expectedDetail,
   ]);
+});
+
+test('the dates of a weekly digest allow no line break', () => {
+  const { title } = describeAlert(createAlert({ type: 'weekly' }), 'en-US');
+
+  expect(title).toContain('Dec\u00a031\u00a0–\u2060\u00a0Jan\u00a06');
 });
 
 test('the notification of a lapsed proof names no property', () => {

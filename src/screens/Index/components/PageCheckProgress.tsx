@@ -74,6 +74,7 @@ export function PageCheckProgress({
         <NoticeBanner
           {...describeActionFailure(pause.failure, 'Could not check')}
           action={isOnline ? recoveryAction : undefined}
+          style={styles.footerBanner}
         />
       )}
     </View>

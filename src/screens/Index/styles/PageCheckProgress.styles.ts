@@ -1,7 +1,12 @@
 import { StyleSheet } from 'react-native';
 import type { AppTheme } from '../../../theme';
 
-export const createStyles = ({ colors, spacing, tones }: AppTheme) =>
+export const createStyles = ({
+  cardPadding,
+  colors,
+  spacing,
+  tones,
+}: AppTheme) =>
   StyleSheet.create({
     panel: {
       gap: 10,
@@ -19,4 +24,13 @@ export const createStyles = ({ colors, spacing, tones }: AppTheme) =>
       backgroundColor: tones.accent.background,
     },
     fill: { flexBasis: 6, borderRadius: 3, backgroundColor: tones.accent.text },
+    // Spans the card, so its heading fits on one line at a width of 320.
+    footerBanner: {
+      gap: spacing.sm,
+      marginTop: spacing.xs,
+      marginHorizontal: -cardPadding,
+      marginBottom: -cardPadding,
+      paddingHorizontal: cardPadding,
+      borderRadius: 0,
+    },
   });
