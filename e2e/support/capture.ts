@@ -20,7 +20,12 @@ const VIEWPORTS_BY_THEME = IS_QUICK_RUN
 // These rules concern a browser's Tab key, which the phone app never meets.
 const BROWSER_ONLY_RULES = ['aria-hidden-focus', 'scrollable-region-focusable'];
 
-/** Waits for 6 frames without a DOM change, or 60 frames of a looping animation. */
+// Chromium's Prioritized Task Scheduling API, which `page.clock` does not replace.
+declare const scheduler: {
+  postTask(task: () => void, options: { priority: string }): Promise<void>;
+};
+
+/** Waits for 6 idle frames without a DOM change, or 60 frames of a looping animation. */
 async function waitForStableLayout(page: Page): Promise<void> {
   await page.evaluate(async () => {
     let stableFrameCount = 0;
@@ -32,7 +37,11 @@ async function waitForStableLayout(page: Page): Promise<void> {
     });
     for (let frame = 0; frame < 60 && stableFrameCount < 6; frame++) {
       await new Promise(requestAnimationFrame);
-      stableFrameCount++;
+      // A deferred render changes no DOM until it commits, and a background
+      // task does not run before that.
+      await scheduler.postTask(() => stableFrameCount++, {
+        priority: 'background',
+      });
     }
     observer.disconnect();
   });
