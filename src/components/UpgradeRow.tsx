@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useAppNavigation } from '../hooks/useAppNavigation';
+import { useTextWidth } from '../hooks/useTextWidth';
 import { useThemedStyles } from '../hooks/useThemedStyles';
 import { AppButton } from './AppButton';
 import { AppIcon } from './AppIcon';
@@ -16,9 +17,10 @@ interface UpgradeRowProps {
 export function UpgradeRow({ title, message }: UpgradeRowProps): ReactElement {
   const styles = useThemedStyles(createStyles);
   const navigation = useAppNavigation();
+  const { isNarrow } = useTextWidth();
   return (
     <SectionCard tint="accent" style={styles.card}>
-      <AppIcon name="lock-outline" color="accent" />
+      {!isNarrow && <AppIcon name="lock-outline" color="accent" />}
       <View style={styles.texts}>
         <AppText size="item" weight="semibold">
           {title}
