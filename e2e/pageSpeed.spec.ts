@@ -68,37 +68,31 @@ test('a stored report can be read and deleted offline', async ({
   ).toBeVisible();
 });
 
-test('an inspection result starts a speed test of its page each time', async ({
-  app,
-  account,
-  page,
-}) => {
-  await app.signIn(account);
-  await openIndexTab(page);
-  await inspectUrl(page, INDEXED_PAGE);
+test.describe('after an inspection result has started a speed test', () => {
+  test.beforeEach(async ({ app, account, page }) => {
+    await app.signIn(account);
+    await openIndexTab(page);
+    await inspectUrl(page, INDEXED_PAGE);
+    await getButton(page, 'Test page speed').click();
+    await expect(getScoredRows(page)).toContainText('/guides/winter-layering');
+  });
 
-  await getButton(page, 'Test page speed').click();
-  await expect(getScoredRows(page)).toContainText('/guides/winter-layering');
-  await openIndexTab(page);
-  await getButton(page, 'Test page speed').click();
+  test('the same button starts another', async ({ page }) => {
+    await openIndexTab(page);
+    await getButton(page, 'Test page speed').click();
 
-  await expect(getScoredRows(page)).toHaveCount(2);
-});
+    await expect(getScoredRows(page)).toHaveCount(2);
+  });
 
-test('returning to the Tools tab does not repeat the test that an inspection started', async ({
-  app,
-  account,
-  page,
-}) => {
-  await app.signIn(account);
-  await openIndexTab(page);
-  await inspectUrl(page, INDEXED_PAGE);
-  await getButton(page, 'Test page speed').click();
-  await expect(getScoredRows(page)).toHaveCount(1);
-  await getButton(page, 'Clear text').click();
+  test('returning to the Tools tab does not repeat it', async ({ page }) => {
+    await getButton(page, 'Clear text').click();
 
-  await openIndexTab(page);
-  await page.getByRole('tab', { name: 'Tools' }).click();
+    await openIndexTab(page);
+    await expect(getButton(page, 'Test page speed')).toBeVisible();
+    await page.getByRole('tab', { name: 'Tools' }).click();
 
-  await expect(page.getByRole('textbox', { name: 'URL to test' })).toBeEmpty();
+    await expect(
+      page.getByRole('textbox', { name: 'URL to test' }),
+    ).toBeEmpty();
+  });
 });
