@@ -11,6 +11,7 @@ interface DeferredAction<Argument> {
 /**
  * Lets a control paint its answer before `action` runs. This is for an action
  * that updates the store, which React renders at once even in a transition.
+ * Do not wrap the control in `memo`, where React 19.2 keeps the first `action`.
  */
 export function useDeferredAction<Argument = void>(
   action: (argument: Argument) => void,
