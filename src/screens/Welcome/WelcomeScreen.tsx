@@ -8,6 +8,7 @@ import { IndependenceNotice } from '../../components/IndependenceNotice';
 import { NoticeBanner } from '../../components/NoticeBanner';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useDeferredAction } from '../../hooks/useDeferredAction';
 import { useSignIn } from '../../hooks/useSignIn';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { describeFailure } from '../../services/failure';
@@ -36,6 +37,9 @@ export function WelcomeScreen(): ReactElement {
   const styles = useThemedStyles(createStyles);
   const navigation = useAppNavigation();
   const signIn = useSignIn();
+  const { isRequested, requestAction } = useDeferredAction(() =>
+    signIn.runAction(),
+  );
   return (
     <ScreenLayout
       footer={
@@ -53,8 +57,8 @@ export function WelcomeScreen(): ReactElement {
           )}
           <AppButton
             label={signIn.failure ? 'Retry' : 'Connect Google account'}
-            isLoading={signIn.isPending}
-            onPress={signIn.runAction}
+            isLoading={isRequested || signIn.isPending}
+            onPress={requestAction}
             style={styles.signInButton}
           />
           <IndependenceNotice />

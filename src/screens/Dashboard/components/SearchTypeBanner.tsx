@@ -1,11 +1,15 @@
 import type { ReactElement } from 'react';
 import { NoticeBanner } from '../../../components/NoticeBanner';
-import { useSearchType } from '../../../hooks/useReportOptions';
+import {
+  useSearchType,
+  useShownOptions,
+} from '../../../hooks/useReportOptions';
 import { SEARCH_TYPE_LABELS } from '../../../services/searchTypes';
 
 /** Names any search type but Web, also while there is no report. */
 export function SearchTypeBanner(): ReactElement | null {
-  const [searchType, chooseSearchType] = useSearchType();
+  const { searchType } = useShownOptions();
+  const [chosenType, chooseSearchType] = useSearchType();
   if (searchType === 'web') {
     return null;
   }
@@ -14,7 +18,11 @@ export function SearchTypeBanner(): ReactElement | null {
       tone="accent"
       icon="filter-outline"
       message={`${SEARCH_TYPE_LABELS[searchType]} results`}
-      action={{ label: 'Show Web', onPress: () => chooseSearchType('web') }}
+      action={{
+        label: 'Show Web',
+        isLoading: chosenType === 'web',
+        onPress: () => chooseSearchType('web'),
+      }}
     />
   );
 }
