@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { AlertsScreen } from '../screens/Alerts/AlertsScreen';
 import { PastAlertsScreen } from '../screens/Alerts/PastAlertsScreen';
 import { DashboardScreen } from '../screens/Dashboard/DashboardScreen';
@@ -27,26 +28,31 @@ interface TabStackProps {
 
 export function TabStack({ rootRouteName }: TabStackProps): ReactElement {
   return (
-    <Stack.Navigator
-      initialRouteName={rootRouteName}
-      screenOptions={useStackOptions()}
-      screenLayout={renderRouteLayout}
-    >
-      <Stack.Screen name="Dashboard" component={DashboardScreen} />
-      <Stack.Screen name="Alerts" component={AlertsScreen} />
-      <Stack.Screen name="PastAlerts" component={PastAlertsScreen} />
-      <Stack.Screen name="Index" component={IndexScreen} />
-      <Stack.Screen name="Inspection" component={InspectionScreen} />
-      <Stack.Screen name="Sitemap" component={SitemapScreen} />
-      <Stack.Screen name="SitemapPages" component={SitemapPagesScreen} />
-      <Stack.Screen name="Queries" component={QueriesScreen} />
-      <Stack.Screen name="Tools" component={ToolsScreen} />
-      <Stack.Screen name="SpeedReport" component={SpeedReportScreen} />
-      <Stack.Screen name="Settings" component={SettingsScreen} />
-      <Stack.Screen name="Breakdown" component={BreakdownScreen} />
-      <Stack.Screen name="DimensionDetail" component={DimensionDetailScreen} />
-      <Stack.Screen name="ClickChanges" component={ClickChangesScreen} />
-      <Stack.Screen name="Widget" component={WidgetScreen} />
-    </Stack.Navigator>
+    <View testID="tab-content" style={StyleSheet.absoluteFill}>
+      <Stack.Navigator
+        initialRouteName={rootRouteName}
+        screenOptions={useStackOptions()}
+        screenLayout={renderRouteLayout}
+      >
+        <Stack.Screen name="Dashboard" component={DashboardScreen} />
+        <Stack.Screen name="Alerts" component={AlertsScreen} />
+        <Stack.Screen name="PastAlerts" component={PastAlertsScreen} />
+        <Stack.Screen name="Index" component={IndexScreen} />
+        <Stack.Screen name="Inspection" component={InspectionScreen} />
+        <Stack.Screen name="Sitemap" component={SitemapScreen} />
+        <Stack.Screen name="SitemapPages" component={SitemapPagesScreen} />
+        <Stack.Screen name="Queries" component={QueriesScreen} />
+        <Stack.Screen name="Tools" component={ToolsScreen} />
+        <Stack.Screen name="SpeedReport" component={SpeedReportScreen} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="Breakdown" component={BreakdownScreen} />
+        <Stack.Screen
+          name="DimensionDetail"
+          component={DimensionDetailScreen}
+        />
+        <Stack.Screen name="ClickChanges" component={ClickChangesScreen} />
+        <Stack.Screen name="Widget" component={WidgetScreen} />
+      </Stack.Navigator>
+    </View>
   );
 }

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { DeferredMount } from '../components/DeferredMount';
 import { HeaderPlaceholder } from './HeaderPlaceholder';
 import { ShownOptionsProvider } from './ShownOptionsProvider';
@@ -19,9 +18,7 @@ export function renderRouteLayout({
 }: RouteLayoutProps): ReactElement {
   return (
     <DeferredMount placeholder={<HeaderPlaceholder routeName={route.name} />}>
-      <View testID="route" style={StyleSheet.absoluteFill}>
-        <ShownOptionsProvider>{children}</ShownOptionsProvider>
-      </View>
+      <ShownOptionsProvider>{children}</ShownOptionsProvider>
     </DeferredMount>
   );
 }

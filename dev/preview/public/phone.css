@@ -38,12 +38,12 @@ body {
   user-select: none;
 }
 
-/* A phone detaches covered screens. Unlike `display`, this keeps their lists' offsets. */
-[aria-hidden='true'] [data-testid='route'] {
+/* A phone detaches hidden tabs. Unlike `display`, this keeps their lists' offsets. */
+[aria-hidden='true'] [data-testid='tab-content'] {
   content-visibility: hidden;
 }
 /* Otherwise each element of a tab inherits a new value when the tab changes. */
-[data-testid='route'] {
+[data-testid='tab-content'] {
   pointer-events: auto;
 }
 
